@@ -1,23 +1,35 @@
 import type { Experience } from '../../domain/records/experience';
+import { ACTIVE } from './interests/active';
 import { ANIMALS } from './interests/animals';
+import { ART } from './interests/art';
 import { BUILDING } from './interests/building';
 import { COOKING } from './interests/cooking';
 import { DINOSAURS_AND_SPACE } from './interests/dinosaursAndSpace';
 import { EARTH } from './interests/earth';
 import { GARDEN } from './interests/garden';
+import { MUSIC } from './interests/music';
+import { NUMBERS } from './interests/numbers';
+import { PRETEND } from './interests/pretend';
 import { SKY } from './interests/sky';
+import { STORIES } from './interests/stories';
 import { THINGS_THAT_GO } from './interests/thingsThatGo';
 import { WATER_AND_SEA } from './interests/waterAndSea';
 
 /** The built-in library. Topics, outcomes, hazards and allergens are model-labelled. */
 export const EXPERIENCES: readonly Experience[] = [
+  ...ACTIVE,
   ...ANIMALS,
+  ...ART,
   ...BUILDING,
   ...COOKING,
   ...DINOSAURS_AND_SPACE,
   ...EARTH,
   ...GARDEN,
+  ...MUSIC,
+  ...NUMBERS,
+  ...PRETEND,
   ...SKY,
+  ...STORIES,
   ...THINGS_THAT_GO,
   ...WATER_AND_SEA,
 ];
