@@ -14,6 +14,12 @@ import { SKY } from './interests/sky';
 import { STORIES } from './interests/stories';
 import { THINGS_THAT_GO } from './interests/thingsThatGo';
 import { WATER_AND_SEA } from './interests/waterAndSea';
+import { FEELINGS } from './needs/feelings';
+import { STARTING_SCHOOL } from './needs/school';
+import { SELF_HELP } from './needs/selfHelp';
+import { SETTLING } from './needs/settling';
+import { TALKING } from './needs/talking';
+import { TURN_TAKING } from './needs/turnTaking';
 
 /** The built-in library. Topics, outcomes, hazards and allergens are model-labelled. */
 export const EXPERIENCES: readonly Experience[] = [
@@ -32,4 +38,10 @@ export const EXPERIENCES: readonly Experience[] = [
   ...STORIES,
   ...THINGS_THAT_GO,
   ...WATER_AND_SEA,
+  ...FEELINGS,
+  ...STARTING_SCHOOL,
+  ...SELF_HELP,
+  ...SETTLING,
+  ...TALKING,
+  ...TURN_TAKING,
 ];

@@ -1,0 +1,173 @@
+import type { Entry } from '../entry';
+
+export const TALKING: Entry[] = [
+  {
+    id: 'ring-ring',
+    title: 'Ring, ring, it’s for you',
+    summary: 'The phones are running hot, with calls from Nan, the zoo and the pizza shop.',
+    kind: 'need',
+    topicIds: ['talking', 'pretend', 'turnTaking'],
+    slotId: 'inside',
+    place: 'inside',
+    minutes: 15,
+    mess: 'none',
+    noPreparation: true,
+    seasons: [],
+    materials: ['Two or three phone-sized wooden blocks', 'A message pad'],
+    steps: [
+      'Take a short call yourself, then hold the phone out and say who is asking for them.',
+      'Answer on the other line, looking away a little to take the pressure off.',
+      'Make a remark instead of asking a question, and count silently to ten.',
+      'Whatever comes, say it back with one word added.',
+    ],
+    variations: {
+      baby: 'Treat each babble as fascinating news, and reply when they pause.',
+      toddler: '“Hello” and “bye” make a whole call; if they say “dog”, you might say “big dog”.',
+      preschool: 'Ring from the zoo about an escaped animal, and ask them to pass the message on.',
+    },
+    intention:
+      'Children get the to and fro of conversation with plenty of time to answer, in any of their languages.',
+    questions: ['What did she say?', 'What is happening at your end?'],
+    lookFor: [
+      'How many times the talk goes back and forth',
+      'Their exact words, which are worth writing down',
+    ],
+    tagIds: ['eylf-5.1', 'eylf-4.3', 'mtop-5.1'],
+    hazards: [
+      {
+        kind: 'other',
+        note: 'Old mobiles and remotes hold batteries that can badly injure a child, so stick to blocks.',
+      },
+    ],
+    allergens: [],
+    extensions: [
+      'Record a short voice message for a child’s family.',
+      'Talk through a long cardboard tube from another room.',
+    ],
+  },
+  {
+    id: 'listening-walk',
+    title: 'A listening walk',
+    summary: 'We tiptoe around outside, collecting sounds and trying them in our own voices.',
+    kind: 'need',
+    topicIds: ['talking', 'nature', 'vehicles'],
+    slotId: 'outside',
+    place: 'outside',
+    minutes: 15,
+    mess: 'none',
+    noPreparation: true,
+    seasons: [],
+    materials: ['An empty container with a lid, for keeping the sounds in'],
+    steps: [
+      'Walk a few steps, stop, and cup your ear.',
+      'When a child reacts to something, get face to face, copy the noise and name it: brrrm, a motorbike.',
+      'Invite them to say it into the container, and snap the lid on.',
+      'Back on the step, open it a crack at a time and let the sounds out again.',
+    ],
+    variations: {
+      baby: 'Collect their own coos and raspberries too, and make them back.',
+      toddler: 'Put their noise into a short sentence, without asking them to repeat it.',
+      preschool: 'Have them recount the walk in order, using first, next and last.',
+    },
+    intention: 'Children tune in to sounds and attempt them for fun, which is an easy step towards words.',
+    questions: ['What could be making that noise?', 'Which one shall we let out first?'],
+    lookFor: [
+      'Getting your attention to share something they heard',
+      'Speech sounds you have not heard from them before',
+    ],
+    tagIds: ['eylf-5.1', 'eylf-2.4', 'eylf-4.1', 'mtop-5.1'],
+    hazards: [{ kind: 'sun', note: 'Make your listening stops under trees and eaves.' }],
+    allergens: [],
+    extensions: [
+      'Hide a ticking timer in the room and track it down.',
+      'Ask what sounds they notice at home, and mention it to the family if they often seem to miss quiet ones.',
+    ],
+  },
+  {
+    id: 'muddled-sock-puppet',
+    title: 'Muddles the sock puppet',
+    summary: 'Muddles gets everything wrong, and it is up to us to set him straight.',
+    kind: 'need',
+    topicIds: ['talking', 'stories', 'pretend'],
+    slotId: 'together',
+    place: 'either',
+    minutes: 10,
+    mess: 'none',
+    noPreparation: true,
+    seasons: [],
+    materials: ['A plain sock on your hand', 'A bag holding a hat, a shoe, a spoon and a hairbrush'],
+    steps: [
+      'Have Muddles pull out the shoe and proudly wear it on his head.',
+      'Look at the children and wait for the protest.',
+      'Let him misunderstand once more, so that they have to tell him again another way.',
+      'When he finally gets it, he says the whole thing clearly: oh, a shoe goes on your foot!',
+    ],
+    variations: {
+      baby: 'For them, Muddles gets it right, offering each object slowly and naming it.',
+      toddler: 'A shouted “no” is a great start, and he can then ask, “foot or nose?”',
+      preschool:
+        'They must explain how to clean teeth with their hands behind their back, while he takes every word literally.',
+    },
+    intention:
+      'Children have an irresistible reason to speak, as the expert and never the one being corrected.',
+    questions: ['What is it really for?', 'How can we say it so he understands?'],
+    lookFor: [
+      'Speaking more freely to the puppet than to adults',
+      'Rewording a message that did not get through',
+    ],
+    tagIds: ['eylf-5.1', 'eylf-1.3', 'mtop-5.1'],
+    hazards: [],
+    allergens: [],
+    extensions: [
+      'Let Muddles mangle a nursery rhyme.',
+      'Have a child teach him a word from their home language.',
+    ],
+  },
+  {
+    id: 'pick-a-song-basket',
+    title: 'Pick-a-song basket',
+    summary: 'Each toy in the basket stands for a song, and we choose what to sing next.',
+    kind: 'need',
+    topicIds: ['talking', 'music', 'turnTaking'],
+    slotId: 'together',
+    place: 'either',
+    minutes: 10,
+    mess: 'none',
+    noPreparation: false,
+    seasons: [],
+    materials: ['A basket', 'A big cardboard star, a toy boat, a toy sheep and a plastic teapot'],
+    steps: [
+      'Hold two objects up beside your face and name them.',
+      'Accept a look, a point, a sign or a word as the choice.',
+      'Sing at half the usual speed, with actions.',
+      'The second time through, stop before the last word of a line and lean in expectantly.',
+    ],
+    variations: {
+      baby: 'Pause in the middle of rowing the boat, and go on as soon as they wriggle or call out.',
+      toddler: 'Leave the same gap every day until they fill it, and welcome any attempt.',
+      preschool: 'Swap a word for a silly one and have them find something to rhyme with it.',
+    },
+    intention:
+      'Children discover that their signals make things happen, with a tune to carry the words along.',
+    questions: [
+      'How shall we sing it this time?',
+      'What could we put in the basket for your favourite song?',
+    ],
+    lookFor: [
+      'Moving on from looking to pointing, or from pointing to naming',
+      'Snatches of the songs during solo play',
+    ],
+    tagIds: ['eylf-5.1', 'eylf-5.2', 'eylf-1.2', 'mtop-5.1'],
+    hazards: [
+      {
+        kind: 'other',
+        note: 'These props go from mouth to mouth, so wash them afterwards and replace the star when it softens.',
+      },
+    ],
+    allergens: [],
+    extensions: [
+      'Learn the key word signs for more and finished.',
+      'Offer choices the same way at morning tea.',
+    ],
+  },
+];
