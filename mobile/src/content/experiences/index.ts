@@ -1,4 +1,10 @@
 import type { Experience } from '../../domain/records/experience';
+import { EXPLORERS } from './afterSchool/explorers';
+import { GAMES } from './afterSchool/games';
+import { SCIENCE } from './afterSchool/science';
+import { STUDIO } from './afterSchool/studio';
+import { UNWINDING } from './afterSchool/unwinding';
+import { WORKSHOP } from './afterSchool/workshop';
 import { ACTIVE } from './interests/active';
 import { ANIMALS } from './interests/animals';
 import { ART } from './interests/art';
@@ -44,4 +50,10 @@ export const EXPERIENCES: readonly Experience[] = [
   ...SETTLING,
   ...TALKING,
   ...TURN_TAKING,
+  ...EXPLORERS,
+  ...GAMES,
+  ...SCIENCE,
+  ...STUDIO,
+  ...UNWINDING,
+  ...WORKSHOP,
 ];

@@ -1,0 +1,187 @@
+import type { Entry } from '../entry';
+
+export const EXPLORERS: Entry[] = [
+  {
+    id: 'twenty-minute-bird-count',
+    title: 'Twenty-minute bird count',
+    summary: 'We survey the yard as scientists do, naming and tallying every bird we see.',
+    kind: 'interest',
+    topicIds: ['wildlife', 'numbers', 'nature'],
+    slotId: 'after-school',
+    place: 'outside',
+    minutes: 30,
+    mess: 'none',
+    noPreparation: true,
+    seasons: ['spring'],
+    materials: [
+      'A field guide or bird identification app',
+      'Paper on something firm, and a pencil',
+      'A timer',
+    ],
+    steps: [
+      'Decide what counts, including whether flying over is in or out.',
+      'Sit back to back so that the whole sky is covered.',
+      'For a stranger, note its size, beak and colours before reaching for the guide.',
+      'Total the species, and find out which are native and which were brought here.',
+    ],
+    variations: {
+      toddler: 'They make keen spotters, so thank them for every shout of “bird”.',
+      preschool: 'Give them one easy kind to look after, such as cockatoos.',
+      school: 'Have them solve the problem of how not to count the same magpie twice.',
+    },
+    intention:
+      'Children identify by evidence and think about what makes a neighbourhood liveable for wildlife.',
+    questions: [
+      'What does that beak suggest it eats?',
+      'What would a tiny bird need before it moved in here?',
+    ],
+    lookFor: ['Ruling out a match by checking its range map', 'Being willing to record “not sure”'],
+    tagIds: ['mtop-2.4', 'mtop-5.2', 'mtop-4.4', 'eylf-2.4', 'eylf-5.5'],
+    hazards: [
+      { kind: 'animals', note: 'Nobody touches a sick or dead bird, or its feathers.' },
+      {
+        kind: 'sun',
+        note: 'Low afternoon sun gets under a brim, so give the west-facing seat the most shade.',
+      },
+    ],
+    allergens: [],
+    extensions: [
+      'Send in your results during the national bird count in October.',
+      'Choose a dense local shrub to plant for wrens.',
+    ],
+  },
+  {
+    id: 'ant-cafe',
+    title: 'The ant café',
+    summary: 'We serve the local ants a tasting menu and watch how the news gets around.',
+    kind: 'interest',
+    topicIds: ['minibeasts', 'wildlife', 'numbers'],
+    slotId: 'after-school',
+    place: 'outside',
+    minutes: 30,
+    mess: 'none',
+    noPreparation: true,
+    seasons: ['summer', 'spring', 'autumn'],
+    materials: [
+      'A paper plate ruled into quarters',
+      'A drop of sugar syrup, a smear of banana, a shred of lettuce and a drop of plain water',
+      'A magnifying glass',
+      'A notepad',
+    ],
+    steps: [
+      'Find a trail of small black ants, well away from the house.',
+      'Take predictions, then set the plate down beside the trail.',
+      'Count the customers at each dish every five minutes.',
+      'Follow one ant as it leaves, and see what it does when it meets another.',
+    ],
+    variations: {
+      preschool: 'Afterwards, play ants together, passing on a message with finger feelers and no voices.',
+      school: 'Once a trail has formed, they can give the plate a half turn and explain the confusion.',
+    },
+    intention:
+      'Children run a fair test on wild animals without harming them, and infer how ants communicate.',
+    questions: ['How did the others find out?', 'Why did we bother putting out plain water?'],
+    lookFor: ['Separating what they saw from what they suppose', 'A new question that they want to test'],
+    tagIds: ['mtop-4.2', 'mtop-2.4', 'eylf-4.2', 'eylf-2.4'],
+    hazards: [
+      {
+        kind: 'animals',
+        note: 'Bull ants, jack jumpers and fire ants can cause anaphylaxis; skip this if they live nearby or a child is allergic to stings.',
+      },
+      {
+        kind: 'sun',
+        note: 'A magnifying glass can start a fire in sunlight, so use it in shade and bring it in.',
+      },
+    ],
+    allergens: [],
+    extensions: [
+      'Draw a cutaway of what the nest might look like.',
+      'Work out what you could lift if you were as strong as an ant.',
+    ],
+  },
+  {
+    id: 'fossil-dig',
+    title: 'The fossil dig',
+    summary: 'We excavate a mystery skeleton square by square and argue about what it was.',
+    kind: 'interest',
+    topicIds: ['dinosaurs', 'sand', 'connecting'],
+    slotId: 'after-school',
+    place: 'outside',
+    minutes: 45,
+    mess: 'some',
+    noPreparation: false,
+    seasons: [],
+    materials: [
+      'A skull, spine, ribs and limbs cut large from thick cardboard',
+      'Dry sand',
+      'Spoons and paintbrushes',
+      'Paper ruled into a grid',
+      'A dinosaur book',
+    ],
+    steps: [
+      'Bury the bones in roughly the right arrangement, but keep two back.',
+      'Score a grid in the sand and label it with letters and numbers.',
+      'Diggers brush each find clear and draw it on the plan before lifting it.',
+      'Assemble the skeleton, sketch in what is missing and name the species.',
+    ],
+    variations: {
+      toddler: 'Give them a corner outside the grid, with a big toy dinosaur to dig up again and again.',
+      preschool: 'They can dust off the finds and feel for the same bone in their own body.',
+      school: 'Have them write the museum label, separating what is known from what is guessed.',
+    },
+    intention:
+      'Children work methodically when they would rather rush, and build an explanation from incomplete evidence.',
+    questions: ['Going by the plan, which square should we open next?', 'What do the teeth tell us?'],
+    lookFor: ['Using grid references with each other', 'Changing their theory when a new bone turns up'],
+    tagIds: ['mtop-4.2', 'mtop-5.2', 'mtop-4.1', 'eylf-4.2'],
+    hazards: [
+      { kind: 'other', note: 'Brush sand away and never blow it, or it ends up in eyes.' },
+      { kind: 'sun', note: 'Real digs work under a tarp, and so should this one.' },
+    ],
+    allergens: [],
+    extensions: [
+      'Let the children make and bury a skeleton for you.',
+      'Read about the opalised fossils of Lightning Ridge.',
+    ],
+  },
+  {
+    id: 'maps-and-secret-codes',
+    title: 'Maps and secret codes',
+    summary: 'We hide a dragon’s treasure and lay a trail of coded clues for the others.',
+    kind: 'interest',
+    topicIds: ['fantasy', 'numbers', 'stories'],
+    slotId: 'after-school',
+    place: 'either',
+    minutes: 40,
+    mess: 'none',
+    noPreparation: true,
+    seasons: [],
+    materials: ['Paper and pencils', 'A wooden block wrapped in a yellow cloth, for the gold'],
+    steps: [
+      'Hand over a note in which A is 1 and B is 2, and offer no explanation.',
+      'Once they crack it, set the boundaries and let them hide the gold.',
+      'Tip them off that a trail is easiest to lay backwards from the treasure.',
+      'The setters follow the hunters round, and may give only three hints.',
+    ],
+    variations: {
+      preschool:
+        'Ask the setters to make every second clue a drawing, which only the preschooler is allowed to solve.',
+      school: 'They can devise a cipher of their own, or write each clue as a riddle.',
+    },
+    intention: 'Children play with symbols and have to imagine what somebody else knows and does not know.',
+    questions: ['What gave the code away?', 'How might a hunter misread this clue?'],
+    lookFor: ['Walking their own trail to check it', 'Managing not to blurt out the answer'],
+    tagIds: ['mtop-5.2', 'mtop-4.2', 'mtop-5.1', 'eylf-5.4'],
+    hazards: [
+      {
+        kind: 'other',
+        note: 'Hiding places must be within your sight, and never in the shed, under pots or anywhere a hand goes in blind.',
+      },
+    ],
+    allergens: [],
+    extensions: [
+      'Tap out names in Morse code.',
+      'Look for braille on lifts and signs, and find out how it works.',
+    ],
+  },
+];

@@ -1,0 +1,185 @@
+import type { Entry } from '../entry';
+
+export const WORKSHOP: Entry[] = [
+  {
+    id: 'slowest-marble-run',
+    title: 'The slowest marble run',
+    summary: 'Anyone can make a marble go fast, so we try to make ours take ten whole seconds.',
+    kind: 'interest',
+    topicIds: ['building', 'tinkering', 'trajectory', 'connecting'],
+    slotId: 'after-school',
+    place: 'inside',
+    minutes: 45,
+    mess: 'some',
+    noPreparation: false,
+    seasons: [],
+    materials: [
+      'A large, shallow box',
+      'Cardboard tubes and strips',
+      'Sticky tape and scissors',
+      'Two marbles',
+      'A timer',
+    ],
+    steps: [
+      'Prop the box on the table at a slant, so that its sides catch any strays.',
+      'Tape in the first track and test it before adding the next.',
+      'Time each full run and write the result on the side.',
+      'Store it up high, unfinished, for another afternoon.',
+    ],
+    variations: {
+      school:
+        'Five-year-olds can aim for three ramps that connect, while older builders add brakes, funnels and a fork in the track.',
+    },
+    intention: 'Children go round the loop of test, diagnose and adjust, working with slope and friction.',
+    questions: ['Where does it pick up the most speed?', 'How flat can a track be before it stalls?'],
+    lookFor: ['Fixing the one faulty join instead of starting over', 'Taking up a partner’s suggestion'],
+    tagIds: ['mtop-4.2', 'mtop-4.1', 'mtop-4.4', 'eylf-4.2'],
+    hazards: [
+      {
+        kind: 'smallParts',
+        note: 'A marble can completely block a young child’s airway; use only two, and stop everything if one goes missing.',
+      },
+      { kind: 'sharp', note: 'Slit the stiff tubes lengthwise for them.' },
+    ],
+    allergens: [],
+    extensions: [
+      'Make the finish ring a bell or topple a row of books.',
+      'Line the tracks with cloth, foil or sandpaper and compare times.',
+    ],
+  },
+  {
+    id: 'newspaper-hideout',
+    title: 'Newspaper hideout',
+    summary: 'We roll newspaper into poles and raise a frame big enough to sit in.',
+    kind: 'interest',
+    topicIds: ['building', 'connecting', 'enclosing'],
+    slotId: 'after-school',
+    place: 'inside',
+    minutes: 50,
+    mess: 'some',
+    noPreparation: false,
+    seasons: [],
+    materials: ['A stack of newspapers or large catalogues', 'Sticky tape', 'A light sheet for the roof'],
+    steps: [
+      'Roll double sheets tightly from one corner until you have about twenty poles.',
+      'Tape up a square and a triangle, and give each a push.',
+      'Let the builders plan their frame from what they noticed.',
+      'Be an extra pair of hands that holds only what it is told to.',
+    ],
+    variations: {
+      toddler: 'Give them their own pages to rip and scrunch into a carpet for the floor.',
+      preschool: 'They can deliver poles, count them and be the first to test the doorway.',
+      school: 'Ask for room for two people, with nothing taped to the furniture.',
+    },
+    intention:
+      'Children discover that shape can make a weak material strong, in a job too big for one person.',
+    questions: ['Which way is it trying to fall?', 'Where have you seen triangles holding something up?'],
+    lookFor: ['Adding a diagonal brace', 'Dividing up the work without an adult'],
+    tagIds: ['mtop-4.2', 'mtop-4.4', 'mtop-1.4', 'eylf-4.4', 'eylf-4.2'],
+    hazards: [{ kind: 'sharp', note: 'Poles are at eye level for small children, so carry them upright.' }],
+    allergens: [],
+    extensions: [
+      'See how many books a paper table can bear.',
+      'Spot the bracing on pylons and cranes on the way home from school.',
+    ],
+  },
+  {
+    id: 'take-apart-table',
+    title: 'The take-apart table',
+    summary: 'With real screwdrivers, we open up broken things to see what makes them work.',
+    kind: 'interest',
+    topicIds: ['tinkering', 'hands', 'rotation'],
+    slotId: 'after-school',
+    place: 'inside',
+    minutes: 40,
+    mess: 'some',
+    noPreparation: false,
+    seasons: [],
+    materials: [
+      'A broken wind-up toy, door latch or computer keyboard with its lead cut off',
+      'Small screwdrivers',
+      'A muffin tin for screws and springs',
+      'Protective glasses',
+    ],
+    steps: [
+      'Have the children draw what they expect to find inside.',
+      'Show how to press down while turning, with the other hand out of the line of the blade.',
+      'Lay the parts out in the order they come off.',
+      'Pick one piece and work out together what its job was.',
+    ],
+    variations: {
+      school:
+        'Loosen the screws beforehand for beginners, and dare experienced hands to put it all back together.',
+    },
+    intention:
+      'Children are trusted with real tools, and come to see everyday objects as things that someone designed.',
+    questions: ['When this part moves, what else does?', 'Why do you think it stopped working?'],
+    lookFor: [
+      'Searching for a hidden fastener instead of forcing the case',
+      'Matching the driver to the screw head',
+    ],
+    tagIds: ['mtop-4.4', 'mtop-4.2', 'mtop-2.4', 'eylf-4.4'],
+    hazards: [
+      {
+        kind: 'smallParts',
+        note: 'Work on a lipped tray that younger children cannot reach, and vacuum underneath when you finish.',
+      },
+      {
+        kind: 'other',
+        note: 'Remove every battery and magnet first, button batteries above all, and never open anything with a screen, a flash or a mains plug.',
+      },
+      { kind: 'sharp', note: 'Springs fly and metal edges cut, so the glasses stay on.' },
+    ],
+    allergens: [],
+    extensions: [
+      'Sort the remains and look up where your council takes e-waste.',
+      'Tour the house tightening loose handles.',
+    ],
+  },
+  {
+    id: 'balloon-powered-cars',
+    title: 'Balloon-powered cars',
+    summary: 'We build cars from the recycling and race them on a single breath of air.',
+    kind: 'interest',
+    topicIds: ['vehicles', 'tinkering', 'rotation'],
+    slotId: 'after-school',
+    place: 'inside',
+    minutes: 45,
+    mess: 'some',
+    noPreparation: false,
+    seasons: [],
+    materials: [
+      'A postcard-sized piece of stiff cardboard',
+      'Three paper straws and two bamboo skewers',
+      'Four water bottle tops, pierced in the centre by you',
+      'A balloon',
+      'Sticky tape',
+    ],
+    steps: [
+      'Tape two straws across the underside, thread the skewers through and push on the wheels.',
+      'Get it rolling freely before thinking about the engine.',
+      'Seal the balloon onto the third straw and fix it along the top.',
+      'Inflate through the straw, pinch, set it on a hard floor and let go.',
+    ],
+    variations: {
+      school:
+        'Build the axles with younger children, and leave older ones to find out why theirs veers left.',
+    },
+    intention: 'Children track a fault to its cause and see that air pushed one way drives a car the other.',
+    questions: ['What is rubbing or leaking?', 'What single change might win you another metre?'],
+    lookFor: ['Testing parts separately', 'How they handle a first run that goes nowhere'],
+    tagIds: ['mtop-4.2', 'mtop-4.1', 'mtop-1.2', 'eylf-4.2'],
+    hazards: [
+      {
+        kind: 'smallParts',
+        note: 'Balloons and bottle tops can choke, so race behind a gate from the little ones and send the cars home in school bags.',
+      },
+      { kind: 'sharp', note: 'Snip the points off the skewers before handing them out.' },
+    ],
+    allergens: [{ allergen: 'latex' }],
+    extensions: [
+      'Swap the engine for a paper sail and compare.',
+      'Measure the distance travelled on two, four and six breaths.',
+    ],
+  },
+];
