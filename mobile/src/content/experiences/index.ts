@@ -13,6 +13,7 @@ import { COOKING } from './interests/cooking';
 import { DINOSAURS_AND_SPACE } from './interests/dinosaursAndSpace';
 import { EARTH } from './interests/earth';
 import { GARDEN } from './interests/garden';
+import { MINIBEASTS } from './interests/minibeasts';
 import { MUSIC } from './interests/music';
 import { NUMBERS } from './interests/numbers';
 import { PRETEND } from './interests/pretend';
@@ -37,6 +38,7 @@ export const EXPERIENCES: readonly Experience[] = [
   ...DINOSAURS_AND_SPACE,
   ...EARTH,
   ...GARDEN,
+  ...MINIBEASTS,
   ...MUSIC,
   ...NUMBERS,
   ...PRETEND,

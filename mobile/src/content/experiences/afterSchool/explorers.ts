@@ -16,7 +16,7 @@ export const EXPLORERS: Entry[] = [
     materials: [
       'A field guide or bird identification app',
       'Paper on something firm, and a pencil',
-      'A timer',
+      'A wind-up timer',
     ],
     steps: [
       'Decide what counts, including whether flying over is in or out.',

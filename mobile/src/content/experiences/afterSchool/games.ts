@@ -13,7 +13,7 @@ export const GAMES: Entry[] = [
     mess: 'none',
     noPreparation: true,
     seasons: [],
-    materials: ['A tennis ball', 'Chalk', 'Paper and a pen for the rules'],
+    materials: ['A tennis ball', 'Chalk', 'Paper and a pencil for the rules'],
     steps: [
       'Ask the children to teach you how it is played at their school.',
       'Where their versions differ, have them settle on five rules and write them down.',

@@ -95,15 +95,15 @@ export const SCIENCE: Entry[] = [
     seasons: [],
     materials: [
       'A clear plastic container with straight sides and a flat base',
-      'A ruler and a permanent marker',
-      'An outdoor thermometer',
+      'A ruler that starts from zero at its very end',
+      'A garden thermometer with a dial',
       'An exercise book',
     ],
     steps: [
-      'Mark millimetres up the container and wedge it upright, clear of roofs and trees.',
+      'Have the children find a spot clear of roofs and trees, and wedge the container upright there.',
       'Read the temperature in the shade and estimate how much of the sky is cloud.',
       'Have each child write a prediction for tomorrow beside the official one.',
-      'Next visit, read the gauge, empty it and see who came closer.',
+      'Next visit, dip the ruler to read the millimetres, empty the gauge and see who came closer.',
     ],
     variations: {
       preschool: 'Their job is to look up and draw today’s sky in the book.',

@@ -15,7 +15,7 @@ export const STUDIO: Entry[] = [
     seasons: [],
     materials: [
       'Paper folded into six panels',
-      'Pencils and a black pen',
+      'Lead and coloured pencils',
       'A comic or two to borrow tricks from',
     ],
     steps: [

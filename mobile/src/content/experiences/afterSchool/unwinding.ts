@@ -120,7 +120,7 @@ export const UNWINDING: Entry[] = [
     ],
     steps: [
       'Greet each child by name and hold back every question about their day.',
-      'For ten minutes, ask nothing of them, and keep the little ones busy nearby.',
+      'Put out afternoon tea, then ask nothing of them for ten minutes while you keep the little ones busy nearby.',
       'Sit down within reach and doodle.',
       'If the mood is right, offer the best, worst and weirdest bits of your own day, and see who follows.',
     ],

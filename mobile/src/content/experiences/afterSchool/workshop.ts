@@ -18,7 +18,7 @@ export const WORKSHOP: Entry[] = [
       'Cardboard tubes and strips',
       'Sticky tape and scissors',
       'Two marbles',
-      'A timer',
+      'A clock with a second hand',
     ],
     steps: [
       'Prop the box on the table at a slant, so that its sides catch any strays.',

@@ -17,7 +17,7 @@ export const ANIMALS: Entry[] = [
       'Soft toy animals',
       'Hankies and face washers for wrapping sore paws',
       'Shoeboxes for beds',
-      'Kitchen scales',
+      'A shallow box to be the weighing table',
       'A notepad and pencil',
     ],
     steps: [
@@ -30,6 +30,7 @@ export const ANIMALS: Entry[] = [
       baby: 'Stroke a furry patient together, saying “gentle” as their hand moves.',
       toddler: 'Put them in charge of the ward, where every animal needs covering and patting.',
       preschool: 'Encourage them to question the owner and jot down a prescription.',
+      school: 'They can look up what a real pet of that kind needs and write a care sheet for its owner.',
     },
     intention: 'Children practise reading how another creature feels and responding with care.',
     questions: ['He cannot talk, so how will you find where it hurts?', 'What would help him feel braver?'],
@@ -39,7 +40,10 @@ export const ANIMALS: Entry[] = [
     ],
     tagIds: ['eylf-1.4', 'eylf-5.3', 'eylf-3.3', 'mtop-1.4'],
     hazards: [
-      { kind: 'other', note: 'Tug the eyes and noses of older toys, and retire any that are working loose.' },
+      {
+        kind: 'other',
+        note: 'Retire any toy whose eyes are working loose, and leave out real thermometers and scales, which hold button batteries.',
+      },
     ],
     allergens: [],
     extensions: [
@@ -76,6 +80,8 @@ export const ANIMALS: Entry[] = [
       toddler: 'Build three sides of a pen yourself and leave the last for them.',
       preschool:
         'Point out that every animal needs to reach the dam, and that the ute has to get through too.',
+      school:
+        'Give them exactly twelve blocks of fencing, and ask which shape of paddock holds the most sheep.',
     },
     intention: 'Children explore boundaries, inside and outside, and how much room a group needs.',
     questions: ['How did that goat get out again?', 'Who would be happy sharing a paddock?'],

@@ -49,7 +49,7 @@ export const COOKING: Entry[] = [
       {
         allergen: 'wheat',
         substitute:
-          'Use a cup of rice flour with half a teaspoon of bicarb soda and a teaspoon of cream of tartar.',
+          'Use a cup of rice flour with half a teaspoon of bicarb soda and a squeeze of lemon juice.',
       },
     ],
     extensions: [
@@ -156,8 +156,8 @@ export const COOKING: Entry[] = [
     ],
     allergens: [{ allergen: 'wheat' }],
     extensions: [
-      'Invite a family member to show how bread is made at their place.',
-      'Walk to a bakery and ask what time the baker gets up.',
+      'Invite a family member to show how they shape dough at their place.',
+      'Find out what time a baker has to get up, and why.',
     ],
   },
   {
@@ -197,6 +197,11 @@ export const COOKING: Entry[] = [
     lookFor: ['Pride in naming their contribution', 'Saying “our” about the soup'],
     tagIds: ['eylf-2.1', 'eylf-3.3', 'eylf-1.3', 'mtop-2.1'],
     hazards: [
+      { kind: 'water', note: 'Tip out the scrubbing dish before you turn to the stove.' },
+      {
+        kind: 'sharp',
+        note: 'Cut the pumpkin and potato at the bench, where no helping hand can dart under the blade.',
+      },
       { kind: 'heat', note: 'Ladle at the bench and test each bowl; the hot pot never comes to the table.' },
       {
         kind: 'smallParts',

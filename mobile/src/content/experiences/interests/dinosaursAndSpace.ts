@@ -13,7 +13,7 @@ export const DINOSAURS_AND_SPACE: Entry[] = [
     mess: 'some',
     noPreparation: false,
     seasons: [],
-    materials: ['A batch of playdough', 'Plastic dinosaurs with different feet', 'A rolling pin'],
+    materials: ['A batch of playdough', 'Large plastic dinosaurs with different feet', 'A rolling pin'],
     steps: [
       'Before the children arrive, walk two dinosaurs across a slab and stand all the suspects nearby.',
       'Let the detectives test feet against the prints.',
@@ -142,12 +142,12 @@ export const DINOSAURS_AND_SPACE: Entry[] = [
     seasons: [],
     materials: [
       'A box big enough to sit in, with a door and portholes cut out',
-      'Paper plates for dials',
-      'Chunky pencils and a glue stick',
+      'A plastic plate to steer with',
+      'Chunky pencils',
       'A shopping basket for supplies',
     ],
     steps: [
-      'Have the crew draw the controls and stick them wherever they like.',
+      'Have the crew draw dials and switches straight onto the walls, inside and out.',
       'Decide together what to pack for a long way from home.',
       'Count backwards on your fingers and rumble the box for lift-off.',
       'Climb out in slow motion, explore the lounge room moon, and get home for morning tea.',
@@ -186,7 +186,7 @@ export const DINOSAURS_AND_SPACE: Entry[] = [
     seasons: [],
     materials: [
       'A roasting tin filled with plain flour',
-      'Meteorites: a lemon, a potato and a big ball of foil',
+      'Meteorites: a lemon, a potato and a rolled-up sock',
       'A ruler',
       'A close-up picture of the moon',
     ],
@@ -203,7 +203,7 @@ export const DINOSAURS_AND_SPACE: Entry[] = [
     },
     intention:
       'Children use a model to explain something far away, linking height and weight to the size of a mark.',
-    questions: ['Why did the foil hardly leave a dent?', 'How is ours like the real moon?'],
+    questions: ['Why did the sock hardly leave a dent?', 'How is ours like the real moon?'],
     lookFor: ['Reaching higher to get a bigger result', 'Checking back against the picture'],
     tagIds: ['eylf-4.2', 'eylf-4.3', 'mtop-4.2'],
     hazards: [

@@ -32,8 +32,12 @@ export const EARTH: Entry[] = [
     tagIds: ['eylf-2.4', 'eylf-3.2', 'eylf-3.1', 'mtop-2.4'],
     hazards: [
       {
+        kind: 'smallParts',
+        note: 'Scraps of leaf, twigs and pods get raked up too, and a baby on the ground will find them.',
+      },
+      {
         kind: 'plants',
-        note: 'Know your trees: leave oleander and white cedar litter alone, and keep leaf pieces out of mouths.',
+        note: 'Know your trees, because the litter under oleander and white cedar is poisonous.',
       },
       { kind: 'animals', note: 'Make a new heap on the day, since old piles shelter spiders and snakes.' },
       { kind: 'sun', note: 'Autumn UV is often still 3 or above, so check it before leaving hats inside.' },

@@ -1,5 +1,7 @@
 import type { Entry } from '../entry';
 
+const WITHOUT_BIRDSEED = 'Use dry sand for the soft sound, and do not open the birdseed.';
+
 export const MUSIC: Entry[] = [
   {
     id: 'saucepan-band',
@@ -66,6 +68,7 @@ export const MUSIC: Entry[] = [
       'Small milk bottles with handles, washed and dried',
       'Uncooked rice',
       'Dry pasta',
+      'Birdseed',
       'A funnel and a scoop',
       'Strong tape',
     ],
@@ -91,11 +94,17 @@ export const MUSIC: Entry[] = [
       },
     ],
     allergens: [
+      { allergen: 'peanut', substitute: WITHOUT_BIRDSEED },
+      { allergen: 'treeNut', substitute: WITHOUT_BIRDSEED },
+      { allergen: 'sesame', substitute: WITHOUT_BIRDSEED },
       {
         allergen: 'dairy',
         substitute: 'Use bottles that have only ever held water, since washed milk bottles can keep traces.',
       },
-      { allergen: 'wheat', substitute: 'Swap the pasta for a spoonful of clean gravel.' },
+      {
+        allergen: 'wheat',
+        substitute: 'Leave out both the pasta and the birdseed, and add a spoonful of clean gravel.',
+      },
     ],
     extensions: [
       'Use the shakers as sound effects in a story.',
@@ -161,6 +170,8 @@ export const MUSIC: Entry[] = [
       baby: 'Bring an upturned bucket to their rug and trade taps, first yours and then theirs.',
       toddler: 'Put a word to each noise for them to repeat, like ting, donk and brrrp.',
       preschool: 'They can play something while your back is turned and see if you can find it.',
+      school:
+        'Ask them to find a low, a middle and a high note, and pick out a tune the little ones will know.',
     },
     intention: 'Children learn that what a thing is made of decides how it sounds.',
     questions: [

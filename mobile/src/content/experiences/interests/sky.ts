@@ -28,6 +28,7 @@ export const SKY: Entry[] = [
       baby: 'From your hip, they can hold a hand under a dripping leaf.',
       toddler: 'Hold both their hands as they work on getting two feet off the ground.',
       preschool: 'Float a leaf down a trickle and follow it to find where the water goes.',
+      school: 'They can scrape a canal between two puddles, after predicting which will drain into which.',
     },
     intention: 'Children see how rain changes a familiar place and take small physical risks in it.',
     questions: ['Why is there a puddle here but not over there?', 'What happened to your reflection?'],

@@ -141,7 +141,7 @@ export const THINGS_THAT_GO: Entry[] = [
     ],
     allergens: [],
     extensions: [
-      'Add bathroom scales as a weighbridge.',
+      'Act as the weighbridge, hefting each load and sending back any that is over the limit.',
       'Count the trucks that pass the house in five minutes.',
     ],
   },
@@ -220,6 +220,7 @@ export const THINGS_THAT_GO: Entry[] = [
       baby: 'On your lap, they can squeeze a washer dipped in plain water and pat a wet seat.',
       toddler: 'Name the pedals, tyres and handlebars as their cloth reaches each one.',
       preschool: 'They can greet customers, offer a quick or deluxe wash and check the finished job.',
+      school: 'Put them on roadworthy inspections, with a checklist they write themselves.',
     },
     intention:
       'Children care for equipment that everyone shares and follow a job through from dirty to done.',

@@ -120,13 +120,18 @@ export const WATER_AND_SEA: Entry[] = [
       baby: 'Held firmly on your knee, they can bat at the bobbing apple.',
       toddler: 'Let them push a floater to the bottom and feel it shove back.',
       preschool: 'Send them to find something big that will float and something little that will not.',
-      school: 'Hand over a sheet of foil to shape into a hull that holds the potato.',
+      school:
+        'Ask them to predict how much cargo the lunchbox will take, watching its waterline as they load.',
     },
     intention: 'Children commit to a prediction and discover that being surprised is the best part.',
     questions: ['They are both spoons, so why did only one go down?', 'How could you make the boat sink?'],
     lookFor: ['Voting differently from the others', 'Using an earlier result as a reason'],
     tagIds: ['eylf-4.2', 'eylf-1.2', 'eylf-5.1', 'mtop-4.2'],
     hazards: [
+      {
+        kind: 'other',
+        note: 'A bite of raw apple can choke a young child, so keep it moving round the circle and out of mouths.',
+      },
       {
         kind: 'water',
         note: 'A child can drown in a few centimetres; if you must step away, empty the tub first.',

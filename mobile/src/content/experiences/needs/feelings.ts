@@ -25,6 +25,7 @@ export const FEELINGS: Entry[] = [
       toddler: 'Stay with happy, sad and angry, adding a gesture they can use when words fail.',
       preschool:
         'Bring in finer words like disappointed, nervous and proud, and ask where in the body they feel each.',
+      school: 'Try showing two feelings at once, and talk about times when a face hides what is going on.',
     },
     intention:
       'Children gather words for feelings while they are calm, so the words are there when they are not.',
@@ -78,6 +79,7 @@ export const FEELINGS: Entry[] = [
     ],
     tagIds: ['eylf-3.3', 'eylf-3.1', 'mtop-3.3', 'mtop-3.1'],
     hazards: [
+      { kind: 'other', note: 'The mixture looks like a drink, so hold on to the cup yourself.' },
       { kind: 'falls', note: 'Spilt mixture makes paving slippery, so keep to the lawn.' },
       { kind: 'sun', note: 'Sit with the sun behind you, because children will be gazing upwards.' },
     ],

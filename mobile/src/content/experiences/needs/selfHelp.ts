@@ -1,7 +1,7 @@
 import type { Entry } from '../entry';
 
 const WITHOUT_BREAD =
-  'Build open sandwiches on cooled slices of roast sweet potato, and keep the bread off the table.';
+  'Pile the fillings on cooled slices of roast sweet potato, and keep the bread off the table.';
 
 export const SELF_HELP: Entry[] = [
   {
@@ -193,6 +193,10 @@ export const SELF_HELP: Entry[] = [
     lookFor: ['Turning their hands over to check', 'Going through the steps alone before lunch'],
     tagIds: ['eylf-3.3', 'eylf-1.2', 'eylf-4.3', 'mtop-3.3'],
     hazards: [
+      {
+        kind: 'other',
+        note: 'Some paints contain egg and some soaps contain milk or nut oils, so read both labels, and keep paint off eczema.',
+      },
       { kind: 'heat', note: 'Set the tap to cold yourself, because a mixer is easily bumped to hot.' },
       { kind: 'falls', note: 'Dry the step between children.' },
     ],

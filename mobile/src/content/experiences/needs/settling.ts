@@ -27,6 +27,8 @@ export const SETTLING: Entry[] = [
       baby: 'Stand their photo up at tummy time, and greet the faces warmly by name.',
       toddler: 'If it brings tears, hold them and agree that they miss Mum, instead of hurrying to distract.',
       preschool: 'Invite them to find something that is alike in their photo and a friend’s.',
+      school:
+        'A newcomer of this age may prefer to draw their people and pets, and to choose who gets to see.',
     },
     intention:
       'A child who is new or unsettled feels that their family is known here and has not disappeared.',
@@ -107,6 +109,8 @@ export const SETTLING: Entry[] = [
       baby: 'Carry them the way their family does, pausing under the same tree to watch the leaves.',
       toddler: 'Their comfort toy comes too, and there is still a free hand for the can.',
       preschool: 'After a few mornings, ask them to show another child how the round goes.',
+      school:
+        'Use the walk to show them where everything is kept, and to hear what they would like to do here.',
     },
     intention: 'A real job and a predictable path carry a child through the hardest minutes after drop-off.',
     questions: ['What has changed out here since last time?', 'Where do we go next?'],

@@ -79,7 +79,7 @@ export const TALKING: Entry[] = [
     hazards: [{ kind: 'sun', note: 'Make your listening stops under trees and eaves.' }],
     allergens: [],
     extensions: [
-      'Hide a ticking timer in the room and track it down.',
+      'Hide a wind-up timer in the room and track it down.',
       'Ask what sounds they notice at home, and mention it to the family if they often seem to miss quiet ones.',
     ],
   },
