@@ -47,7 +47,7 @@ export const MINIBEASTS: Entry[] = [
     hazards: [
       {
         kind: 'animals',
-        note: 'Snails and slugs can carry rat lungworm, so only you handle them, nothing goes near a mouth and everyone washes up.',
+        note: 'Snails and slugs can carry rat lungworm, so only you handle them, nothing goes near a mouth and everyone washes their hands.',
       },
       { kind: 'other', note: 'Do not collect anywhere that snail bait has been laid.' },
       { kind: 'sun', note: 'Deep shade suits both the snail and its audience.' },

@@ -116,7 +116,7 @@ export const SELF_HELP: Entry[] = [
       'Blunt spreaders and small tongs',
     ],
     steps: [
-      'Have everyone wash up and collect their own plate.',
+      'Have everyone wash their hands and collect their own plate.',
       'Make yours first, pushing the spread right out to the corners.',
       'Pass the fillings along and let each child take what they want, however odd the result.',
       'After eating, they scrape their plate and carry it to the sink.',
