@@ -1,0 +1,132 @@
+import chunk from 'lodash/chunk';
+import clamp from 'lodash/clamp';
+import minBy from 'lodash/minBy';
+import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
+
+import type { Box, Item } from '../page';
+import { together } from './boxes';
+import { drawing, NOTHING, type Flow } from './flow';
+import { aspectOf, type Picture } from './photo';
+import { column, narrowed, row } from './stacks';
+import { paragraph, type TextStyle } from './text';
+
+type GalleryStyle = {
+  /** The height to aim for, for up to six photos. */
+  height: number;
+  caption: TextStyle;
+  paint: (frame: Box, picture: Picture) => Item[];
+};
+
+/** A way to set some photos, with its height and each photo's area when it is one unit wide and uncropped. */
+type Arrangement = { height: number; areas: number[]; build: (unit: number, give: number) => Flow };
+
+const GAP = 8;
+const CAPTION_GAP = 4;
+/** How far a frame's height may differ from its photo's, which is how much gets cropped. */
+const MAX_CROP = 1.3;
+/** Fits a landscape page. */
+const MAX_HEIGHT = 400;
+
+/** Panoramas and tall screenshots are cropped to a shape that can sit beside others. */
+export function frameAspect(picture: Picture): number {
+  return clamp(aspectOf(picture), 0.66, 1.9);
+}
+
+function frame(picture: Picture, wanted: number, give: number, style: GalleryStyle): Flow {
+  const height = Math.min(wanted, MAX_HEIGHT);
+  return drawing(height, (box) => style.paint(box, picture), wanted * (1 + give) - height);
+}
+
+function captionOf(picture: Picture, style: GalleryStyle): Flow {
+  return paragraph(picture.caption ?? '', style.caption);
+}
+
+/** Every way to cut a list into rows, keeping its order. */
+function cuts(pictures: Picture[]): Picture[][][] {
+  if (pictures.length === 0) return [[]];
+  return pictures
+    .slice(0, 4)
+    .flatMap((_, last) =>
+      cuts(pictures.slice(last + 1)).map((rest) => [pictures.slice(0, last + 1), ...rest]),
+    );
+}
+
+function inRows(rows: Picture[][], style: GalleryStyle): Arrangement {
+  const heightOf = (pictures: Picture[]): number => 1 / sumBy(pictures, frameAspect);
+  const across = (pictures: Picture[], flowOf: (picture: Picture) => Flow): Flow =>
+    row(
+      pictures.map((picture) => ({ flow: flowOf(picture), share: frameAspect(picture) })),
+      GAP,
+    );
+  return {
+    height: sumBy(rows, heightOf),
+    areas: rows.flatMap((each) => each.map((picture) => frameAspect(picture) * heightOf(each) ** 2)),
+    build: (unit, give) => {
+      const strips = rows.map((each) => {
+        const frames = across(each, (picture) => frame(picture, heightOf(each) * unit, give, style));
+        return together(column([frames, across(each, (picture) => captionOf(picture, style))], CAPTION_GAP));
+      });
+      return column(strips, GAP);
+    },
+  };
+}
+
+/** One large photo with the others stacked beside it. */
+function featuring(first: Picture, others: Picture[], style: GalleryStyle): Arrangement {
+  const sideAspect = 1 / sumBy(others, (picture) => 1 / frameAspect(picture));
+  const height = 1 / (frameAspect(first) + sideAspect);
+  const side = sideAspect * height;
+  const cell = (picture: Picture, tall: number, give: number): Flow =>
+    together(column([frame(picture, tall, give, style), captionOf(picture, style)], CAPTION_GAP));
+  return {
+    height,
+    areas: [frameAspect(first) * height ** 2, ...others.map((picture) => side ** 2 / frameAspect(picture))],
+    build: (unit, give) => (width) => {
+      const stacked = column(
+        others.map((picture) => cell(picture, (side / frameAspect(picture)) * unit, give)),
+        GAP,
+      );
+      const beside = stacked((width - GAP) * side);
+      // The large photo stretches to end level with the stack, whose captions add to its height.
+      const large = cell(first, height * unit, (beside.height + beside.give) / (height * unit) - 1);
+      return together(
+        row(
+          [
+            { flow: large, share: 1 - side },
+            { flow: () => beside, share: side },
+          ],
+          GAP,
+        ),
+      )(width);
+    },
+  };
+}
+
+function arranged(pictures: Picture[], style: GalleryStyle): Flow {
+  const [first, ...others] = pictures;
+  const choices = cuts(pictures).map((rows) => inRows(rows, style));
+  if (first && (others.length === 2 || others.length === 3)) choices.push(featuring(first, others, style));
+  return (width) => {
+    const best = minBy(choices, ({ height, areas }) => {
+      const misfit = Math.abs(Math.log((height * width) / style.height));
+      const unevenness = Math.log(sum(areas) / areas.length / Math.min(...areas));
+      return misfit + 0.35 * unevenness;
+    });
+    if (!best) return NOTHING;
+    const used = Math.min(width, (style.height * MAX_CROP) / best.height);
+    const squeeze = Math.min(MAX_CROP, style.height / (best.height * used));
+    // A gallery just short of the margins looks like a mistake, so it is cropped a little more to reach them.
+    const flush = used > width * 0.85 ? width : used;
+    return narrowed(best.build(used * squeeze, MAX_CROP / squeeze - 1), flush)(width);
+  };
+}
+
+/** Photos in the arrangement that best suits their number and shapes, each with its caption under it. */
+export function gallery(pictures: Picture[], style: GalleryStyle): Flow {
+  const perGroup = Math.ceil(pictures.length / Math.ceil(pictures.length / 6));
+  return column(
+    chunk(pictures, perGroup).map((group) => arranged(group, style)),
+    GAP,
+  );
+}
