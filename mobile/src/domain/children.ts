@@ -4,7 +4,7 @@ import { fromDay, type Day } from './dates';
 import { ALLERGEN_NAMES } from './records/allergens';
 import type { Child } from './records/child';
 import type { AgeBand } from './records/experience';
-import { countOf } from './text';
+import { countOf, fold } from './text';
 
 export function fullName(child: Pick<Child, 'firstName' | 'lastName'>): string {
   return `${child.firstName} ${child.lastName}`.trim();
@@ -46,4 +46,12 @@ export function ageBandOf(child: Pick<Child, 'dob' | 'schoolFrom'>, on: Day): Ag
 export function healthLine(child: Pick<Child, 'allergens' | 'needs'>): string {
   const ticked = child.allergens.map((allergen) => ALLERGEN_NAMES[allergen]).join(', ');
   return [ticked, child.needs].filter(Boolean).join(' · ');
+}
+
+/** For her own screens: the first name, or the full name when two children share it. */
+export function distinctName(child: Child, among: readonly Child[]): string {
+  const shared = among.some(
+    (other) => other.id !== child.id && fold(other.firstName) === fold(child.firstName),
+  );
+  return shared ? fullName(child) : child.firstName;
 }

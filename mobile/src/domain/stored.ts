@@ -1,4 +1,5 @@
 import { FORMAT_VERSION, type CollectionName } from '@fairywren/common';
+import omit from 'lodash/omit';
 
 import type { Content } from './collections';
 
@@ -67,4 +68,21 @@ export function revise(
   return content
     ? { ...content, ...bookkeeping }
     : { ...bookkeeping, deletedAt: updatedAt, notBefore: writer.now + UNDO_MS };
+}
+
+const BOOKKEEPING = [
+  'format',
+  'createdAt',
+  'updatedAt',
+  'deviceId',
+  'revision',
+  'conflictOf',
+  'syncState',
+  'seen',
+  'attempts',
+  'notBefore',
+] satisfies (keyof (Stamp & SyncMarks))[];
+
+export function contentOf<C extends CollectionName>(record: Stored<C>): Content<C> {
+  return omit(record, BOOKKEEPING) as unknown as Content<C>;
 }

@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr';
+import truncate from 'lodash/truncate';
 
 /** The form in which typed text is compared: no case, Latin accents, curly apostrophes or stray spaces. */
 export function fold(text: string): string {
@@ -23,4 +24,15 @@ export function joinWords(words: readonly string[], conjunction = 'and'): string
 /** "1 photo", "2 photos". */
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString('en-AU')} ${count === 1 ? one : many}`;
+}
+
+/** The start of a text on one line, cut between words. */
+export function excerpt(text: string, length = 140): string {
+  return truncate(
+    text
+      .slice(0, length * 2)
+      .replace(/\s+/g, ' ')
+      .trim(),
+    { length, separator: ' ', omission: '…' },
+  );
 }

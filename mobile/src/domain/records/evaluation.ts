@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { shiftDay, today, type Day } from '../dates';
 import { newId } from '../ids';
 import { day, id, letGoOn, list, tagIds, text } from './fields';
+import type { Observation } from './observation';
 
 export const evaluationSchema = z
   .object({
@@ -27,16 +28,17 @@ export function isInPeriod(date: Day, period: Pick<Evaluation, 'periodStart' | '
   return date >= period.periodStart && date <= period.periodEnd;
 }
 
-/** A new evaluation covers the last four weeks. */
-export function blankEvaluation(childId: string): Evaluation {
+/** A new evaluation covers the last four weeks, and reaches back to the observation it starts from. */
+export function blankEvaluation(childId: string, from?: Observation): Evaluation {
+  const monthAgo = shiftDay(today(), -27);
   return {
     id: newId(),
     childId,
-    periodStart: shiftDay(today(), -27),
+    periodStart: from && from.date < monthAgo ? from.date : monthAgo,
     periodEnd: today(),
-    observationIds: [],
+    observationIds: from ? [from.id] : [],
     analysis: '',
-    tagIds: [],
+    tagIds: from?.tagIds ?? [],
     nextSteps: '',
   };
 }

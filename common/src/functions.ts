@@ -1,0 +1,2 @@
+/** Sydney. */
+export const FUNCTIONS_REGION = 'australia-southeast1';

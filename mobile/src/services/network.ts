@@ -1,0 +1,4 @@
+export type Network = {
+  /** Reports whether there is a connection, now and on each change. */
+  watch: (listener: (online: boolean) => void) => () => void;
+};

@@ -1,0 +1,33 @@
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+
+import type { EncodedPhoto } from '../photos';
+
+const FULL_PIXELS = 1600;
+const THUMBNAIL_PIXELS = 400;
+const JPEG = { format: SaveFormat.JPEG, compress: 0.75 };
+
+/** Writes bare, upright pixels, so the place where the photo was taken (her home) is left behind. */
+export async function encodePhoto(uri: string): Promise<EncodedPhoto> {
+  const held: { release: () => void }[] = [];
+
+  async function render(source: string | ImageRef, longestSide = Infinity): Promise<ImageRef> {
+    const context = ImageManipulator.manipulate(source);
+    held.push(context);
+    if (typeof source !== 'string' && Math.max(source.width, source.height) > longestSide) {
+      context.resize(source.width > source.height ? { width: longestSide } : { height: longestSide });
+    }
+    const image = await context.renderAsync();
+    held.push(image);
+    return image;
+  }
+
+  try {
+    // The size is read after decoding, since a sideways photo's file has width and height swapped.
+    const fullImage = await render(await render(uri), FULL_PIXELS);
+    const full = await fullImage.saveAsync(JPEG);
+    const thumbnail = await (await render(fullImage, THUMBNAIL_PIXELS)).saveAsync(JPEG);
+    return { width: full.width, height: full.height, uris: { full: full.uri, thumbnail: thumbnail.uri } };
+  } finally {
+    held.forEach((shared) => shared.release());
+  }
+}

@@ -1,0 +1,3 @@
+import type { Outputs } from '../outputs';
+
+export const phoneOutputs: Outputs = {};
