@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import type { Look } from '../theme/looks';
+import { RADIUS, SPACE } from '../theme/tokens';
+import { makeStyles } from '../theme/usePalette';
+import { IconDisc } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props = { label: string; look: Look; onPress: () => unknown; small?: boolean };
+
+/** A button in a `Grid`. */
+export function Tile({ label, look, onPress, small }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => onPress()} style={[styles.tile, small && styles.small]}>
+      <IconDisc {...look} size={small ? 38 : 48} />
+      <Text variant="caption" tone="secondary" centred>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingVertical: 14,
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  small: { gap: SPACE.xs, paddingVertical: 10 },
+}));

@@ -1,0 +1,7 @@
+import type { Preferences } from '../store/preferences';
+import { provided } from './provided';
+
+export const [PreferencesContext, usePreferences] = provided<{
+  preferences: Preferences;
+  prefer: (changes: Partial<Preferences>) => void;
+}>('Preferences');

@@ -1,0 +1,1 @@
+export type AccountRoutes = { Subscription: undefined; DeleteAccount: undefined };

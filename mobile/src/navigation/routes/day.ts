@@ -1,0 +1,1 @@
+export type DayRoutes = { ProgramWebs: undefined; ProgramWeb: { id: string } };

@@ -1,0 +1,1 @@
+export type IdeasRoutes = { Experience: { id: string }; Learning: { childId: string } };

@@ -1,0 +1,1 @@
+export type ReferenceRoutes = { Tags: undefined; References: undefined; Guide: undefined; Search: undefined };

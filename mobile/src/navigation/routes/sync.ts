@@ -1,0 +1,3 @@
+import type { RecordRef } from '../../domain/collections';
+
+export type SyncRoutes = { Conflict: RecordRef; SyncStatus: undefined };
