@@ -1,0 +1,3 @@
+import type { Outputs } from '../../mobile/src/services/outputs';
+
+export const browserOutputs: Outputs = {};

@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { createApp } from '../mobile/src';
+import { createServerServices } from '../mobile/src/services/firebase/serverServices';
+import { phoneServices } from '../mobile/src/services/phone/deviceServices';
+import { browserServices } from './browser/deviceServices';
+import { connectEmulators } from './emulators/connect';
+import { StandInPanel } from './panel/StandInPanel';
+import { withStandIns } from './standIns/withStandIns';
+
+const inBrowser = Platform.OS === 'web';
+const firebase = connectEmulators(inBrowser);
+const services = withStandIns(
+  { ...(inBrowser ? browserServices : phoneServices), ...createServerServices(firebase) },
+  firebase,
+);
+const App = createApp(services);
+
+registerRootComponent(() => createElement(StandInPanel, { services }, createElement(App)));

@@ -1,0 +1,1 @@
+export { createApp, NotConfigured } from './app/createApp';

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+
+import { RowGroup } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Grid, Stack } from '../../components/Stack';
+import { useGo } from '../../hooks/useGo';
+import { useAppSelector } from '../../hooks/useRecords';
+import { useWide } from '../../hooks/useWide';
+import { selectActiveChildren, selectChildren, selectProfile } from '../../store/people';
+import { LOOKS } from '../../theme/looks';
+import { TodayPanel } from '../day/TodayPanel';
+import { ChildRow } from './ChildRow';
+import { HomeNotices } from './HomeNotices';
+import { Shortcuts } from './Shortcuts';
+
+function Children(): ReactNode {
+  const go = useGo();
+  const children = useAppSelector(selectActiveChildren);
+  const everHadAny = useAppSelector((state) => selectChildren(state).length > 0);
+  const add = { icon: 'add', onPress: () => go.edit('ChildEditor', {}) } as const;
+
+  if (children.length === 0) {
+    return (
+      <Section title="Children">
+        <EmptyState
+          look={LOOKS.children}
+          title={everHadAny ? 'Everyone is archived' : 'Welcome to Fairywren'}
+          text={
+            everHadAny
+              ? 'Archived children are in Settings, with all their records.'
+              : 'Start with the children in your care. A first name and a date of birth are all it takes.'
+          }
+          action={{ ...add, label: everHadAny ? 'Add child' : 'Add your first child' }}
+        />
+      </Section>
+    );
+  }
+  return (
+    <Section title="Children" action={{ ...add, label: 'Add child' }}>
+      <RowGroup>
+        {children.map((child) => (
+          <ChildRow key={child.id} child={child} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const wide = useWide();
+  const serviceName = useAppSelector((state) => selectProfile(state).serviceName);
+  const go = useGo();
+  return (
+    <Screen wide>
+      <Header
+        title={serviceName || 'Home'}
+        actions={[{ label: 'Search', icon: 'search', onPress: () => go.to('Search') }]}
+      />
+      <HomeNotices />
+      {wide ? (
+        <Grid columns={2} gap="xl">
+          <Children />
+          <Stack gap="l">
+            <TodayPanel />
+            <Shortcuts />
+          </Stack>
+        </Grid>
+      ) : (
+        <>
+          <TodayPanel />
+          <Children />
+          <Shortcuts />
+        </>
+      )}
+    </Screen>
+  );
+}
