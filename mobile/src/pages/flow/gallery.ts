@@ -24,7 +24,7 @@ type Arrangement = { height: number; areas: number[]; build: (unit: number, give
 const GAP = 8;
 const CAPTION_GAP = 4;
 /** How far a frame's height may differ from its photo's, which is how much gets cropped. */
-const MAX_CROP = 1.3;
+export const MAX_CROP = 1.25;
 /** Fits a landscape page. */
 const MAX_HEIGHT = 400;
 

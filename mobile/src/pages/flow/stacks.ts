@@ -112,6 +112,19 @@ export function row(entries: (Cell | MaybeFlow)[], gap = 0): Flow {
   };
 }
 
+/** Side by side, unless one is empty or they are so unequal that they read better one under another. */
+export function beside(cells: Cell[], gap: number, tolerance = 1.5): Flow {
+  return (width) => {
+    const present = cells.filter(({ flow }) => !isNothing(flow(width)));
+    const stacked = column(
+      present.map(({ flow }) => flow),
+      gap,
+    )(width);
+    const abreast = row(present, gap)(width);
+    return present.length > 1 && abreast.height <= stacked.height * tolerance ? abreast : stacked;
+  };
+}
+
 /** No wider than the limit, in the middle of the width. */
 export function narrowed(flow: Flow, limit: number): Flow {
   return (width) => abreast([{ piece: flow(Math.min(width, limit)), left: Math.max(0, width - limit) / 2 }]);

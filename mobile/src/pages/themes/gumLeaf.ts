@@ -37,17 +37,18 @@ function leaf(index: number, bend: number): Art {
 }
 
 const GUMNUT: Art = [
-  ...stroked('M0 0L0 -11', BARK, 1.5),
+  ...stroked('M0 0L0 -17', BARK, 1.5),
   ...filled(
-    'M0 -9C7 -9 10 -16 8 -22C7 -24 6 -25 6 -28L-6 -28C-6 -25 -7 -24 -8 -22C-10 -16 -7 -9 0 -9Z',
-    '#B08760',
+    'M0 -15C7 -15 10 -22 8 -28C7 -30 6 -31 6 -34L-6 -34C-6 -31 -7 -30 -8 -28C-10 -22 -7 -15 0 -15Z',
+    '#BC9468',
   ),
-  ...filled(oval(0, -28, 6.8, 3), '#D6B78F'),
-  ...filled(oval(0, -28, 4.6, 1.7), '#5E402C'),
+  ...filled('M0 -15C7 -15 10 -22 8 -28C7 -30 6 -31 6 -34L3 -34C4 -29 7 -21 0 -15Z', '#9A734D'),
+  ...filled(oval(0, -34, 6.8, 3), '#DEC39E'),
+  ...filled(oval(0, -34, 4.6, 1.7), '#5E402C'),
 ];
 
 function gumnuts(): Art {
-  return repeated(3, (index) => placed(GUMNUT, { turn: (index - 1) * 52, scale: index === 1 ? 1.1 : 0.92 }));
+  return repeated(3, (index) => placed(GUMNUT, { turn: (index - 1) * 50, scale: index === 1 ? 1.02 : 0.84 }));
 }
 
 /** A flowering gum's fringe of stamens, opening upwards from its cup. */
@@ -87,7 +88,7 @@ function ornaments(): Ornaments {
       ...placed(branch(98, 6, 6, 0.62, 1), { x: 6, y: 4, turn: -6, mirror: true }),
       ...placed(branch(72, -10, 5, 0.6, 3), { x: -4, y: -6, turn: 104 }),
       ...placed(branch(72, 16, 5, 0.66), { x: 4, y: -4, turn: -32, mirror: true }),
-      ...placed(gumnuts(), { x: -66, y: 18, turn: 205, scale: 0.8 }),
+      ...placed(gumnuts(), { x: -74, y: 14, turn: 212, scale: 0.8 }),
       ...placed(blossom(), { x: -22, y: 30, turn: 195, scale: 0.95 }),
       ...placed(blossom(), { x: -18, y: 18, turn: 262, scale: 0.8 }),
     ],
@@ -113,7 +114,7 @@ function ornaments(): Ornaments {
       mirrored(
         [
           ...placed(branch(56, 10, 5, 0.46, 2), { x: -6, y: -2, turn: -22 }),
-          ...placed(gumnuts(), { x: 16, y: -10, turn: 25, scale: 0.7 }),
+          ...placed(gumnuts(), { x: 18, y: -10, turn: 15, scale: 0.7 }),
         ],
         width,
       ),
@@ -125,9 +126,9 @@ function ornaments(): Ornaments {
     wreath: [
       ...stroked(oval(0, 0, 95), BARK, 1.25),
       ...[0, 1, 2, 3, 4, 5, 6, 7].flatMap((index) =>
-        placed(placed(branch(58, 17, 5, 0.42, index), { y: -98 }), { turn: index * 45 }),
+        placed(placed(branch(58, 17, 7, 0.44, index), { y: -98 }), { turn: index * 45 }),
       ),
-      ...ring(3, 90, () => placed(gumnuts(), { scale: 0.72 })),
+      ...ring(3, 88, () => placed(gumnuts(), { scale: 0.72 })),
       ...ring(3, 87, () => placed(blossom(), { scale: 0.85 }), 60),
     ],
     emblem: [...placed(branch(62, -3, 4, 0.26, 1), { x: -40, y: 37 }), ...WREN],

@@ -12,7 +12,7 @@ const PENCIL = '#777777';
 function flower(): Art {
   return [
     ...ring(10, 4, () => filled('M0 0C-5 -6 -4 -13 0 -19C4 -13 5 -6 0 0Z', WHITE)),
-    ...filled(oval(0, 0, 5.5), WHITE),
+    { path: oval(0, 0, 5.5), fill: WHITE, stroke: INK },
     ...ring(5, 2.5, () => stroked('M0 0L0.3 0', INK, 1)),
   ];
 }

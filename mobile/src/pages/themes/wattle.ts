@@ -71,7 +71,7 @@ function ornaments(): Ornaments {
   return {
     corner: [
       ...placed(bough(148), { x: 6, y: 2, turn: -7, mirror: true }),
-      ...placed(bough(118), { x: -8, y: -8, turn: 98 }),
+      ...placed(bough(112), { x: -6, y: -8, turn: 94 }),
       ...placed(spray(118, 10), { x: 2, y: -2, turn: -36, mirror: true }),
     ],
     garland: memoize((width) => {
@@ -83,7 +83,7 @@ function ornaments(): Ornaments {
     }),
     ground: memoize((width) => [
       ...filled(`M0 0L0 -7L${width} -7L${width} 0Z`, '#F9D95B'),
-      ...mirrored(placed(bough(92), { x: -6, y: -2, turn: -26 }), width),
+      ...mirrored(placed(bough(110), { x: -6, y: -4, turn: -13, scale: 0.85 }), width),
     ]),
     sprig: [...mirrored(posy), ...puff(1, 0, 6)],
     wreath: [

@@ -1,0 +1,74 @@
+import { memo, useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { layersOf, WHITE, type Page } from '../../pages/page';
+import { usePageFonts } from '../../services/pageFonts';
+import type { PhotoSize } from '../../services/photos';
+import { LineView, PhotoFrame, placement, ShapeLayer } from './pageLayers';
+
+type Props = {
+  page: Page;
+  /** The height follows from the page's shape. */
+  width: number;
+  photos?: PhotoSize;
+  onPressPart?: (part: string) => void;
+  /** Called when the fonts and photos have been drawn, so that the view can be captured. */
+  onReady?: () => void;
+};
+
+/** Draws a page exactly as it prints. */
+export const PageView = memo(function PageView({
+  page,
+  width,
+  photos: size = 'full',
+  onPressPart,
+  onReady,
+}: Props): ReactNode {
+  const scale = width / page.width;
+  const { back, photos, front, lines, regions } = layersOf(page);
+  const hasFonts = usePageFonts();
+  const [settledIds, setSettledIds] = useState<string[]>([]);
+  const settle = useCallback((photoId: string) => setSettledIds((ids) => [...ids, photoId]), []);
+
+  const isReady = hasFonts && photos.every((photo) => settledIds.includes(photo.photoId));
+  const announce = useEffectEvent(() => onReady?.());
+  useEffect(() => {
+    if (isReady) announce();
+  }, [isReady]);
+
+  return (
+    <View style={[styles.paper, { width, height: page.height * scale }]}>
+      {/* A thumbnail is only a picture of a page: whatever holds it gives it a name. */}
+      <View style={styles.drawing} aria-hidden={size === 'thumbnail'}>
+        <ShapeLayer shapes={back} width={page.width} height={page.height} />
+        {photos.map((photo, index) => (
+          <PhotoFrame
+            key={`${index} ${photo.photoId}`}
+            photo={photo}
+            scale={scale}
+            size={size}
+            onSettled={onReady && settle}
+          />
+        ))}
+        {front.length > 0 && <ShapeLayer shapes={front} width={page.width} height={page.height} />}
+        {hasFonts && lines.map((line, index) => <LineView key={index} line={line} scale={scale} />)}
+      </View>
+      {onPressPart &&
+        regions.map((region, index) => (
+          <Pressable
+            key={index}
+            role="button"
+            aria-label={`Edit ${region.name}`}
+            onPress={() => onPressPart(region.part)}
+            style={({ pressed }) => [placement(region, scale), pressed && styles.pressed]}
+          />
+        ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  paper: { backgroundColor: WHITE, overflow: 'hidden' },
+  drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  pressed: { backgroundColor: '#6547E826', borderRadius: 6 },
+});

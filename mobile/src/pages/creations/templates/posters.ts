@@ -1,0 +1,175 @@
+import zip from 'lodash/zip';
+
+import { backed, card, middle, padded, together } from '../../flow/boxes';
+import { drawing, type Flow } from '../../flow/flow';
+import { column, row } from '../../flow/stacks';
+import { chips, headline, paragraph, textWidth } from '../../flow/text';
+import { WHITE } from '../../page';
+import { centreOf, circle, rule } from '../../shapes';
+import { filled, star } from '../../themes/art';
+import { swatchAt } from '../../themes/theme';
+import { itemsOf, takeAll, type Section } from '../content';
+import { ribbon, spread, title } from '../elements';
+import { centred, type Kit, type Sheet } from '../kit';
+import { artIn, flourish, lineUp, sprig } from '../pictures';
+import { clock, heart, rainbow } from '../props';
+import { sectionFlows } from '../sections';
+import { stepCards } from '../stepCards';
+
+function isSparse(kit: Kit): boolean {
+  return kit.sections.flatMap(itemsOf).length < 5;
+}
+
+function notice(plain: Kit): Flow {
+  const kit = centred(plain);
+  const strong = {
+    ...kit.text.body,
+    font: kit.theme.fonts.strong,
+    size: Math.max(11, kit.size * 0.85),
+    colour: kit.main.deep,
+  };
+  const draw = {
+    heading: ({ text }: Section) =>
+      together(ribbon(text, { ...kit.text.heading, size: kit.size * 1.05 }, kit.second)),
+    list: (section: Section) => chips(itemsOf(section), strong, { fill: kit.main.soft }),
+  };
+  return spread(kit, [
+    title(kit, kit.grow(44, 92), kit.title.length > 12 ? 2.4 : 1),
+    flourish(kit),
+    ...sectionFlows(kit, kit.sections, { draw }),
+  ]);
+}
+
+function welcome(plain: Kit): Flow {
+  const kit = centred(plain);
+  const emblem = drawing(kit.grow(56, 96), (box) => artIn(box, kit.ornaments.emblem, 50), 70);
+  const doorway = column(
+    [
+      emblem,
+      title(kit, kit.grow(44, 70)),
+      headline(kit.serviceName, { ...kit.text.label, size: kit.grow(13, 19) }, 48),
+    ],
+    6,
+    { middle: true, loose: 16 },
+  );
+  return spread(kit, [
+    together(backed(doorway, [84, 82, 12], (box) => rainbow(box, kit.theme, 16))),
+    ...sectionFlows(kit, kit.sections, { open: true }),
+    kit.children.length > 0 ? lineUp(kit, kit.grow(52, 104)) : sprig(kit, 48),
+  ]);
+}
+
+const CLOCK_TIME = String.raw`\d{1,2}(?:[:.]\d\d)?(?: ?[ap]\.?m\b\.?)?`;
+const STARTS_WITH_TIME = new RegExp(
+  String.raw`^(${CLOCK_TIME}(?: ?(?:-|–|to) ?${CLOCK_TIME})?)[ :,–-]+(\D.*)$`,
+  'i',
+);
+
+/** Splits "9.30am - Morning tea" into its time and the rest. A bare number, as in "3 stories", is no time. */
+function readTime(item: string): { time: string; words: string } {
+  const [, time = '', words = ''] = STARTS_WITH_TIME.exec(item) ?? [];
+  return /\D/.test(time) ? { time, words } : { time: '', words: item };
+}
+
+function timeline(kit: Kit, section: Section): Flow {
+  const entries = itemsOf(section).map(readTime);
+  const dial = kit.size * 2.7;
+  const timeStyle = { ...kit.text.heading, size: kit.size };
+  const timeWidth = Math.min(150, Math.max(...entries.map(({ time }) => textWidth(time, timeStyle) + 1)));
+  const stops = entries.map(({ time, words }, index) => {
+    const swatch = swatchAt(kit.theme, index);
+    const [, hours, minutes = 0] = /^(\d+)(?:[:.](\d\d))?/.exec(time) ?? [];
+    const art = time ? clock(Number(hours), Number(minutes), swatch) : filled(star(17), swatch.bright);
+    const when = time !== '' && {
+      flow: middle(paragraph(time, { ...timeStyle, colour: swatch.deep })),
+      width: timeWidth,
+    };
+    const what = row([when, middle(paragraph(words, { ...kit.text.body, spacing: 1.2 }))], kit.size * 0.8);
+    const face = middle(drawing(dial, (box) => artIn(box, art, 20)));
+    return together(
+      row([{ flow: face, width: dial }, card(what, [4, 16], { fill: swatch.soft }, kit.theme.radius)], 12),
+    );
+  });
+  return backed(column(stops, kit.size * 0.45, { loose: 14 }), 0, ({ x, y, height }) => [
+    rule(x + dial / 2, y + dial / 2, 0, height - dial, { stroke: kit.theme.line, strokeWidth: 2 }),
+  ]);
+}
+
+function routine(kit: Kit): Flow {
+  const draw = (section: Section): Flow => timeline(kit, section);
+  return spread(kit, [
+    title(centred(kit), kit.grow(40, 66), 1.4),
+    ...sectionFlows(centred(kit), kit.sections, { draw: { list: draw, steps: draw } }),
+    isSparse(kit) && flourish(kit),
+  ]);
+}
+
+function pictureSteps(plain: Kit): Flow {
+  const kit = centred(plain);
+  const [stepped, rest] = takeAll(kit.sections, 'steps', 'list', 'photos');
+  const words = stepped.flatMap((section) =>
+    section.text ? itemsOf(section).map((text) => ({ part: section.id, text })) : [],
+  );
+  const steps = zip(
+    stepped.flatMap((section) => section.shots),
+    words,
+  ).map(([shot, each]) => ({ shot, words: each }));
+  return spread(kit, [
+    column([title(kit, kit.grow(36, 60), 1.6), sprig(kit, kit.grow(26, 40))], 2),
+    stepCards(kit, steps),
+    ...sectionFlows(kit, rest),
+    isSparse(kit) && flourish(kit),
+  ]);
+}
+
+function promises(kit: Kit, section: Section): Flow {
+  const strips = itemsOf(section).map((item, index) => {
+    const { soft, bright, deep } = swatchAt(kit.theme, index);
+    const size = kit.size * 1.5;
+    const mark = middle(drawing(size, (box) => artIn(box, heart(bright), 10)));
+    const words = middle(paragraph(item, { ...kit.text.hand, colour: deep, spacing: 1.1, balanced: true }));
+    const strip = card(
+      row([{ flow: mark, width: size }, words], 12),
+      [kit.size * 0.55, 18],
+      { fill: soft },
+      kit.size * 1.4,
+    );
+    return together(padded(strip, index % 2 ? [0, 0, 0, 26] : [0, 26, 0, 0]));
+  });
+  return column(strips, kit.size * 0.45, { loose: 12 });
+}
+
+function agreements(kit: Kit): Flow {
+  const middled = centred(kit);
+  const draw = (section: Section): Flow => promises(kit, section);
+  const thumbprint = (_child: unknown, index: number, size: number): Flow =>
+    drawing(size, (box) => [
+      circle(...centreOf(box), size / 2 - 1, {
+        fill: WHITE,
+        stroke: swatchAt(kit.theme, index).bright,
+        strokeWidth: 1.5,
+        dash: '4 4',
+      }),
+    ]);
+  const marks = column(
+    [
+      paragraph('We all agree, and here are our marks', middled.text.label),
+      lineUp(kit, kit.grow(46, 58), thumbprint),
+    ],
+    8,
+  );
+  return spread(kit, [
+    title(middled, kit.grow(40, 62), 1.6),
+    ...sectionFlows(middled, kit.sections, { draw: { list: draw, steps: draw } }),
+    isSparse(kit) && flourish(kit),
+    kit.children.length > 0 && together(marks),
+  ]);
+}
+
+export const POSTERS = {
+  'poster-notice': { frame: 'garland', largestText: 26, compose: notice },
+  'poster-welcome': { frame: 'quiet', largestText: 23, compose: welcome },
+  'poster-routine': { frame: 'garland', largestText: 26, compose: routine },
+  'poster-steps': { frame: 'quiet', largestText: 26, compose: pictureSteps },
+  'poster-agreements': { frame: 'garland', largestText: 24, compose: agreements },
+} satisfies Record<string, Sheet>;
