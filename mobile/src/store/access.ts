@@ -1,16 +1,52 @@
-import type { Entitlement } from '@fairywren/common';
-import { createSlice } from '@reduxjs/toolkit';
+import { accessEndsAt, type Entitlement } from '@fairywren/common';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 
-type AccessState = { entitlement: Entitlement | null };
+type AccessState = {
+  /** The server's last word: null for an account that has none, and absent until this device has heard. */
+  entitlement?: Entitlement | null;
+  /** An expired entitlement no longer says which it was. */
+  wasTrial: boolean;
+  /** The time that access is judged by. Only the server can move it back. */
+  now: number;
+  /** What to add to the device's clock to get that time. */
+  clockOffset: number;
+};
+
+export type Standing = 'unknown' | 'none' | 'trial' | 'active' | 'grace' | 'ended';
 
 const slice = createSlice({
   name: 'access',
-  initialState: (): AccessState => ({ entitlement: null }),
-  reducers: {},
+  initialState: (): AccessState => ({ wasTrial: false, now: 0, clockOffset: 0 }),
+  reducers: {
+    entitlementHeard(state, { payload }: PayloadAction<Entitlement | null>): void {
+      if (!isEqual(state.entitlement, payload)) state.entitlement = payload;
+      if (payload?.status !== 'expired') state.wasTrial = payload?.status === 'trial';
+    },
+    /** If the device's clock has been set back, time carries on from where it had reached. */
+    clockRead(state, { payload }: PayloadAction<{ deviceTime: number; serverTime?: number }>): void {
+      state.now = payload.serverTime ?? Math.max(state.now, payload.deviceTime + state.clockOffset);
+      state.clockOffset = state.now - payload.deviceTime;
+    },
+  },
 });
 
 export const accessReducer = slice.reducer;
+export const { entitlementHeard, clockRead } = slice.actions;
 
-export function selectCanEdit(state: { access: AccessState }): boolean {
-  return state.access.entitlement?.status !== 'expired';
+type State = { access: AccessState };
+
+export function selectEntitlement(state: State): AccessState['entitlement'] {
+  return state.access.entitlement;
+}
+
+export function selectStanding({ access: { entitlement, now } }: State): Standing {
+  if (entitlement === undefined) return 'unknown';
+  if (entitlement === null) return 'none';
+  if (entitlement.status === 'expired' || now >= accessEndsAt(entitlement)) return 'ended';
+  return now < entitlement.expiresAt ? entitlement.status : 'grace';
+}
+
+export function selectCanEdit(state: State): boolean {
+  return selectStanding(state) !== 'ended';
 }
