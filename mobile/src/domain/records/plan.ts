@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { newId } from '../ids';
 import { childIds, day, id, letGoOn, list, requiredText, tagIds, text } from './fields';
 
+export const MAX_STEPS = 40;
+
 /** Why a plan exists, as a link to its source. The sentence is made when it is shown. */
 const reasonSchema = z.object({
   kind: z.enum(['observation', 'interest', 'goal', 'evaluation', 'suggestion']),
@@ -17,7 +19,7 @@ export const planSchema = z
     title: requiredText('line', 'Give the plan a title'),
     kind: z.enum(['interest', 'need']),
     rationale: text('note'),
-    experiences: list(text('note'), 30),
+    experiences: list(text('note'), MAX_STEPS),
     resources: text('note'),
     plannedDate: day.optional(),
     slotId: id.optional(),
@@ -40,6 +42,13 @@ export const planSchema = z
 
 export type Plan = z.infer<typeof planSchema>;
 export type Reason = z.infer<typeof reasonSchema>;
+
+export const KIND_NAMES: Record<Plan['kind'], string> = { interest: 'Interest', need: 'Need' };
+export const STATUS_NAMES: Record<Plan['status'], string> = {
+  planned: 'Planned',
+  done: 'Done',
+  evaluated: 'Evaluated',
+};
 
 export function blankPlan(): Plan {
   return {

@@ -1,13 +1,15 @@
 import type { Day } from '../../domain/dates';
+import type { PlanStart } from '../../domain/planning/startPlan';
 
 export type PlanningTabParams = { monday?: Day } | undefined;
 
-export type PlanSource =
-  | { kind: 'observation' | 'evaluation' | 'experience' | 'plan'; id: string }
-  | { kind: 'interest' | 'goal'; id: string; childId: string }
-  | { kind: 'suggestion'; id: string; weekId: string };
-
 export type PlanningRoutes = {
   Plan: { id: string };
-  PlanEditor: { id?: string; from?: PlanSource; childIds?: string[]; date?: Day; slotId?: string };
+  PlanEditor: { id?: string } & PlanStart;
+  /** `overPlan` says that the plan's own screen is underneath, to go back to. */
+  EvaluatePlan: { id: string; overPlan?: boolean };
+  FillWeek: { monday: Day };
+  WeekNotes: { monday: Day };
+  WeekLayout: undefined;
+  CoordinatorPack: undefined;
 };

@@ -1,0 +1,95 @@
+import range from 'lodash/range';
+
+import { distinctName, isSchoolAge } from '../children';
+import { mondayOf, shiftDay, weekdayOf, type Day, type Weekday } from '../dates';
+import type { Child } from '../records/child';
+import type { Experience } from '../records/experience';
+import type { Plan } from '../records/plan';
+import type { Profile } from '../records/profile';
+import { joinWords } from '../text';
+
+/** What planning needs to know of her service. */
+export type Calendar = Pick<Profile, 'slots' | 'workingDays'> & {
+  today: Day;
+  children: readonly Child[];
+  presentOn: (day: Day) => Child[];
+  experienceOf: (id: string | undefined) => Experience | undefined;
+};
+
+export type Slot = Profile['slots'][number];
+
+const AFTER_SCHOOL = 'after-school';
+
+/** Where a plan shows when it has no part of the day, or she has removed the one it had. */
+export const ANY_TIME: Slot = { id: 'any', name: 'Any time' };
+
+export function daysFrom(first: Day, count: number): Day[] {
+  return range(count).map((offset) => shiftDay(first, offset));
+}
+
+/** This week or, on a weekend when her work is done, the coming one. */
+export function openingMonday(today: Day, workingDays: readonly Weekday[]): Day {
+  const weekday = weekdayOf(today);
+  const finished = weekday >= 6 && workingDays.every((worked) => worked < weekday);
+  return shiftDay(mondayOf(today), finished ? 7 : 0);
+}
+
+/** The days of a week that she works, and any other that has a plan. */
+export function workedDays(
+  monday: Day,
+  plans: readonly Plan[],
+  { workingDays }: Pick<Calendar, 'workingDays'>,
+): Day[] {
+  return daysFrom(monday, 7).filter(
+    (day) => workingDays.includes(weekdayOf(day)) || plans.some(({ plannedDate }) => plannedDate === day),
+  );
+}
+
+/** The first of these days that she works when all of the children come, or failing that any of them. */
+export function dayInCare(
+  childIds: readonly string[],
+  among: readonly Day[],
+  calendar: Calendar,
+): Day | undefined {
+  const days = among.filter((day) => calendar.workingDays.includes(weekdayOf(day)));
+  const comes = (day: Day) => (childId: string) => calendar.presentOn(day).some(({ id }) => id === childId);
+  return (
+    days.find((day) => childIds.every(comes(day))) ?? days.find((day) => childIds.some(comes(day))) ?? days[0]
+  );
+}
+
+/** The children's next day with her, after today and after the given day. */
+export function nextDayInCare(childIds: readonly string[], calendar: Calendar, after = calendar.today): Day {
+  const first = shiftDay(after > calendar.today ? after : calendar.today, 1);
+  return dayInCare(childIds, daysFrom(first, 7), calendar) ?? first;
+}
+
+export function namesOf(some: readonly Child[], { children }: Pick<Calendar, 'children'>): string {
+  return joinWords(some.map((child) => distinctName(child, children)));
+}
+
+export function childrenOf(childIds: readonly string[], { children }: Pick<Calendar, 'children'>): Child[] {
+  return children.filter(({ id }) => childIds.includes(id));
+}
+
+/** Who a part of the day is for: the school children after school, and the little ones until then. */
+export function groupIn(slotId: string | undefined, day: Day, calendar: Calendar): Child[] {
+  const present = calendar.presentOn(day);
+  const group = present.filter((child) => isSchoolAge(child, day) === (slotId === AFTER_SCHOOL));
+  return slotId && group.length > 0 ? group : present;
+}
+
+/** After school for school children alone, otherwise the wanted part of the day if she still has it. */
+export function slotFor(
+  children: readonly Child[],
+  day: Day,
+  wanted: string | undefined,
+  { slots }: Calendar,
+): string | undefined {
+  const allAtSchool = children.length > 0 && children.every((child) => isSchoolAge(child, day));
+  return [allAtSchool ? AFTER_SCHOOL : wanted, wanted].find((id) => slots.some((slot) => slot.id === id));
+}
+
+export function slotOf(slotId: string | undefined, slots: readonly Slot[]): Slot {
+  return slots.find(({ id }) => id === slotId) ?? ANY_TIME;
+}

@@ -1,0 +1,32 @@
+import type { Plan } from '../records/plan';
+import type { Calendar } from './calendar';
+
+/** Each answer to "How did it go?" writes the first sentence of the follow-up note. */
+export const VERDICTS = [
+  { label: 'Loved it', value: 'It held their attention and they wanted more.' },
+  { label: 'Went well', value: 'It went well, much as I had planned.' },
+  { label: 'Took a new turn', value: 'The play went in a direction of its own.' },
+  { label: 'Didn’t catch on', value: 'It did not catch on this time.' },
+] as const;
+
+/** The note with this verdict in place of any other, and her own words kept. */
+export function withVerdict(note: string, sentence: string): string {
+  const own = VERDICTS.reduce((text, { value }) => text.replace(value, ''), note).trim();
+  return `${sentence} ${own}`;
+}
+
+/** What evaluating starts from: its children who were there, on a day that is not in the future. */
+export function asEvaluated(plan: Plan, calendar: Calendar): Plan {
+  if (plan.status === 'evaluated') return plan;
+  const plannedDate =
+    plan.plannedDate && plan.plannedDate < calendar.today ? plan.plannedDate : calendar.today;
+  const present = calendar.presentOn(plannedDate);
+  const there = plan.childIds.filter((childId) => present.some(({ id }) => id === childId));
+  const assumed = (there.length > 0 ? there : plan.childIds).map((childId) => ({ childId, note: '' }));
+  return {
+    ...plan,
+    plannedDate,
+    status: 'evaluated',
+    participants: plan.participants.length > 0 ? plan.participants : assumed,
+  };
+}

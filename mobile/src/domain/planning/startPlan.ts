@@ -1,0 +1,167 @@
+import compact from 'lodash/compact';
+import difference from 'lodash/difference';
+import union from 'lodash/union';
+
+import { ageBandOf } from '../children';
+import type { Day } from '../dates';
+import type { Child } from '../records/child';
+import { AGE_BANDS, type AgeBand, type Experience } from '../records/experience';
+import { blankPlan, MAX_STEPS, type Plan, type Reason } from '../records/plan';
+import { frameworkFor, tagIdsFor } from '../tags';
+import { childrenOf, groupIn, nextDayInCare, slotFor, type Calendar } from './calendar';
+
+export type PlanSource =
+  | { kind: 'observation' | 'evaluation' | 'experience' | 'plan'; id: string }
+  | { kind: 'interest' | 'goal'; id: string; childId: string }
+  | { kind: 'suggestion'; id: string; weekId: string };
+
+/** What she has already settled about a new plan. */
+type Given = {
+  newId?: string;
+  childIds?: string[];
+  date?: Day;
+  slotId?: string;
+  title?: string;
+  steps?: string[];
+  tagIds?: string[];
+  spontaneous?: boolean;
+};
+
+/** The start of a plan as ids, which is how it travels between screens. */
+export type PlanStart = Given & { from?: PlanSource; experienceId?: string; reasons?: Reason[] };
+
+/** A reason, with the words and tags that its link leads to. */
+export type Cause = Reason & { text: string; tagIds?: string[] };
+
+/** The start of a plan with its links followed. */
+type Beginning = Given & { causes?: Cause[]; experience?: Experience; earlier?: Plan };
+
+/** A title goes on the wall, so none of these quotes what she wrote about a child. */
+const OPENINGS: Record<Reason['kind'], Pick<Plan, 'title' | 'kind' | 'rationale'>> = {
+  observation: {
+    title: 'Taking our play further',
+    kind: 'interest',
+    rationale: 'To build on what I noticed while it is still fresh.',
+  },
+  interest: {
+    title: 'Following an interest',
+    kind: 'interest',
+    rationale: 'To follow a current interest and see where it leads.',
+  },
+  goal: {
+    title: 'Practising through play',
+    kind: 'need',
+    rationale: 'To give unhurried practice through play.',
+  },
+  evaluation: {
+    title: 'Taking the next step',
+    kind: 'need',
+    rationale: 'To act on the next steps from my evaluation.',
+  },
+  suggestion: {
+    title: 'An idea from home',
+    kind: 'interest',
+    rationale: 'To bring what matters at home into our days here.',
+  },
+};
+
+const AGE_NAMES: Record<AgeBand, string> = {
+  baby: 'Babies',
+  toddler: 'Toddlers',
+  preschool: 'Preschoolers',
+  school: 'School children',
+};
+
+/** EYLF outcomes for the little ones and MTOP for the school children, translated only where one is missing. */
+function tagIdsForGroup(children: readonly Child[], day: Day, tagIds: readonly string[]): string[] {
+  if (children.length === 0) return [...tagIds];
+  const each = children.map((child) => {
+    const translated = tagIdsFor(child, day, tagIds);
+    const hasOwn = tagIds.some((id) => id.startsWith(`${frameworkFor(child, day)}-`));
+    return hasOwn ? translated.filter((id) => tagIds.includes(id)) : translated;
+  });
+  return union(...each).sort();
+}
+
+/** The plan with the outcomes, and its experience's variations, for whoever will now be there. */
+export function fitted(plan: Plan, calendar: Calendar): Plan {
+  const experience = calendar.experienceOf(plan.experienceId);
+  const day = plan.plannedDate ?? calendar.today;
+  const children = childrenOf(plan.childIds, calendar);
+  const ages = [...children, ...groupIn(plan.slotId, day, calendar)].map((child) => ageBandOf(child, day));
+  const variations = (bands: readonly AgeBand[]): string[] =>
+    bands.flatMap((age) =>
+      experience?.variations[age] ? `${AGE_NAMES[age]}: ${experience.variations[age]}` : [],
+    );
+  const own = difference(plan.experiences, variations(AGE_BANDS));
+  // A variation that she has reworded is hers, and stands in for the library's.
+  const wanted = AGE_BANDS.filter(
+    (age) => ages.includes(age) && !own.some((step) => step.startsWith(`${AGE_NAMES[age]}:`)),
+  );
+  return {
+    ...plan,
+    experiences: [...own, ...variations(wanted)].slice(0, MAX_STEPS),
+    tagIds: tagIdsForGroup(children, day, plan.tagIds),
+  };
+}
+
+/** The plan, written out from a library experience. */
+export function withExperience(plan: Plan, experience: Experience, calendar: Calendar): Plan {
+  const day = plan.plannedDate ?? calendar.today;
+  const childIds =
+    plan.childIds.length > 0
+      ? plan.childIds
+      : groupIn(plan.slotId ?? experience.slotId, day, calendar)
+          .filter((child) => experience.variations[ageBandOf(child, day)] !== undefined)
+          .map(({ id }) => id);
+  return fitted(
+    {
+      ...plan,
+      childIds,
+      experienceId: experience.id,
+      title: experience.title,
+      kind: experience.kind === 'need' ? 'need' : plan.kind,
+      rationale: experience.intention,
+      experiences: experience.steps,
+      resources: experience.materials.join('\n'),
+      tagIds: experience.tagIds,
+      slotId: plan.slotId ?? slotFor(childrenOf(childIds, calendar), day, experience.slotId, calendar),
+    },
+    calendar,
+  );
+}
+
+/** A new plan from any source, with all that the source tells us filled in. */
+export function startPlan(beginning: Beginning, calendar: Calendar): Plan {
+  const { causes = [], experience, earlier, spontaneous = false } = beginning;
+  const childIds =
+    beginning.childIds ?? earlier?.childIds ?? union(compact(causes.map(({ childId }) => childId)));
+  const children = childrenOf(childIds, calendar);
+  const plannedDate =
+    beginning.date ??
+    (spontaneous ? calendar.today : nextDayInCare(childIds, calendar, earlier?.plannedDate));
+  const tagIds = union(beginning.tagIds, earlier?.tagIds, ...causes.map((cause) => cause.tagIds));
+
+  const plan: Plan = {
+    ...blankPlan(),
+    childIds,
+    plannedDate,
+    slotId: beginning.slotId ?? slotFor(children, plannedDate, earlier?.slotId, calendar),
+    experiences: beginning.steps ?? [],
+    tagIds: tagIdsForGroup(children, plannedDate, tagIds),
+    reasons: causes.map(({ kind, sourceId, childId }) => ({ kind, sourceId, childId })),
+    evaluationId: causes.find(({ kind }) => kind === 'evaluation')?.sourceId,
+    ...(causes[0] && OPENINGS[causes[0].kind]),
+    ...(earlier && {
+      extendsPlanId: earlier.id,
+      kind: earlier.kind,
+      title: `Going further: ${earlier.title.replace(/^Going further: /, '')}`,
+      rationale: 'To take an earlier experience further.',
+      resources: earlier.resources,
+    }),
+    ...(spontaneous && { spontaneous, status: 'done' }),
+    ...(beginning.title && { title: beginning.title }),
+    ...(beginning.newId && { id: beginning.newId }),
+  };
+  return experience ? withExperience(plan, experience, calendar) : plan;
+}

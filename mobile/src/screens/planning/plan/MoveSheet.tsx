@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+
+import { Sheet } from '../../../components/Sheet';
+import { formatDay, mondayOf, type Day } from '../../../domain/dates';
+import { moved } from '../../../domain/planning/rearrange';
+import type { Plan } from '../../../domain/records/plan';
+import { Button } from '../../../components/Button';
+import { SlotField } from '../SlotField';
+import { useCalendar } from '../useCalendar';
+import { useSavePlans } from '../useSavePlans';
+import { DayChoices } from './DayChoices';
+import { nextDayInCare } from '../../../domain/planning/calendar';
+
+export function MoveSheet({ plan, onClose }: { plan: Plan; onClose: () => void }): ReactNode {
+  const calendar = useCalendar();
+  const savePlans = useSavePlans();
+  const [day, setDay] = useState<Day>(plan.plannedDate ?? nextDayInCare(plan.childIds, calendar));
+  const [slotId, setSlotId] = useState(plan.slotId);
+  const after = moved(plan, day, slotId, calendar);
+
+  function move(): Promise<boolean> {
+    onClose();
+    return savePlans([after], `Moved to ${formatDay(day, 'weekday')}`);
+  }
+
+  return (
+    <Sheet
+      title="Move to"
+      onClose={onClose}
+      footer={<Button label={`Move to ${formatDay(day, 'weekday')}`} onPress={move} />}
+    >
+      <DayChoices firstMonday={mondayOf(day)} chosen={[day]} onPress={setDay} />
+      <SlotField value={slotId} onChange={setSlotId} />
+    </Sheet>
+  );
+}
