@@ -54,6 +54,7 @@ service cloud.firestore {
         && record.revision is int
         && isText(record.deviceId, 200)
         && isText(record.get('conflictOf', ''), 200)
+        && record.get('ancestors', {}).keys().size() <= 100
         && record.serverAt == request.time;
     }
 
@@ -62,7 +63,8 @@ service cloud.firestore {
     }
 
     function holdsOnly(record, fields) {
-      let stamp = ['id', 'format', 'createdAt', 'updatedAt', 'revision', 'deviceId', 'conflictOf', 'serverAt'];
+      let stamp = ['id', 'format', 'createdAt', 'updatedAt', 'revision', 'deviceId',
+        'conflictOf', 'ancestors', 'serverAt'];
       return record.keys().hasOnly(stamp.concat(fields));
     }
 

@@ -83,7 +83,7 @@ describe.each(COLLECTION_NAMES)('%s', (name) => {
 
   test('the owner creates, edits, reads and deletes, but leaves a tombstone', async () => {
     expect(await owner.maySet(path, barest(name))).toBe(true);
-    expect(await owner.maySet(path, fullest(name))).toBe(true);
+    expect(await owner.maySet(path, { ...fullest(name), ancestors: { tablet: 1 } })).toBe(true);
     expect(await owner.maySet(`${path}-copy`, { ...fullest(name), id: `${ID}-copy`, conflictOf: ID })).toBe(
       true,
     );
@@ -147,6 +147,7 @@ describe.each(COLLECTION_NAMES)('%s', (name) => {
 test.each([
   ['another record’s id', { id: 'other' }],
   ['a server time of its own choosing', { serverAt: Timestamp.fromMillis(0) }],
+  ['an ancestry that is no map', { ancestors: 'tablet' }],
   ['a time as text', { updatedAt: '2027-03-10' }],
   ['marks that belong on the device', { syncState: 'local' }],
 ])('a record or tombstone with %s is refused', async (_fault, change) => {
