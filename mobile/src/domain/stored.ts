@@ -12,20 +12,21 @@ export type Stamp = {
   /** The device that wrote this version. */
   deviceId: string;
   revision: number;
+  /** For each other device, the `updatedAt` of its last version that this one takes account of. */
+  ancestors?: Record<string, number>;
   /** On a conflict copy, the id of the record that it lost to. */
   conflictOf?: string;
 };
 
-/** The bookkeeping that stays on the device. */
-export type SyncMarks = {
-  syncState: 'local' | 'synced';
-  /** The server's version that this device last saw. */
-  seen?: string;
+export type Waiting = {
   /** Failed uploads of this version. */
   attempts?: number;
   /** It is not uploaded before this time: an Undo is open, or a retry is waiting. */
   notBefore?: number;
 };
+
+/** The bookkeeping that stays on the device. */
+export type SyncMarks = Waiting & { syncState: 'local' | 'synced' };
 
 export type Stored<C extends CollectionName = CollectionName> = Content<C> &
   Stamp &
@@ -43,6 +44,21 @@ export function isLive<C extends CollectionName>(entry: Entry<C> | undefined): e
   return entry !== undefined && entry.deletedAt === undefined && entry.format <= FORMAT_VERSION;
 }
 
+/** Whether one version is the other, or was made knowing of it. */
+export function follows(version: Stamp, other: Stamp): boolean {
+  const known = version.deviceId === other.deviceId ? version.updatedAt : version.ancestors?.[other.deviceId];
+  return known !== undefined && known >= other.updatedAt;
+}
+
+/** The `ancestors` of a version by this device that follows all of the given ones. */
+export function ancestorsFor(deviceId: string, versions: Stamp[]): Stamp['ancestors'] {
+  const known = versions
+    .flatMap((version) => Object.entries({ ...version.ancestors, [version.deviceId]: version.updatedAt }))
+    .filter(([device]) => device !== deviceId)
+    .sort(([, a], [, b]) => a - b);
+  return known.length > 0 ? Object.fromEntries(known) : undefined;
+}
+
 type Writer = { deviceId: string; now: number };
 
 /** The next version of a record: the given content, or a tombstone when there is none. */
@@ -52,8 +68,9 @@ export function revise(
   content: Content | null,
   writer: Writer,
 ): Entry {
-  // An edit is later than what it replaces, whatever the clock says.
-  const updatedAt = Math.max(writer.now, (previous?.updatedAt ?? 0) + 1);
+  // An edit is later than everything it replaces, whatever the clock says.
+  const latest = Math.max(previous?.updatedAt ?? 0, ...Object.values(previous?.ancestors ?? {}));
+  const updatedAt = Math.max(writer.now, latest + 1);
   const bookkeeping: Stamp & SyncMarks = {
     id,
     format: FORMAT_VERSION,
@@ -61,14 +78,16 @@ export function revise(
     updatedAt,
     deviceId: writer.deviceId,
     revision: (previous?.revision ?? 0) + 1,
+    ancestors: previous && ancestorsFor(writer.deviceId, [previous]),
     conflictOf: previous?.conflictOf,
     syncState: 'local',
-    seen: previous?.seen,
   };
   return content
     ? { ...content, ...bookkeeping }
     : { ...bookkeeping, deletedAt: updatedAt, notBefore: writer.now + UNDO_MS };
 }
+
+export const SYNC_MARKS = ['syncState', 'attempts', 'notBefore'] satisfies (keyof SyncMarks)[];
 
 const BOOKKEEPING = [
   'format',
@@ -76,11 +95,9 @@ const BOOKKEEPING = [
   'updatedAt',
   'deviceId',
   'revision',
+  'ancestors',
   'conflictOf',
-  'syncState',
-  'seen',
-  'attempts',
-  'notBefore',
+  ...SYNC_MARKS,
 ] satisfies (keyof (Stamp & SyncMarks))[];
 
 export function contentOf<C extends CollectionName>(record: Stored<C>): Content<C> {

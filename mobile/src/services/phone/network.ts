@@ -1,12 +1,19 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 
 import type { Network } from '../network';
 
 export const phoneNetwork: Network = {
   watch(listener) {
-    const report = (state: NetworkState): void => listener(state.isConnected !== false);
-    void getNetworkStateAsync().then(report);
-    const subscription = addNetworkStateListener(report);
-    return () => subscription.remove();
+    let watching = true;
+    const report = (state: NetworkState): unknown => watching && listener(state.isConnected !== false);
+    const check = (): unknown => getNetworkStateAsync().then(report, () => report({}));
+    // A suspended app hears of no change, so it looks again on its return.
+    const subscriptions = [addNetworkStateListener(report), AppState.addEventListener('change', check)];
+    check();
+    return () => {
+      watching = false;
+      subscriptions.forEach((subscription) => subscription.remove());
+    };
   },
 };
