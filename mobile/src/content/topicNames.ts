@@ -53,3 +53,5 @@ export const GOAL_TOPICS = {
 } as const;
 
 export type TopicId = keyof typeof INTEREST_TOPICS | keyof typeof SCHEMA_TOPICS | keyof typeof GOAL_TOPICS;
+
+export const TOPIC_NAMES: Record<string, string> = { ...INTEREST_TOPICS, ...SCHEMA_TOPICS, ...GOAL_TOPICS };

@@ -1,1 +1,7 @@
-export type IdeasRoutes = { Experience: { id: string }; Learning: { childId: string } };
+import type { Day } from '../../domain/dates';
+
+export type IdeasRoutes = {
+  Experience: { id: string; date?: Day };
+  ExperienceEditor: { id?: string; planId?: string };
+  Learning: { childId: string };
+};

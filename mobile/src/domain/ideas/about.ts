@@ -1,0 +1,17 @@
+import sortBy from 'lodash/sortBy';
+
+import { CLOSE_ENOUGH, closeness } from './library';
+import { canSuggest, ideaOf, weigh, type Idea, type Setting } from './rank';
+import type { Subject } from './subject';
+
+/** Experiences on a subject for some of the children, or for all of them, the closest first. */
+export function ideasAbout(subject: Subject, setting: Setting, childIds: readonly string[]): Idea[] {
+  const invited = setting.attendees.filter(({ id }) => childIds.length === 0 || childIds.includes(id));
+  const matches = setting.candidates.flatMap((candidate) => {
+    const fit = closeness(subject, candidate);
+    return fit < CLOSE_ENOUGH ? [] : { ...weigh(candidate, setting, invited), fit };
+  });
+  return sortBy(matches.filter(canSuggest), [({ fit }) => -fit, ({ merit }) => -merit]).map((match) =>
+    ideaOf(match, setting),
+  );
+}

@@ -1,0 +1,134 @@
+import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
+
+import { ageBandOf, distinctName } from '../children';
+import type { Day } from '../dates';
+import { ALLERGEN_NAMES, ALLERGENS } from '../records/allergens';
+import type { Child } from '../records/child';
+import type { AgeBand, Experience } from '../records/experience';
+import type { Plan } from '../records/plan';
+import { joinWords } from '../text';
+import { sourceFinder, triggersOf } from './allergies';
+import { listed, phraseFinder, wordsOf } from './words';
+
+export type Caution = {
+  kind: 'allergen' | 'smallParts' | 'age';
+  /** Names the children, so it is for the educator's eyes only. */
+  text: string;
+  substitute?: string;
+  /** An allergen with no substitute: the experience is never suggested for that day. */
+  rulesOut: boolean;
+};
+
+/** A child on a particular day, with what the checks need worked out once. */
+export type Attendee = { id: string; name: string; band: AgeBand; triggers: string[] };
+
+export function attendeesOf(present: readonly Child[], day: Day): Attendee[] {
+  return present.map((child) => ({
+    id: child.id,
+    name: distinctName(child, present),
+    band: ageBandOf(child, day),
+    triggers: triggersOf(child),
+  }));
+}
+
+/** What an experience or a plan puts within children's reach. */
+export type Exposure = Pick<Experience, 'allergens'> & {
+  sourceOf: (trigger: string) => string | undefined;
+  smallParts: boolean;
+};
+
+const findSmallParts = phraseFinder(
+  listed(`small parts, loose parts, bead, button, marble, pebble, gravel, gumnut, gum nut, acorn, seed, dried bean,
+    lentil, dry pasta, dried pasta, popcorn, grape, sultana, shell, coin, dice, counters, bottle top, pom pom,
+    pompom, sequin, googly eye, paperclip, screw, nail, bolt, magnet, battery, balloon, rubber band, loom band,
+    Lego, ice cube`).map((phrase) => [phrase, true] as const),
+);
+
+function exposureIn(lines: string[], declared?: Experience): Exposure {
+  const text = lines.join('\n');
+  return {
+    allergens: declared?.allergens ?? [],
+    sourceOf: sourceFinder(text),
+    smallParts:
+      declared?.hazards.some(({ kind }) => kind === 'smallParts') || findSmallParts(wordsOf(text)).length > 0,
+  };
+}
+
+export function exposureOf(experience: Experience): Exposure {
+  const { title, materials, steps, variations } = experience;
+  return exposureIn([...materials, ...steps, ...Object.values(variations), title], experience);
+}
+
+function names(attendees: Attendee[]): string {
+  return joinWords(uniq(attendees).map(({ name }) => name));
+}
+
+function allergenCautions(exposure: Exposure, attendees: Attendee[]): Caution[] {
+  const clashes = attendees.flatMap((attendee) =>
+    attendee.triggers.flatMap((trigger) => {
+      const declared = exposure.allergens.find(({ allergen }) => allergen === trigger);
+      const source = declared ? undefined : exposure.sourceOf(trigger);
+      if (!declared && !source) return [];
+      const listedAs = ALLERGENS.find((allergen) => allergen === trigger);
+      const avoids = listedAs ? ALLERGEN_NAMES[listedAs].toLowerCase() : trigger;
+      return { attendee, avoids, source, substitute: declared?.substitute || undefined };
+    }),
+  );
+  // One substitute can stand in for several allergens, and is said once.
+  return Object.values(groupBy(clashes, ({ substitute, avoids }) => substitute ?? avoids)).map((group) => {
+    const who = Object.entries(groupBy(group, 'avoids')).map(
+      ([avoids, alike]) => `${names(alike.map(({ attendee }) => attendee))} must avoid ${avoids}`,
+    );
+    const { substitute, source } = group[0] ?? {};
+    const ending = substitute
+      ? ', so make this change:'
+      : `, and this ${source ? `has “${source}”` : 'uses it'}.`;
+    return { kind: 'allergen', text: joinWords(who) + ending, substitute, rulesOut: !substitute };
+  });
+}
+
+/** Allergens and small parts, checked against everyone in the house, whoever the experience is for. */
+export function cautionsFor(exposure: Exposure, attendees: Attendee[]): Caution[] {
+  const cautions = allergenCautions(exposure, attendees);
+  const little = attendees.filter(({ band }) => band === 'baby' || band === 'toddler');
+  if (!exposure.smallParts || little.length === 0) return cautions;
+  const text = `Small parts can choke. Keep them out of reach of ${names(little)}.`;
+  return [...cautions, { kind: 'smallParts', text, rulesOut: false }];
+}
+
+export function suits(experience: Experience, { band }: Pick<Attendee, 'band'>): boolean {
+  return experience.variations[band] !== undefined;
+}
+
+export function ageCautions(experience: Experience, invited: Attendee[]): Caution[] {
+  const left = invited.filter((attendee) => !suits(experience, attendee));
+  if (left.length === 0) return [];
+  const text = `Not written for ${left.length > 1 ? `the ages of ${names(left)}` : `${names(left)}’s age`}.`;
+  return [{ kind: 'age', text, rulesOut: false }];
+}
+
+/** An empty list means that nothing was noticed, which is no promise. */
+export function experienceCautions(experience: Experience, present: readonly Child[], day: Day): Caution[] {
+  const attendees = attendeesOf(present, day);
+  return [...cautionsFor(exposureOf(experience), attendees), ...ageCautions(experience, attendees)];
+}
+
+/** Reads the plan's own words, as well as what the experience it was made from declares. */
+export function planCautions(
+  plan: Pick<Plan, 'title' | 'experiences' | 'resources' | 'childIds'>,
+  experience: Experience | undefined,
+  present: readonly Child[],
+  day: Day,
+): Caution[] {
+  // A substitute names what it replaces.
+  const lines = [plan.resources, ...plan.experiences, plan.title].map((line) =>
+    (experience?.allergens ?? []).reduce((rest, { substitute = '' }) => rest.replace(substitute, ''), line),
+  );
+  const attendees = attendeesOf(present, day);
+  const invited = attendees.filter(({ id }) => plan.childIds.includes(id));
+  return [
+    ...cautionsFor(exposureIn(lines, experience), attendees),
+    ...(experience ? ageCautions(experience, invited) : []),
+  ];
+}

@@ -1,0 +1,16 @@
+import type { Child, Focus } from '../records/child';
+
+export type FocusKind = 'interest' | 'goal';
+
+export type KindedFocus = Focus & { kind: FocusKind };
+
+/** A child's interests, then their goals. */
+export function focusesOf(child: Pick<Child, 'interests' | 'goals'>): KindedFocus[] {
+  return (['interest', 'goal'] as const).flatMap((kind) =>
+    child[`${kind}s`].map((focus) => ({ ...focus, kind })),
+  );
+}
+
+export function currentFocuses(child: Child): KindedFocus[] {
+  return focusesOf(child).filter(({ restingSince }) => !restingSince);
+}

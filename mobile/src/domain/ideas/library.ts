@@ -1,0 +1,42 @@
+import union from 'lodash/union';
+
+import type { Experience } from '../records/experience';
+import { exposureOf, type Exposure } from './cautions';
+import type { Reader } from './reader';
+import { isNamedIn, subjectOf, type Subject } from './subject';
+
+/** An experience, read once for everything that ranking asks of it. */
+export type Listing = { experience: Experience; subject: Subject; exposure: Exposure };
+
+export function listingOf(experience: Experience, read: Reader): Listing {
+  const { title, summary, intention, topicIds } = experience;
+  const subject = subjectOf([title, summary, intention].join('\n'), read);
+  return {
+    experience,
+    // Her own experiences have no labelled topics, so theirs are read from their words.
+    subject: {
+      ...subject,
+      topicIds:
+        topicIds.length > 0
+          ? topicIds
+          : union(subject.topicIds, subjectOf(experience.steps.join('\n'), read).topicIds),
+    },
+    exposure: exposureOf(experience),
+  };
+}
+
+const CLOSENESS = { sameThing: 1, mainTopic: 0.8, sideTopic: 0.35, neighbour: 0.6, passing: 0.5 };
+
+/** From 0 to 1: how closely an experience follows a subject. */
+export function closeness(wanted: Subject, { subject }: Listing): number {
+  const shared = subject.topicIds.find((id) => wanted.topicIds.includes(id));
+  if (!shared) return wanted.topicIds.length === 0 && isNamedIn(wanted, subject) ? CLOSENESS.sameThing : 0;
+  const emphasis = subject.topicIds.includes(wanted.topicIds[0] ?? '') ? 1 : CLOSENESS.passing;
+  if (isNamedIn(wanted, subject)) return emphasis * CLOSENESS.sameThing;
+  const fit = shared === subject.topicIds[0] ? CLOSENESS.mainTopic : CLOSENESS.sideTopic;
+  // Ants are only the neighbours of an interest in snails.
+  return emphasis * fit * (wanted.wholeTopicIds.includes(shared) ? 1 : CLOSENESS.neighbour);
+}
+
+/** Anything less close is no honest reason for an experience. */
+export const CLOSE_ENOUGH = 0.3;

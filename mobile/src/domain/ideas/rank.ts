@@ -1,0 +1,201 @@
+import sortBy from 'lodash/sortBy';
+import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
+
+import { daysBetween, WEEKDAY_NAMES, weekdayOf, type Day } from '../dates';
+import type { Child } from '../records/child';
+import type { Experience } from '../records/experience';
+import type { Reason } from '../records/plan';
+import type { Tag } from '../records/tag';
+import { joinWords } from '../text';
+import { ageCautions, attendeesOf, cautionsFor, suits, type Attendee, type Caution } from './cautions';
+import { hereSentence } from './sentences';
+import type { Candidate, Lead, Situation } from './situation';
+import { invitedTo, isAfterSchool, type Slot } from './slots';
+import { DAYS, WEIGHTS } from './weights';
+
+export type Idea = {
+  experience: Experience;
+  /** The children who are there at that time of day, and whose age it suits. */
+  childIds: string[];
+  reasons: Reason[];
+  /** For the educator only: it can name goals. */
+  why: string;
+  cautions: Caution[];
+};
+
+/** A day, with what every experience is weighed against worked out once. */
+export type Setting = Situation & {
+  day: Day;
+  dayName: string;
+  season: Experience['seasons'][number];
+  attendees: Attendee[];
+  schoolChildrenJoinIn: boolean;
+};
+
+const SOUTHERN_SEASONS = ['summer', 'autumn', 'winter', 'spring'] as const;
+
+export function settingOf(situation: Situation, day: Day, present: readonly Child[]): Setting {
+  const weekday = weekdayOf(day);
+  return {
+    ...situation,
+    day,
+    dayName: day === situation.today ? 'today' : `on ${WEEKDAY_NAMES[weekday]}`,
+    season: SOUTHERN_SEASONS[Math.floor(Number(day.slice(5, 7)) / 3)] ?? 'summer',
+    attendees: attendeesOf(present, day),
+    schoolChildrenJoinIn: weekday > 5 || !situation.slots.some(({ purpose }) => isAfterSchool(purpose)),
+  };
+}
+
+/** An experience, weighed for a day. */
+export type Weighed = Pick<Candidate, 'experience' | 'pulls' | 'favourite'> & {
+  joining: Attendee[];
+  cautions: Caution[];
+  /** Its worth apart from the leads it follows. */
+  merit: number;
+};
+
+function isOverlooked(childId: string | undefined, { learners }: Setting): boolean {
+  return (learners[childId ?? '']?.daysUnnoticed ?? 0) >= DAYS.overlooked;
+}
+
+function quietOutcome({ tagIds }: Experience, { id }: Attendee, { learners }: Setting): Tag | undefined {
+  return learners[id]?.quietOutcomes.find((outcome) => tagIds.some((tagId) => tagId.startsWith(outcome.id)));
+}
+
+function seasonWeight({ seasons }: Experience, { season }: Setting): number {
+  if (seasons.length === 0) return 0;
+  return seasons.includes(season) ? WEIGHTS.inSeason : WEIGHTS.outOfSeason;
+}
+
+export function weigh(candidate: Candidate, setting: Setting, invited: Attendee[]): Weighed {
+  const { experience, favourite, plannedOn } = candidate;
+  const joining = invited.filter((attendee) => suits(experience, attendee));
+  const pulls = candidate.pulls.filter(
+    ({ lead: { reason } }) => !reason.childId || joining.some(({ id }) => id === reason.childId),
+  );
+  const cautions = [
+    ...cautionsFor(candidate.exposure, setting.attendees),
+    ...ageCautions(experience, invited),
+  ];
+  const gap = Math.min(DAYS.variety, ...plannedOn.map((day) => Math.abs(daysBetween(day, setting.day))));
+  const share = (attendees: Attendee[]): number => attendees.length / Math.max(1, invited.length);
+  const merit = sum([
+    WEIGHTS.wholeGroup * share(joining),
+    WEIGHTS.quietOutcome * share(joining.filter((attendee) => quietOutcome(experience, attendee, setting))),
+    pulls.some(({ lead }) => isOverlooked(lead.reason.childId, setting)) ? WEIGHTS.overlooked : 0,
+    WEIGHTS.overlooked * share(joining.filter(({ id }) => isOverlooked(id, setting))),
+    seasonWeight(experience, setting),
+    favourite ? WEIGHTS.favourite : 0,
+    WEIGHTS.justPlanned * (1 - gap / DAYS.variety),
+    cautions.some(({ substitute }) => substitute) ? WEIGHTS.substitute : 0,
+    cautions.some(({ kind }) => kind === 'smallParts') ? WEIGHTS.smallParts : 0,
+  ]);
+  return { experience, favourite, pulls, joining, cautions, merit };
+}
+
+export function canSuggest({ joining, cautions }: Weighed): boolean {
+  return joining.length > 0 && !cautions.some(({ rulesOut }) => rulesOut);
+}
+
+function belongsIn({ purpose }: Slot, { slotId, place }: Experience): boolean {
+  if (isAfterSchool(purpose)) return true;
+  if (isAfterSchool(slotId)) return false;
+  return purpose === undefined || purpose === slotId || purpose === place;
+}
+
+/** What could be suggested for one of her slots. */
+export function weighForSlot(setting: Setting, slot: Slot): Weighed[] {
+  const invited = invitedTo(slot.purpose, setting.attendees, setting.schoolChildrenJoinIn);
+  const allAtSchool = invited.every(({ band }) => band === 'school');
+  return setting.candidates
+    .filter(({ experience }) => allAtSchool || belongsIn(slot, experience))
+    .map((candidate) => {
+      const weighed = weigh(candidate, setting, invited);
+      const onTopic = candidate.subject.topicIds.slice(0, 2).some((id) => slot.topicIds.includes(id));
+      const atHome = candidate.experience.slotId === slot.purpose;
+      return {
+        ...weighed,
+        merit: weighed.merit + (onTopic ? WEIGHTS.slotTopic : 0) + (atHome ? WEIGHTS.ownSlot : 0),
+      };
+    })
+    .filter(canSuggest);
+}
+
+/** Each child's strongest lead counts in full, so two children's leads outweigh two of one child's. */
+export function pullOf(pulls: Candidate['pulls']): number {
+  const counted = new Map<string | undefined, number>();
+  return sumBy(pulls, ({ lead: { reason }, strength }) => {
+    const before = counted.get(reason.childId) ?? 0;
+    counted.set(reason.childId, before + 1);
+    return strength * WEIGHTS.furtherLead ** before;
+  });
+}
+
+export function bestFirst(options: Weighed[], bonus: (option: Weighed) => number = () => 0): Weighed[] {
+  return sortBy(options, [
+    (option) => -(option.merit + pullOf(option.pulls) + bonus(option)),
+    ({ experience }) => experience.id,
+  ]);
+}
+
+const MOST_SENTENCES = 3;
+
+function explain({ experience, joining, favourite }: Weighed, leads: Lead[], setting: Setting): string {
+  const named = joining.filter(({ id }) => leads.some(({ reason }) => reason.childId === id));
+  const overlooked = named.find(({ id }) => isOverlooked(id, setting));
+  const sentences = leads.map(({ sentence }) => sentence);
+  if (named.length > 0)
+    sentences.push(
+      hereSentence(
+        named.map(({ name }) => name),
+        setting.dayName,
+      ),
+    );
+  if (overlooked) {
+    const days = setting.learners[overlooked.id]?.daysUnnoticed;
+    sentences.push(`${overlooked.name} has come ${days} days with no observation or plan of their own.`);
+  }
+  if (leads.length === 0) {
+    const [quiet] = joining.flatMap((attendee) => {
+      const outcome = quietOutcome(experience, attendee, setting);
+      return outcome ? `The ${outcome.label} outcome has not come up lately for ${attendee.name}.` : [];
+    });
+    if (quiet) sentences.push(quiet);
+    else if (joining.length > 0) sentences.push(`Suits ${joinWords(joining.map(({ name }) => name))}.`);
+    if (favourite) sentences.push('One of your favourites.');
+  }
+  if (experience.seasons.includes(setting.season)) sentences.push(`Good in ${setting.season}.`);
+  return sentences.join(' ');
+}
+
+export function ideaOf(weighed: Weighed, setting: Setting): Idea {
+  const leads = weighed.pulls.map(({ lead }) => lead);
+  const spoken = uniqBy(leads, ({ reason }) => reason.childId).slice(0, MOST_SENTENCES);
+  return {
+    experience: weighed.experience,
+    childIds: weighed.joining.map(({ id }) => id),
+    // Only what she was told about is linked, since a link closes a follow-up.
+    reasons: spoken.map(({ reason }) => reason),
+    why: explain(weighed, spoken, setting),
+    cautions: weighed.cautions,
+  };
+}
+
+/** Every experience, each weighed for the children who are there at its time of day. */
+export function weighAll(setting: Setting): Weighed[] {
+  const { attendees, schoolChildrenJoinIn } = setting;
+  return setting.candidates.map((candidate) => {
+    const invited = invitedTo(candidate.experience.slotId, attendees, schoolChildrenJoinIn);
+    return weigh(candidate, setting, invited.length > 0 ? invited : attendees);
+  });
+}
+
+/** Suggestions for a day, or for one slot of it, best first. The same situation always gives the same list. */
+export function rankIdeas(setting: Setting, slotId?: string): Idea[] {
+  const slot = setting.slots.find(({ id }) => id === slotId);
+  const inSlot = slot ? weighForSlot(setting, slot) : [];
+  const options = inSlot.length > 0 ? inSlot : weighAll(setting).filter(canSuggest);
+  return bestFirst(options).map((option) => ideaOf(option, setting));
+}

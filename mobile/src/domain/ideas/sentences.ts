@@ -1,0 +1,99 @@
+import lowerFirst from 'lodash/lowerFirst';
+
+import { daysBetween, formatDay, WEEKDAY_NAMES, weekdayOf, type Day } from '../dates';
+import type { Reason } from '../records/plan';
+import { excerpt, fold } from '../text';
+import type { Subject } from './subject';
+import { isPastTense, typedBetween, wordSet, wordsOf } from './words';
+
+/** What a reason links to. */
+export type Cause = {
+  kind: Reason['kind'];
+  /** Absent on a suggestion from no family in particular. */
+  childId?: string;
+  childName?: string;
+  text: string;
+  date: Day;
+};
+
+/** "today", "on Tuesday" or "on 3 Dec". Without today's date, as on paper, it is the full date. */
+function when(date: Day, today?: Day): string {
+  if (!today) return `on ${formatDay(date)}`;
+  const ago = daysBetween(date, today);
+  if (ago === 0) return 'today';
+  if (ago > 0 && ago < 7) return `on ${WEEKDAY_NAMES[weekdayOf(date)]}`;
+  return `on ${formatDay(date, ago < 300 ? 'short' : 'medium')}`;
+}
+
+const PROPER =
+  /^.+\p{Lu}|^(Bluey|Lego|Duplo|Elsa|Frozen|Barbie|Minecraft|Pok[eé]mon|Christmas|Easter|Auslan)/u;
+
+/** An interest or goal as it reads in the middle of a sentence: "Loves snails." becomes "snails". */
+export function inSentence(label: string): string {
+  const bare = excerpt(label, 80).replace(/^(loves|likes|enjoys|interested in) |[.!]+$/gi, '');
+  return PROPER.test(bare) ? bare : lowerFirst(bare);
+}
+
+function goalPhrase(label: string): string {
+  const goal = inSentence(label);
+  if (/^(learning|practising|working on|beginning to|starting to|trying) /.test(goal)) return goal;
+  if (goal.startsWith('to ')) return `learning ${goal}`;
+  return /^\w{2,}ing\b/.test(goal) ? `working on ${goal}` : `working on “${goal}”`;
+}
+
+function quoted(text: string): string {
+  return `“${excerpt(text, 110).replace(/[\p{L}\p{N}]$/u, '$&.')}”`;
+}
+
+const SENTENCE_ENDS = /[.!?\n]/;
+const PHRASE_ENDS =
+  wordSet(`, ; and but then so for while when as because after before until at during on in by
+  today this yesterday again all that which who with without`);
+const PRONOUNS = wordSet('she he they');
+const LONGEST_RETELLING = 12;
+
+/** Retells the child's deed in her words when the sentence is a plain one, and otherwise quotes it. */
+function observed({ text, childName = 'A child' }: Cause, highlight: number, time: string): string {
+  const all = wordsOf(text);
+  const ends = all.filter(({ typed }) => SENTENCE_ENDS.test(typed));
+  const from = ends.findLast(({ end }) => end < highlight)?.end ?? 0;
+  const to = ends.find(({ start }) => start >= highlight)?.end ?? text.length;
+  const words = all.filter(
+    ({ start, end, typed }) => start >= from && end <= to && !SENTENCE_ENDS.test(typed),
+  );
+
+  const [subject, verb] = words;
+  const cut = words.findIndex(({ start, plain }) => start >= highlight && PHRASE_ENDS.has(plain));
+  const last = (cut < 0 ? words.length : cut) - 1;
+  const deed = typedBetween(text, words, { first: 1, last });
+  const isTheirs =
+    subject && (PRONOUNS.has(subject.plain) || fold(childName).split(' ')[0] === fold(subject.typed));
+  const isPlain = verb && isPastTense(verb) && last > 1 && last <= LONGEST_RETELLING && !/["“”‘(]/.test(deed);
+  return isTheirs && isPlain
+    ? `${childName} ${deed} ${time}.`
+    : `${childName}, ${time}: ${quoted(text.slice(subject?.start, to).replace(/["“”]/g, ''))}`;
+}
+
+export function sentenceFor(cause: Cause, { highlight = 1 }: Subject, today?: Day): string {
+  const { kind, childName, text, date } = cause;
+  switch (kind) {
+    case 'observation':
+      return observed(cause, highlight, when(date, today));
+    case 'interest':
+      return `${childName} is interested in ${inSentence(text)}.`;
+    case 'goal':
+      return `${childName} is ${goalPhrase(text)}.`;
+    case 'evaluation':
+      return text
+        ? `A next step for ${childName}: ${quoted(text)}`
+        : `${childName}’s learning was evaluated ${when(date, today)}.`;
+    case 'suggestion':
+      return `${childName ? `${childName}’s` : 'A'} family suggested: ${quoted(text)}`;
+  }
+}
+
+/** "Both are here on Thursday." */
+export function hereSentence(names: string[], weekday: string): string {
+  const who = [`${names[0]} is`, 'Both are'][names.length - 1] ?? 'They are all';
+  return `${who} here ${weekday}.`;
+}

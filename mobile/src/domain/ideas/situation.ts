@@ -1,0 +1,32 @@
+import type { Day } from '../dates';
+import type { Reason } from '../records/plan';
+import type { Tag } from '../records/tag';
+import type { Listing } from './library';
+import type { Slot } from './slots';
+import type { Subject } from './subject';
+
+/** Something worth responding to: an interest, a goal or an open follow-up. */
+export type Lead = { reason: Reason; subject: Subject; weight: number; sentence: string };
+
+export type Learner = {
+  /** Days attended since they were last observed or planned for. */
+  daysUnnoticed: number;
+  /** The outcomes missing from their recent records. */
+  quietOutcomes: Tag[];
+};
+
+/** An experience with the leads that it follows, the strongest first. */
+export type Candidate = Listing & {
+  pulls: { lead: Lead; strength: number }[];
+  favourite: boolean;
+  /** The days around now that it is planned for. */
+  plannedOn: Day[];
+};
+
+/** Everything that suggestions are made from. */
+export type Situation = {
+  today: Day;
+  candidates: Candidate[];
+  learners: Record<string, Learner>;
+  slots: Slot[];
+};

@@ -1,0 +1,67 @@
+import countBy from 'lodash/countBy';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+
+import { sift, type Mention, type Reader } from './reader';
+import { wordsOf } from './words';
+
+/** What a text is about, in the form that texts are compared in. */
+export type Subject = {
+  /** The most mentioned first. */
+  topicIds: string[];
+  /** The topics that it names as a whole, as "bugs" does and "snails" does not. */
+  wholeTopicIds: string[];
+  things: string[];
+  /** The stems of its telling words, for what the vocabulary does not know. */
+  keywords: string[];
+  /** Where in the text its main topic is first named. */
+  highlight?: number;
+};
+
+const UNTELLING = new Set(
+  wordsOf(`a an the and or of to in on at with for about from by up his her their self own my our is are be it
+    all any anything everything thing more really very love like enjoy keen interest obsessed fascinated play
+    watch look learn practise work use do go get make try start new how especially , . ! ? ;`).map(
+    ({ stem }) => stem,
+  ),
+);
+
+export function keywordsOf(text: string, names: readonly string[] = []): string[] {
+  const { words, unwelcome } = sift(text, names);
+  const telling = words.filter((word) => !unwelcome.has(word) && /^\p{L}/u.test(word.stem));
+  return uniq(telling.map(({ stem }) => stem)).filter((stem) => !UNTELLING.has(stem));
+}
+
+/** The ids mentioned, the most mentioned first and then in the order they come. */
+export function byEmphasis(mentions: Mention[]): string[] {
+  const counts = countBy(mentions, 'id');
+  return uniq(sortBy(mentions, [({ id }) => -(counts[id] ?? 0), 'end']).map(({ id }) => id));
+}
+
+type Options = {
+  names?: readonly string[];
+  /** As a goal, "pouring" is self-help. As an interest, it is water play. */
+  readAs?: 'interest' | 'goal';
+};
+
+export function subjectOf(text: string, read: Reader, { names, readAs }: Options = {}): Subject {
+  const topics = read(text, names).filter(({ kind }) => kind !== 'outcome');
+  const preferred = topics.filter(({ kind }) => readAs && (kind === 'goal') === (readAs === 'goal'));
+  const mentions = preferred.length > 0 ? preferred : topics;
+  const topicIds = byEmphasis(mentions);
+  return {
+    topicIds,
+    highlight: mentions.find(({ id }) => id === topicIds[0])?.end,
+    wholeTopicIds: mentions.flatMap(({ id, thing }) => (thing ? [] : id)),
+    things: uniq(mentions.flatMap(({ thing }) => thing ?? [])),
+    keywords: keywordsOf(text, names),
+  };
+}
+
+/** Whether a text names the very thing that a subject is, in the vocabulary's words or in the subject's own. */
+export function isNamedIn(subject: Subject, text: Pick<Subject, 'things' | 'keywords'>): boolean {
+  return (
+    subject.things.some((thing) => text.things.includes(thing)) ||
+    (subject.keywords.length > 0 && subject.keywords.every((word) => text.keywords.includes(word)))
+  );
+}

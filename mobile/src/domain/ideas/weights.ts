@@ -1,0 +1,32 @@
+/** What suggestions weigh. docs/ideas.md explains each. */
+export const WEIGHTS = {
+  lead: { observation: 5, evaluation: 4, suggestion: 4, interest: 4, goal: 3.5 },
+  /** Each further lead of the same child counts this much of the one before. */
+  furtherLead: 0.3,
+  overlooked: 1.5,
+  quietOutcome: 0.6,
+  wholeGroup: 3,
+  inSeason: 0.6,
+  outOfSeason: -4,
+  favourite: 0.7,
+  justPlanned: -8,
+  substitute: -1,
+  smallParts: -1.5,
+  ownSlot: 2,
+  slotTopic: 6,
+  /** While a week is filled: a child with nothing yet, and what is left of a lead each time it is used. */
+  unserved: 20,
+  unheard: 2,
+  usedLead: 0.3,
+} as const;
+
+export const DAYS = {
+  /** A lead loses half of the weight it can lose in this time. */
+  halfLife: 14,
+  /** Older things drop out of Follow up and suggestions. */
+  recent: 56,
+  /** An experience is fresh again after this. */
+  variety: 28,
+  /** Days attended, not calendar days. */
+  overlooked: 5,
+} as const;

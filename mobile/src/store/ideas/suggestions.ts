@@ -1,0 +1,98 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
+
+import { mentionsIn } from '../../content/vocabulary';
+import { shiftDay, type Day } from '../../domain/dates';
+import { ideasAbout } from '../../domain/ideas/about';
+import { attendingOn } from '../../domain/ideas/attendance';
+import { fillWeek, type Proposal } from '../../domain/ideas/fillWeek';
+import { leadsOf, pullsOn } from '../../domain/ideas/leads';
+import { rankIdeas, settingOf, type Idea, type Setting } from '../../domain/ideas/rank';
+import type { Situation } from '../../domain/ideas/situation';
+import { slotsOf } from '../../domain/ideas/slots';
+import type { Child } from '../../domain/records/child';
+import { selectActiveChildren, selectProfile } from '../people';
+import type { RootState } from '../state';
+import { selectRoll } from './attendance';
+import { selectFollowUps } from './followUps';
+import { selectLearners } from './learning';
+import { selectLibrary } from './library';
+import { selectNames, subjectOfCause } from './reasons';
+import { selectPapers, selectRecentPapers, selectToday } from './recent';
+
+const selectLeads = createSelector(
+  [selectActiveChildren, selectFollowUps, selectRecentPapers, selectNames, selectToday],
+  (children, followUps, { observations }, names, today) =>
+    leadsOf({ children, followUps, observations, today }, ({ kind, text }) =>
+      subjectOfCause(names, kind, text),
+    ),
+);
+
+const selectSituation = createSelector(
+  [selectLibrary, selectLeads, selectLearners, selectRecentPapers, selectProfile, selectToday],
+  (library, leads, learners, { plans }, profile, today): Situation => {
+    const plansFrom = groupBy(plans, 'experienceId');
+    const candidates = library.map((listing) => ({
+      ...listing,
+      pulls: pullsOn(listing, leads),
+      favourite: profile.favouriteExperienceIds.includes(listing.experience.id),
+      plannedOn: plansFrom[listing.experience.id]?.flatMap(({ plannedDate }) => plannedDate ?? []) ?? [],
+    }));
+    return { today, candidates, learners, slots: slotsOf(profile, mentionsIn) };
+  },
+);
+
+const settingFor = weakMapMemoize((situation: Situation, day: Day, ...present: Child[]) =>
+  settingOf(situation, day, present),
+);
+
+/** A day with everyone who attends it, and any other children that a plan is for. */
+export function selectSetting(
+  state: RootState,
+  today: Day,
+  day: Day,
+  childIds: readonly string[] = [],
+): Setting {
+  const roll = selectRoll(state, today);
+  const attending = attendingOn(day, roll);
+  const present = roll.children.filter((child) => attending.includes(child) || childIds.includes(child.id));
+  return settingFor(selectSituation(state, today), day, ...present);
+}
+
+const ranked = weakMapMemoize(rankIdeas);
+
+export function selectIdeas(state: RootState, today: Day, day: Day, slotId?: string): Idea[] {
+  return ranked(selectSetting(state, today, day), slotId);
+}
+
+const about = weakMapMemoize((setting: Setting, names: string[], text: string, ...childIds: string[]) =>
+  ideasAbout(subjectOfCause(names, 'observation', text), setting, childIds),
+);
+
+/** The library's matches for the words of an observation, an interest or a title. */
+export function selectIdeasAbout(
+  state: RootState,
+  today: Day,
+  day: Day,
+  text: string,
+  childIds: readonly string[],
+): Idea[] {
+  return about(selectSetting(state, today, day, childIds), selectNames(state), text, ...childIds);
+}
+
+/** For the empty places of a week's working days, from today on. */
+export const selectProposals: (state: RootState, today: Day, monday: Day) => Proposal[] = createSelector(
+  [
+    (state: RootState, today: Day) => selectSituation(state, today),
+    (state: RootState, today: Day) => selectRoll(state, today),
+    (state: RootState, _today: Day, monday: Day) => selectPapers(state, monday, shiftDay(monday, 6)).plans,
+    (_state: RootState, _today: Day, monday: Day) => monday,
+  ],
+  (situation, roll, plans, monday) => {
+    const days = roll.workingDays.map((weekday) => shiftDay(monday, weekday - 1)).sort();
+    return fillWeek(
+      days.filter((day) => day >= roll.today).map((day) => settingOf(situation, day, attendingOn(day, roll))),
+      plans.filter(({ plannedDate }) => plannedDate),
+    );
+  },
+);
