@@ -1,19 +1,18 @@
 /** Rewrites the width tables that pages are measured with. Run `npx tsx dev/tools/fontMetrics.ts`. */
+import { writeFileSync } from 'node:fs';
+
 import { create } from 'fontkit';
 import groupBy from 'lodash/groupBy';
-import kebabCase from 'lodash/kebabCase';
 import mapValues from 'lodash/mapValues';
-import { readFileSync, writeFileSync } from 'node:fs';
 
+import { fontFile } from './fontFile';
 import { FONT_NAMES, type FontName } from '../../mobile/src/pages/page';
 
 /** Latin with its accents, Vietnamese, punctuation and currency signs. */
 const MEASURED = /[ -~\u00a0-\u017f\u01a0-\u01b0\u1e00-\u1eff\u2010-\u2026\u20ab\u20ac]/;
 
 function metricsOf(name: FontName): object {
-  const [family, weight] = name.split('_');
-  const file = require.resolve(`@expo-google-fonts/${kebabCase(family)}/${weight}/${name}.ttf`);
-  const font = create(readFileSync(file));
+  const font = create(fontFile(name));
   if ('fonts' in font) throw new Error(`${name} is a collection of fonts`);
   const byWidth = groupBy(
     font.characterSet.filter((code) => MEASURED.test(String.fromCodePoint(code))),

@@ -114,3 +114,30 @@ export const SAMPLES: Record<TemplateId, CreationDraft> = {
     recipients: [{ childId: 'ruby', awardLine: 'For reading to the little ones every Thursday afternoon' }],
   },
 };
+
+const NARRATIVE = Object.values(SAMPLE_STORIES)
+  .flatMap(({ blocks }) => blocks.filter(({ role }) => role === 'text').map(({ text }) => text))
+  .join(' ');
+
+/** The most that an observation can hold: 5,000 characters and ten photos. */
+export const LONG_STORY = {
+  title: 'A very big week',
+  childIds: ['mia'],
+  blocks: [
+    photoBlock({
+      tower: 'So tall!',
+      snail: 'A garden visitor',
+      painting: 'Rainbow hands',
+      cooking: 'Banana bites',
+      garden: 'First shoots',
+    }),
+    block('text', `${NARRATIVE}\n`.repeat(5).slice(0, 5000)),
+    photoBlock({
+      sandpit: 'Digging the river',
+      football: 'Goal!',
+      books: 'One more story',
+      pouring: 'Right to the top',
+      leaves: 'Our collection',
+    }),
+  ],
+} satisfies CreationDraft;

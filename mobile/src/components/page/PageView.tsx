@@ -1,6 +1,7 @@
-import { memo, useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useLatest } from '../../hooks/useLatest';
 import { layersOf, WHITE, type Page } from '../../pages/page';
 import { usePageFonts } from '../../services/pageFonts';
 import type { PhotoSize } from '../../services/photos';
@@ -31,10 +32,10 @@ export const PageView = memo(function PageView({
   const settle = useCallback((photoId: string) => setSettledIds((ids) => [...ids, photoId]), []);
 
   const isReady = hasFonts && photos.every((photo) => settledIds.includes(photo.photoId));
-  const announce = useEffectEvent(() => onReady?.());
+  const announce = useLatest(onReady);
   useEffect(() => {
-    if (isReady) announce();
-  }, [isReady]);
+    if (isReady) announce.current?.();
+  }, [isReady, announce]);
 
   return (
     <View style={[styles.paper, { width, height: page.height * scale }]}>

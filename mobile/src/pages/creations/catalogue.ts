@@ -35,7 +35,7 @@ const ENTRIES = {
   'story-classic': {
     name: 'Classic story',
     description: 'What happened, the learning in it and what comes next.',
-    title: 'A learning story',
+    title: 'A story to share',
     starters: [['photos'], ['text'], ['learning'], ['next'], ['outcomes'], ['family']],
   },
   'story-letter': {

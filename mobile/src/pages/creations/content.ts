@@ -36,7 +36,16 @@ export function contentOf(cleared: Cleared<'creations'>, { tagOf, ...letterhead 
   const template = templateOf(record);
   const tags = compact(record.tagIds.map(tagOf));
   const pictureOf = (photoId = ''): Picture | undefined => photos[photoId] && { photo: photos[photoId] };
-  const children = cleared.children.map((child) => ({ ...child, picture: pictureOf(child.photoId) }));
+  const children = cleared.children.map((child) => {
+    const hasNamesake = cleared.children.some(
+      (other) => other !== child && other.firstName === child.firstName,
+    );
+    return {
+      ...child,
+      firstName: hasNamesake ? child.name : child.firstName,
+      picture: pictureOf(child.photoId),
+    };
+  });
   const childOf = (childId?: string): Person | undefined => children.find((child) => child.id === childId);
 
   const sectionsOf = ({ id, role, childId, ...block }: Block): Section[] => {

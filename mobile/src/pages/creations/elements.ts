@@ -76,11 +76,6 @@ export function badge(kit: Kit, box: Box, number: number, { deep }: Swatch): Ite
   ];
 }
 
-/** A mark in the margin, level with the first line of what it marks. */
-export function marked(size: number, mark: (box: Box) => Item[], flow: Flow, gap = size * 0.4): Flow {
-  return row([{ flow: drawing(size, mark), width: size }, middle(flow)], gap);
-}
-
 /** White words, centred, on a shape that is no wider than they are. */
 function plaque(words: string, style: TextStyle, mount: (flow: Flow) => Flow, margin: number): Flow {
   const white = { ...style, colour: WHITE, align: 'center', balanced: true } as const;

@@ -9,10 +9,11 @@ import { beside, column, row } from '../flow/stacks';
 import { chips, lineHeight, paragraph } from '../flow/text';
 import { WHITE, type Box, type Item } from '../page';
 import { centreOf, circle, rule, shape } from '../shapes';
+import { isRightToLeft } from '../text/wrap';
 import { swatchAt, type Swatch } from '../themes/theme';
 import { itemsOf, quoted, type Role, type Section } from './content';
-import { badge, marked } from './elements';
-import { restyled, type Kit } from './kit';
+import { badge } from './elements';
+import type { Kit } from './kit';
 import { photos, portrait } from './pictures';
 
 /** How a template wants its sections to differ from the usual. */
@@ -79,12 +80,14 @@ export function markedList(
   kit: Kit,
   section: Section,
   mark: (box: Box, index: number) => Item[],
-  gap?: number,
+  gap = kit.size * 0.55,
 ): Flow {
-  const { body } = restyled(kit, { align: undefined, balanced: false }).text;
-  const items = itemsOf(section).map((item, index) =>
-    marked(lineHeight(body), (box) => mark(box, index), paragraph(item, body), gap),
-  );
+  const style = { ...kit.text.body, align: undefined, balanced: false };
+  const size = lineHeight(style);
+  const items = itemsOf(section).map((item, index) => {
+    const cells = [{ flow: drawing(size, (box) => mark(box, index)), width: size }, paragraph(item, style)];
+    return row(isRightToLeft(item) ? cells.reverse() : cells, gap);
+  });
   return column(items, kit.size * 0.5);
 }
 
@@ -182,7 +185,7 @@ export function sectionFlows(kit: Kit, sections: Section[], look: Look = {}): Fl
       hasRoom
         ? beside(
             flows.map((flow) => ({ flow })),
-            13,
+            kit.grow(12, 18),
             1.15,
           )
         : column(flows, 13)

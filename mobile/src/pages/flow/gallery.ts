@@ -46,7 +46,7 @@ function captionOf(picture: Picture, style: GalleryStyle): Flow {
 function cuts(pictures: Picture[]): Picture[][][] {
   if (pictures.length === 0) return [[]];
   return pictures
-    .slice(0, 4)
+    .slice(0, 5)
     .flatMap((_, last) =>
       cuts(pictures.slice(last + 1)).map((rest) => [pictures.slice(0, last + 1), ...rest]),
     );
@@ -109,7 +109,9 @@ function arranged(pictures: Picture[], style: GalleryStyle): Flow {
   if (first && (others.length === 2 || others.length === 3)) choices.push(featuring(first, others, style));
   return (width) => {
     const best = minBy(choices, ({ height, areas }) => {
-      const misfit = Math.abs(Math.log((height * width) / style.height));
+      const excess = (height * width) / style.height;
+      // One that is too tall has to be narrowed, which looks worse than being short.
+      const misfit = Math.abs(Math.log(excess)) * (excess > 1.45 ? 2 : 1);
       const unevenness = Math.log(sum(areas) / areas.length / Math.min(...areas));
       return misfit + 0.35 * unevenness;
     });

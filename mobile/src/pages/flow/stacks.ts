@@ -14,8 +14,8 @@ type Spacing = {
 export function stack(pieces: Piece[], gap: number, spacing: Spacing = {}): Piece {
   if (pieces.length === 0) return NOTHING;
   const { loose = 0, middle = false } = spacing;
-  const height = sumBy(pieces, 'height') + gap * (pieces.length - 1);
-  const give = sumBy(pieces, 'give') + loose * (pieces.length - 1);
+  const height = sumBy(pieces, (piece) => piece.height) + gap * (pieces.length - 1);
+  const give = sumBy(pieces, (piece) => piece.give) + loose * (pieces.length - 1);
 
   const cut = (index: number, parts?: [Piece, Piece]): [Piece, Piece] => [
     stack([...pieces.slice(0, index), ...(parts ? [parts[0]] : [])], gap, spacing),

@@ -1,7 +1,7 @@
 import { ALIGNMENT, type Box, type FontName, type Item, type Paint, type TextLine } from '../page';
 import { rule } from '../shapes';
 import { measure } from '../text/measure';
-import { isRightToLeft, paragraphsOf, wordsOf, wrap, type Run } from '../text/wrap';
+import { isRightToLeft, paragraphsOf, widestWord, wrap, type Run } from '../text/wrap';
 import { card, middle, together } from './boxes';
 import { drawIn, type Flow, type Piece } from './flow';
 import { stack, wrapped } from './stacks';
@@ -58,10 +58,6 @@ function lines(runs: Run[], style: TextStyle, room: number, rtl: boolean): Piece
   };
 }
 
-function widestWord(paragraphs: string[], font: FontName): number {
-  return Math.max(0, ...paragraphs.flatMap((each) => wordsOf(each, font).map((word) => word.width)));
-}
-
 function wrapEvenly(text: string, font: FontName, room: number): Run[] {
   let best = wrap(text, font, room);
   if (best.length < 2 || best.length > 5) return best;
@@ -82,7 +78,7 @@ export function paragraph(text: string, style: TextStyle): Flow {
       paragraphsOf(text).map((each) =>
         lines(breakLines(each, style.font, width / style.size), style, width, isRightToLeft(each)),
       ),
-      style.ruled ? 0 : style.size * 0.5,
+      style.size * 0.6,
     );
 }
 
@@ -92,7 +88,8 @@ export function headline(text: string, style: TextStyle, height: number, least =
     const at = (size: number, balanced: boolean): Piece =>
       paragraph(text, { spacing: 1.16, ...style, size, balanced })(width);
     const wholeWords = (width - 0.1) / widestWord(paragraphsOf(text), style.font);
-    let size = Math.min(style.size, Math.max(wholeWords, MIN_BODY_SIZE));
+    const canKeepWords = wholeWords >= Math.max(least, MIN_BODY_SIZE);
+    let size = canKeepWords ? Math.min(style.size, wholeWords) : style.size;
     while (size > least && at(size, false).height > height) size = Math.max(least, size * 0.94);
     return at(size, true);
   };

@@ -1,29 +1,33 @@
 import LineBreaker from 'linebreak';
+import memoize from 'lodash/memoize';
 
-import type { FontName } from '../page';
 import { graphemesOf, measure } from './measure';
+import type { FontName } from '../page';
 
 /** A stretch of text and its width in ems. */
 export type Run = { text: string; width: number };
 /** The text between two places where a line may break. `advance` includes the space after it. */
 type Word = Run & { advance: number };
 
-const CACHE_LIMIT = 2000;
-/** Layout tries several sizes on every keystroke, and all but one paragraph are as they were. */
-const cache = new Map<string, Word[]>();
+/** Layout tries several sizes on every keystroke, and nearly all of the text is as it was. */
+function remembering<T>(limit: number, work: (text: string) => T): (text: string) => T {
+  const known = new Map<string, T>();
+  return (text) => {
+    const result = known.get(text) ?? work(text);
+    if (known.size >= limit) known.clear();
+    known.set(text, result);
+    return result;
+  };
+}
 
 /** The lines that she typed, without blank ones, stray spaces or characters that cannot be drawn. */
-export function paragraphsOf(text: string): string[] {
-  return text
+export const paragraphsOf = remembering(500, (text): readonly string[] =>
+  text
+    .normalize('NFC')
     .split(/[\n\r\v\f\u0085\u2028\u2029]/)
-    .map((line) =>
-      line
-        .replace(/[\p{Cc}\p{Cs}\ufffc\ufffe\uffff]/gu, ' ')
-        .replace(/ {2,}/g, ' ')
-        .trim(),
-    )
-    .filter(Boolean);
-}
+    .map((line) => line.replace(/[ \p{Cc}\p{Cs}\ufffc\ufffe\uffff]+/gu, ' ').trim())
+    .filter(Boolean),
+);
 
 /** Whether the first letter belongs to a script that is written from the right. */
 export function isRightToLeft(paragraph: string): boolean {
@@ -36,34 +40,41 @@ function toWord(text: string, font: FontName): Word {
   return { text, width, advance: width + measure(text.slice(letters.length), font) };
 }
 
-export function wordsOf(paragraph: string, font: FontName): Word[] {
-  const known = cache.get(font + paragraph);
-  if (known) return known;
-  const text = paragraph.normalize('NFC');
-  const breaker = new LineBreaker(text);
-  const words: Word[] = [];
-  for (let start = 0, next = breaker.nextBreak(); next; start = next.position, next = breaker.nextBreak()) {
-    words.push(toWord(text.slice(start, next.position), font));
-  }
-  if (cache.size >= CACHE_LIMIT) cache.clear();
-  cache.set(font + paragraph, words);
-  return words;
+const splitterFor = memoize((font: FontName) => {
+  const wordOf = remembering(3000, (text) => toWord(text, font));
+  return remembering(300, (paragraph) => {
+    const breaker = new LineBreaker(paragraph);
+    const words: Word[] = [];
+    for (let start = 0, next = breaker.nextBreak(); next; start = next.position, next = breaker.nextBreak()) {
+      words.push(wordOf(paragraph.slice(start, next.position)));
+    }
+    return words;
+  });
+});
+
+export function widestWord(paragraphs: readonly string[], font: FontName): number {
+  return Math.max(0, ...paragraphs.flatMap((each) => splitterFor(font)(each).map((word) => word.width)));
 }
 
 /** Breaks a paragraph into lines no wider than `room` ems. A longer word is broken between graphemes. */
 export function wrap(paragraph: string, font: FontName, room: number): Run[] {
-  const lines: Word[] = [];
-  const add = (word: Word): void => {
-    const line = lines[lines.length - 1];
-    if (line && line.advance + word.width <= room) {
-      line.text += word.text;
-      line.width = line.advance + word.width;
-      line.advance += word.advance;
-    } else if (word.text.trim()) lines.push({ ...word });
-  };
-  for (const word of wordsOf(paragraph, font)) {
-    if (word.width <= room) add(word);
-    else for (const grapheme of graphemesOf(word.text)) add(toWord(grapheme, font));
+  let words = splitterFor(font)(paragraph);
+  if (words.some((word) => word.width > room)) {
+    words = words.flatMap((word) =>
+      word.width > room ? graphemesOf(word.text).map((each) => toWord(each, font)) : word,
+    );
   }
-  return lines.map(({ text, width }) => ({ text: text.trimEnd(), width }));
+  const lines: Run[] = [];
+  let [start, end, width, advance] = [0, 0, 0, 0];
+  for (const word of words) {
+    if (advance + word.width > room) {
+      lines.push({ text: paragraph.slice(start, end).trim(), width });
+      start = end;
+      advance = 0;
+    }
+    end += word.text.length;
+    if (word.width > 0) width = advance + word.width;
+    advance += word.advance;
+  }
+  return [...lines, { text: paragraph.slice(start).trim(), width }].filter((line) => line.text);
 }

@@ -118,13 +118,13 @@ function offToSchool(kit: Kit, { picture, name, citation, theirs }: Award): Flow
 }
 
 function thankYou(kit: Kit, { picture, name, citation, theirs }: Award): Flow {
-  const depth = kit.grow(100, 170);
+  const depth = kit.grow(100, 140);
   const note = spread(kit, [
-    theirs(drawing(kit.grow(100, 170), (box) => wreathed(kit, box, picture))),
-    column([
-      title(restyled(kit, { font: kit.text.hand.font }), kit.grow(46, 80), 1.3),
-      name(kit.grow(28, 40)),
-    ]),
+    theirs(drawing(kit.grow(100, 200), (box) => wreathed(kit, box, picture))),
+    column(
+      [title(restyled(kit, { font: kit.text.hand.font }), kit.grow(46, 80), 1.3), name(kit.grow(28, 42))],
+      7,
+    ),
     ...citation,
     signatures(kit),
   ]);
