@@ -1,3 +1,8 @@
 import type { RecordRef } from '../../domain/collections';
 
-export type SharingRoutes = { Share: RecordRef; Portfolio: { childId: string }; ExportEverything: undefined };
+export type SharingRoutes = {
+  Share: RecordRef;
+  SendToday: undefined;
+  Portfolio: { childId?: string };
+  ExportEverything: undefined;
+};

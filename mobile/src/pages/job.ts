@@ -1,0 +1,27 @@
+import type { Filed } from '../domain/collections';
+import type { Day } from '../domain/dates';
+import type { Audience, Cleared } from '../domain/privacy/cleared';
+import type { Profile } from '../domain/records/profile';
+import type { Tag } from '../domain/records/tag';
+import type { Letterhead, Page } from './page';
+
+/** What pages may use besides cleared records. None of it is about a child. */
+export type PageContext = Letterhead & {
+  tagOf: (tagId: string) => Tag | undefined;
+  profile: Pick<Profile, 'slots' | 'workingDays'>;
+};
+
+/** Something that can be printed, saved or sent. */
+export type ShareJob = {
+  /** What it is, such as "Wall program". It goes in file names as it stands, so it names no child. */
+  title: string;
+  date: Day;
+  /** Who it can be for, starting with the natural choice. */
+  audiences: Audience['kind'][];
+  /** The main record comes first. If that one is withheld, there is nothing to share. */
+  records: Filed[];
+  /** It is given only the records that were not withheld. */
+  layOut: (cleared: Cleared[], context: PageContext) => Page[];
+  /** One picture for a feed or a message, where there is a better one than the pages. */
+  image?: (cleared: Cleared[], context: PageContext) => Page | undefined;
+};

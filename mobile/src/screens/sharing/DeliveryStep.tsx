@@ -1,0 +1,123 @@
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Inline } from '../../components/Stack';
+import { toggled } from '../../domain/lists';
+import type { Contact } from '../../domain/records/child';
+import { joinWords } from '../../domain/text';
+import { LeftOut, WhoIsMarked } from './Checks';
+import { Failure } from './Failure';
+import { Questions } from './Questions';
+import { CHANNELS, useCompose, type Channel, type Delivery } from './useCompose';
+import type { Gate } from './useGate';
+import { usePicture } from './usePicture';
+import { useServices, useSession } from '../../hooks/useSession';
+import type { OutFile } from '../../services/outputs';
+
+/** A message takes one picture, and iOS can return a blank capture of a very tall view. */
+const PAGES_IN_A_PICTURE = 3;
+
+export type StepProps = {
+  channels: Channel[];
+  gate: Gate;
+  onAddContact: (childId: string) => void;
+  /** Puts the step in a screen or a sheet. */
+  frame: (content: ReactNode, footer: ReactNode) => ReactNode;
+};
+
+type Props = StepProps & { delivery: Delivery; onOpened: (what: string) => void };
+
+/** One message: who it goes to, what they will get, and the buttons that open a composer. */
+export function DeliveryStep({ delivery, channels, gate, onAddContact, onOpened, frame }: Props): ReactNode {
+  const { copy, family } = delivery;
+  const { outputs } = useServices();
+  const { photoFiles } = useSession();
+  const pages = copy.pages();
+  const picture = usePicture(useMemo(() => pages.slice(0, PAGES_IN_A_PICTURE), [pages]));
+  const { compose, fallback, busy, failure } = useCompose(delivery, onOpened);
+  const [untickedIds, setUntickedIds] = useState<string[]>([]);
+
+  const addressesOf = (contact: Contact, by = channels): string[] =>
+    by.map((channel) => contact[CHANNELS[channel].field]).filter(Boolean);
+  const offered = family?.contacts.filter((contact) => addressesOf(contact).length > 0) ?? [];
+  const ticked = offered.filter(({ id }) => !untickedIds.includes(id));
+  const attach: Record<Channel, () => Promise<OutFile>> = {
+    mail: () => outputs.pdf({ name: copy.name, pages, photoFiles }),
+    sms: () => picture.capture(copy.name),
+  };
+  const canOpen = (channel: Channel): boolean =>
+    (channel === 'sms' ? picture.ready : pages.length > 0) &&
+    !gate.waitsOn(copy.questions) &&
+    (!family || ticked.some((contact) => addressesOf(contact, [channel]).length > 0));
+
+  return frame(
+    <>
+      {!family && copy.audience.kind === 'educator' && (
+        <Notice
+          kind="warning"
+          text="This copy leaves nothing out. Address it to yourself or your coordinator only."
+        />
+      )}
+      {family && offered.length === 0 && (
+        <Notice
+          kind="warning"
+          text={`There is no ${joinWords(
+            channels.map((channel) => CHANNELS[channel].address),
+            'or',
+          )} to use for ${family.names}’s family.`}
+          action={{ label: 'Add a contact', onPress: () => onAddContact(family.childId) }}
+        />
+      )}
+      {offered.length > 0 && (
+        <RowGroup>
+          {offered.map((contact) => (
+            <Row
+              key={contact.id}
+              title={[contact.name, contact.relation].filter(Boolean).join(' · ')}
+              subtitle={addressesOf(contact).join(' · ')}
+              checked={ticked.includes(contact)}
+              onPress={() => setUntickedIds(toggled(untickedIds, contact.id))}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <Questions questions={copy.questions} gate={gate} />
+      <LeftOut reasons={copy.leftOut} />
+      <WhoIsMarked pages={pages} />
+      {pages.length > PAGES_IN_A_PICTURE && (
+        <Notice
+          text={`These are the first ${PAGES_IN_A_PICTURE} of ${pages.length} pages, which is all that a message can hold. An e-mail has them all.`}
+        />
+      )}
+      {picture.preview}
+    </>,
+    <>
+      <Failure reason={failure} />
+      {fallback && (
+        <Notice
+          kind="warning"
+          text={`This device has no ${CHANNELS[fallback.channel].app} app set up.`}
+          action={{ label: 'Share another way', onPress: fallback.share }}
+        />
+      )}
+      <Inline>
+        {channels.map((channel) => (
+          <Button
+            key={channel}
+            label={
+              channels.length > 1 ? CHANNELS[channel].label : `Open ${CHANNELS[channel].label.toLowerCase()}`
+            }
+            icon={CHANNELS[channel].icon}
+            grow
+            busy={busy}
+            disabled={!canOpen(channel)}
+            onPress={() => compose(channel, ticked, attach[channel])}
+          />
+        ))}
+      </Inline>
+    </>,
+  );
+}

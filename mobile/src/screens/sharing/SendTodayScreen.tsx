@@ -1,0 +1,62 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { addresseesOf } from '../../domain/privacy/families';
+import { dailyRecordId } from '../../domain/records/dailyRecord';
+import { useGo } from '../../hooks/useGo';
+import { useToday } from '../../hooks/useToday';
+import { dayJob } from '../../pages/records/jobs';
+import { selectRecord } from '../../store/selectors';
+import { selectFamilies } from '../../store/sharing';
+import { LOOKS } from '../../theme/looks';
+import { Round } from './Round';
+import { useGate, useRecordsState } from './useGate';
+
+export function SendTodayScreen(): ReactNode {
+  const go = useGo();
+  const today = useToday();
+  const state = useRecordsState();
+  const gate = useGate();
+  const { copyOf } = gate;
+
+  const deliveries = useMemo(
+    () =>
+      selectFamilies(state).flatMap((household) => {
+        const [first, ...siblings] = household.children
+          .flatMap(({ id }) => selectRecord(state, 'dailyRecords', dailyRecordId(id, today)) ?? [])
+          .filter(({ attendances, entries }) => attendances.length + entries.length > 0);
+        if (!first) return [];
+        const job = dayJob(first, ...siblings);
+        return addresseesOf(job.records, [household]).map((family) => ({
+          title: job.title,
+          family,
+          copy: copyOf(job, family.audience),
+        }));
+      }),
+    [state, today, copyOf],
+  );
+
+  if (deliveries.length === 0) {
+    return (
+      <Screen>
+        <EmptyState
+          look={LOOKS.dailyRecords}
+          title="Nothing to send home yet"
+          text="Check a child in, or log a meal, sleep or activity, and their day will be ready here."
+          action={{ label: 'Back to today', onPress: go.back }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Round
+      deliveries={deliveries}
+      channels={['sms', 'mail']}
+      gate={gate}
+      onAddContact={(id) => void go.edit('ChildEditor', { id })}
+      onFinished={go.back}
+      frame={(content, footer) => <Screen footer={footer}>{content}</Screen>}
+    />
+  );
+}
