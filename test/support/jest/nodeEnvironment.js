@@ -1,0 +1,11 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/** A test sees only a copy of `process.env`, so the time zone has to be changed from out here. */
+module.exports = class extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = (zone) => {
+      process.env.TZ = zone;
+    };
+  }
+};
