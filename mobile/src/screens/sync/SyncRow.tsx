@@ -1,5 +1,20 @@
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 
+import { Row } from '../../components/Row';
+import { useGo } from '../../hooks/useGo';
+import { usePhotoShortfall, useStanding } from './useStanding';
+
 export function SyncRow(): ReactNode {
-  return null;
+  const go = useGo();
+  const { kind, title, text, look } = useStanding();
+  const shortfall = usePhotoShortfall();
+  return (
+    <Row
+      title={`Sync: ${title.toLowerCase()}`}
+      subtitle={compact([text, kind === 'current' && shortfall]).join(' ')}
+      look={look}
+      onPress={() => go.to('SyncStatus')}
+    />
+  );
 }

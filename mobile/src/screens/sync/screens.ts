@@ -1,4 +1,9 @@
 import type { SyncRoutes } from '../../navigation/routes/sync';
 import type { ScreenTable } from '../../navigation/screenTable';
+import { ConflictScreen } from './ConflictScreen';
+import { SyncStatusScreen } from './SyncStatusScreen';
 
-export const SYNC_SCREENS: Partial<ScreenTable<SyncRoutes>> = {};
+export const SYNC_SCREENS: ScreenTable<SyncRoutes> = {
+  Conflict: { title: 'Two versions', screen: () => ConflictScreen },
+  SyncStatus: { title: 'Sync', screen: () => SyncStatusScreen },
+};
