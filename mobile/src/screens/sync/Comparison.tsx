@@ -13,6 +13,7 @@ import type { Filed } from '../../domain/collections';
 import type { Conflict } from '../../domain/conflicts/choices';
 import { differences } from '../../domain/conflicts/differences';
 import { contentOf, type Stored } from '../../domain/stored';
+import { summarise } from '../../domain/summary';
 import { countOf } from '../../domain/text';
 import { useWide } from '../../hooks/useWide';
 import { FONT, RADIUS, SPACE } from '../../theme/tokens';

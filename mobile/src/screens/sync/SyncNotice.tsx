@@ -13,7 +13,7 @@ import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
 import { selectConflictCopies, selectNewerRecords } from '../../store/queue';
 import { selectAll } from '../../store/selectors';
-import { useStanding } from './useStanding';
+import { useSyncStatus } from './useSyncStatus';
 
 function FirstSync(): ReactNode {
   const { online, pulls } = useAppSelector((state) => state.syncActivity);
@@ -52,7 +52,7 @@ export function UpdateNotice(): ReactNode {
 /** Whatever about sync needs her attention on Home. */
 export function SyncNotice(): ReactNode {
   const go = useGo();
-  const { kind, text, action } = useStanding();
+  const { kind, text, action } = useSyncStatus();
   const filled = useAppSelector((state) => state.syncProgress.filled);
   const [copy, ...more] = useAppSelector(selectConflictCopies, shallowEqual);
   return (

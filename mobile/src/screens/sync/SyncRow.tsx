@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { Row } from '../../components/Row';
 import { useGo } from '../../hooks/useGo';
-import { usePhotoShortfall, useStanding } from './useStanding';
+import { usePhotoShortfall, useSyncStatus } from './useSyncStatus';
 
 export function SyncRow(): ReactNode {
   const go = useGo();
-  const { kind, title, text, look } = useStanding();
+  const { kind, title, text, look } = useSyncStatus();
   const shortfall = usePhotoShortfall();
   return (
     <Row

@@ -26,7 +26,7 @@ import { LOOKS } from '../../theme/looks';
 import { RADIUS, TARGET } from '../../theme/tokens';
 import { UpdateNotice } from './SyncNotice';
 import { useKind } from './useNames';
-import { usePhotoShortfall, useStanding } from './useStanding';
+import { usePhotoShortfall, useSyncStatus } from './useSyncStatus';
 
 function PhotosRow(): ReactNode {
   const go = useGo();
@@ -78,7 +78,7 @@ function under(heading: string, entries: FiledEntry[]): (FiledEntry & { id: stri
 }
 
 export function SyncStatusScreen(): ReactNode {
-  const standing = useStanding();
+  const status = useSyncStatus();
   const copies = useAppSelector(selectConflictCopies);
   const queue = useAppSelector(selectQueue);
   const { uploads, unreadable } = useAppSelector((state) => state.syncProgress);
@@ -95,7 +95,7 @@ export function SyncStatusScreen(): ReactNode {
       ]}
       header={
         <>
-          <EmptyState {...standing} />
+          <EmptyState {...status} />
           <UpdateNotice />
           {damaged > 0 && (
             <Notice

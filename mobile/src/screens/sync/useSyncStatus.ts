@@ -8,22 +8,22 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useSession';
 import { selectUnuploaded } from '../../sync/media';
 import { retryNow } from '../../sync/retries';
-import { selectStanding, type Standing } from '../../sync/standing';
+import { selectSyncStatus, type SyncStatus } from '../../sync/status';
 import type { Look } from '../../theme/looks';
 
 type Shown = { title: string; look: Look; action?: Action };
 
 /** How sync stands, with what she can do about it. */
-export function useStanding(): Standing & Shown {
+export function useSyncStatus(): SyncStatus & Shown {
   const go = useGo();
   const dispatch = useAppDispatch();
   const ensureAccess = useEnsureAccess();
-  const standing = useAppSelector(selectStanding, shallowEqual);
+  const status = useAppSelector(selectSyncStatus, shallowEqual);
   const retry = { label: 'Retry', onPress: () => dispatch(retryNow()) };
   const signIn = { label: 'Sign in', onPress: () => go.to('SignInAgain') };
   const renew = { label: 'Renew', onPress: ensureAccess };
   const paused = { title: 'Paused', look: { icon: 'pause', hue: 'amber' } } as const;
-  const shown: Record<Standing['kind'], Shown> = {
+  const shown: Record<SyncStatus['kind'], Shown> = {
     signedOut: { ...paused, action: signIn },
     unsubscribed: { ...paused, action: renew },
     offline: { title: 'Offline', look: { icon: 'cloud-offline', hue: 'grey' } },
@@ -32,7 +32,7 @@ export function useStanding(): Standing & Shown {
     working: { title: 'Under way', look: { icon: 'sync', hue: 'blue' } },
     current: { title: 'Up to date', look: { icon: 'cloud-done', hue: 'green' } },
   };
-  return { ...standing, ...shown[standing.kind] };
+  return { ...status, ...shown[status.kind] };
 }
 
 /** What is not backed up among her photos; undefined when they all are. */

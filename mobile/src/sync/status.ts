@@ -7,12 +7,12 @@ import { selectSendable } from './push';
 import { isStuck } from './retries';
 
 /** How sync stands, and the sentence that says so. */
-export type Standing = {
+export type SyncStatus = {
   kind: 'signedOut' | 'offline' | 'failed' | 'retrying' | 'unsubscribed' | 'working' | 'current';
   text: string;
 };
 
-export function selectStanding(state: RootState): Standing {
+export function selectSyncStatus(state: RootState): SyncStatus {
   const { online, signedIn } = state.syncActivity;
   const queued = selectQueue(state).length;
   const waiting = `${countOf(queued, 'change is', 'changes are')} saved on this device only`;
