@@ -1,9 +1,9 @@
-import { phoneServices } from '../../mobile/src/services/phone/deviceServices';
-import type { DeviceServices } from '../../mobile/src/services/services';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserOutputs } from './outputs';
 import { browserPhotoFiles } from './photoFiles';
 import { browserStorage } from './storage';
+import { phoneServices } from '../../mobile/src/services/phone/deviceServices';
+import type { DeviceServices } from '../../mobile/src/services/services';
 
 /** The phone's services, with browser versions of those that only a phone has. */
 export const browserServices: DeviceServices = {

@@ -4,15 +4,15 @@ import { useMemo, type ComponentType, type ReactElement, type ReactNode } from '
 import { Portal } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
 
+import { ScreenGuard } from './ScreenGuard';
+import { SCREENS } from './screens';
+import { SnackbarProvider } from './SnackbarProvider';
+import { HEADER_OPTIONS, Tabs } from './Tabs';
 import { AccessProvider } from '../screens/account/AccessProvider';
 import { ExportProvider } from '../screens/sharing/ExportProvider';
 import { SyncRunner } from '../screens/sync/SyncRunner';
 import { navigationTheme } from '../theme/libraryThemes';
 import { usePalette } from '../theme/usePalette';
-import { ScreenGuard } from './ScreenGuard';
-import { SCREENS } from './screens';
-import { SnackbarProvider } from './SnackbarProvider';
-import { HEADER_OPTIONS, Tabs } from './Tabs';
 
 enableScreens();
 

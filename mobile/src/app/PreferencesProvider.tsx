@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { PreferencesContext } from '../hooks/usePreferences';
-import { useServices } from '../hooks/useSession';
-import { readPreferences, writePreferences, type Preferences } from '../store/preferences';
 import { Crash, ReadProblem } from './Problem';
 import { Shell } from './Shell';
 import { useAttempt } from './useAttempt';
+import { PreferencesContext } from '../hooks/usePreferences';
+import { useServices } from '../hooks/useSession';
+import { readPreferences, writePreferences, type Preferences } from '../store/preferences';
 
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
   const { storage } = useServices();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
+import { EndOfSplash } from './Shell';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
-import { EndOfSplash } from './Shell';
 
 type Props = { title: string; text: string; onRetry?: () => unknown };
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { Crash, ReadProblem } from './Problem';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
 import { useAppSelector } from '../hooks/useRecords';
 import { useSession } from '../hooks/useSession';
-import { Crash, ReadProblem } from './Problem';
 
 /** Holds a screen back until the older months are read, and keeps its crash from taking the app with it. */
 export function ScreenGuard({ children }: { children: ReactNode }): ReactNode {

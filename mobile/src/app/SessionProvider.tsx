@@ -2,12 +2,13 @@ import { useCallback, useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
+import { ReadProblem } from './Problem';
+import { useAttempt } from './useAttempt';
 import { SessionContext, useServices, type Session } from '../hooks/useSession';
 import type { Account } from '../services/auth';
 import { recoverPhotos } from '../store/importPhotos';
 import { openStore } from '../store/openStore';
-import { ReadProblem } from './Problem';
-import { useAttempt } from './useAttempt';
+import { fetchingPhotos } from '../sync/fetchingPhotos';
 
 function closeSession(session: Session): Promise<void> {
   return session.close();
@@ -20,15 +21,13 @@ export function SessionProvider({
   account: Account;
   children: ReactNode;
 }): ReactNode {
-  const { storage, photoFilesOf, photoPicker, encodePhoto } = useServices();
-  const open = useCallback(
-    async (): Promise<Session> => ({
-      ...(await openStore(storage, uid)),
-      account: { uid, email },
-      photoFiles: photoFilesOf(uid),
-    }),
-    [storage, photoFilesOf, uid, email],
-  );
+  const services = useServices();
+  const { photoPicker, encodePhoto } = services;
+  const open = useCallback(async (): Promise<Session> => {
+    const opened = await openStore(services.storage, uid);
+    const photoFiles = fetchingPhotos(services.photoFilesOf(uid), opened.store, services);
+    return { ...opened, account: { uid, email }, photoFiles };
+  }, [services, uid, email]);
   const { result: session, failed, retry } = useAttempt(open, closeSession);
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenGuard } from './ScreenGuard';
 import { Icon } from '../components/Icon';
 import type { TabRoutes } from '../navigation/routes/core';
 import { CreationsScreen } from '../screens/creations/CreationsScreen';
@@ -10,7 +11,6 @@ import { PlanningScreen } from '../screens/planning/PlanningScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { FONT } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
-import { ScreenGuard } from './ScreenGuard';
 
 export const HEADER_OPTIONS = { headerTitleStyle: { fontFamily: FONT.semibold, fontSize: 17 } };
 

@@ -1,15 +1,15 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
-import { usePreferences } from '../hooks/usePreferences';
-import { ServicesContext } from '../hooks/useSession';
-import { SignInScreen } from '../screens/auth/SignInScreen';
-import type { Services } from '../services/services';
 import { AccountApp } from './AccountApp';
 import { PreferencesProvider } from './PreferencesProvider';
 import { Problem } from './Problem';
 import { SessionProvider } from './SessionProvider';
 import { EndOfSplash, Shell } from './Shell';
+import { usePreferences } from '../hooks/usePreferences';
+import { ServicesContext } from '../hooks/useSession';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import type { Services } from '../services/services';
 
 function SignedInOrOut(): ReactNode {
   const { account } = usePreferences().preferences;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { IconName } from '../theme/looks';
 import type { Action } from './Button';
 import { RowGroup } from './Card';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
+import type { IconName } from '../theme/looks';
 
 export type MenuAction = Omit<Action, 'disabled'> & { icon: IconName; detail?: string };
 

@@ -3,12 +3,12 @@ import toArray from 'lodash/toArray';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PhotoView } from './PhotoView';
+import { Text } from './Text';
 import type { Child } from '../domain/records/child';
 import type { Hue } from '../theme/palette';
 import { FONT } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
-import { PhotoView } from './PhotoView';
-import { Text } from './Text';
 
 const HUES: Hue[] = ['violet', 'teal', 'orange', 'blue', 'pink', 'green', 'amber'];
 

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import type { IconName } from '../theme/looks';
-import { RADIUS, SPACE } from '../theme/tokens';
-import { usePalette } from '../theme/usePalette';
 import { Icon } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable } from './Touchable';
+import type { IconName } from '../theme/looks';
+import { RADIUS, SPACE } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
 
 export type Action = {
   label: string;

@@ -1,9 +1,9 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Text } from './Text';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { makeStyles } from '../theme/usePalette';
-import { Text } from './Text';
 
 type Props = { title?: string; children: ReactNode; style?: StyleProp<ViewStyle> };
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { fullName } from '../domain/children';
-import { useRecord } from '../hooks/useRecords';
 import { Avatar } from './Avatar';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
+import { fullName } from '../domain/children';
+import { useRecord } from '../hooks/useRecords';
 
 /** Whose record this is, at the top of its card. Badges go in as children. */
 export function ChildByline({

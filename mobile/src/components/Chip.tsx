@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { IconName } from '../theme/looks';
-import type { Hue } from '../theme/palette';
-import { RADIUS, SPACE } from '../theme/tokens';
-import { makeStyles, usePalette } from '../theme/usePalette';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { IconName } from '../theme/looks';
+import type { Hue } from '../theme/palette';
+import { RADIUS, SPACE } from '../theme/tokens';
+import { makeStyles, usePalette } from '../theme/usePalette';
 
 type Props = Omit<Action, 'danger'> & {
   /** Makes the chip a tick box, or with `single` one of a set of radio buttons. */

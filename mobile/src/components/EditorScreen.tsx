@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { EditorControls } from '../hooks/useEditor';
 import { Button, type Action } from './Button';
 import { Notice } from './Notice';
 import { Screen } from './Screen';
 import { Inline } from './Stack';
 import { Text } from './Text';
+import type { EditorControls } from '../hooks/useEditor';
 
 type SaveProps = { editor: EditorControls; saveLabel?: string; secondary?: Action };
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Look } from '../theme/looks';
-import { SPACE } from '../theme/tokens';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
 import { IconDisc } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import type { Look } from '../theme/looks';
+import { SPACE } from '../theme/tokens';
 
 type Props = { look: Look; title: string; text: string; action?: Action };
 

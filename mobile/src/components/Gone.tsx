@@ -1,11 +1,11 @@
 import type { CollectionName } from '@fairywren/common';
 import type { ReactNode } from 'react';
 
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
 import { COLLECTIONS } from '../domain/collections';
 import { useGo } from '../hooks/useGo';
 import { LOOKS } from '../theme/looks';
-import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
 
 /** In place of a screen whose record no longer exists. */
 export function Gone({ collection }: { collection: CollectionName }): ReactNode {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 
-import { useLatest } from '../hooks/useLatest';
-import type { IconName } from '../theme/looks';
 import { ActionSheet, type MenuAction } from './ActionSheet';
 import { IconButton, type Action } from './Button';
 import { Inline } from './Stack';
+import { useLatest } from '../hooks/useLatest';
+import type { IconName } from '../theme/looks';
 
 type HeaderAction = Action & { icon: IconName };
 type Props = { title?: string; actions?: HeaderAction[]; menu?: MenuAction[] };

@@ -2,9 +2,9 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Tone } from './Text';
 import type { IconName, Look } from '../theme/looks';
 import { usePalette } from '../theme/usePalette';
-import type { Tone } from './Text';
 
 /** Decoration only: whatever holds it carries the name. */
 export function Icon({

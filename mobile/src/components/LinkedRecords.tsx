@@ -1,10 +1,10 @@
 import type { CollectionName } from '@fairywren/common';
 import type { ReactNode } from 'react';
 
-import type { Stored } from '../domain/stored';
 import { FewAtATime } from './FewAtATime';
 import { RecordRow } from './RecordRow';
 import { Section } from './Section';
+import type { Stored } from '../domain/stored';
 
 type Props<C extends CollectionName> = { title: string; collection: C; records: readonly Stored<C>[] };
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IconName, Look } from '../theme/looks';
-import { RADIUS, SPACE } from '../theme/tokens';
-import { usePalette } from '../theme/usePalette';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { IconName, Look } from '../theme/looks';
+import { RADIUS, SPACE } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
 
 const KINDS = {
   info: { icon: 'information-circle', hue: 'violet' },

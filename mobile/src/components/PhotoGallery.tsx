@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useRecord } from '../hooks/useRecords';
-import { RADIUS } from '../theme/tokens';
 import { Button } from './Button';
 import { PhotoView } from './PhotoView';
 import { Sheet } from './Sheet';
 import { Grid } from './Stack';
 import { Touchable } from './Touchable';
 import { WhoIsInIt } from './WhoIsInIt';
+import { useRecord } from '../hooks/useRecords';
+import { RADIUS } from '../theme/tokens';
 
 type Props = {
   photoIds: readonly string[];

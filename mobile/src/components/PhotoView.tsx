@@ -2,11 +2,11 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Icon } from './Icon';
+import { Text } from './Text';
 import { usePhotoUri } from '../hooks/usePhotoUri';
 import type { PhotoSize } from '../services/photos';
 import { makeStyles } from '../theme/usePalette';
-import { Icon } from './Icon';
-import { Text } from './Text';
 
 const MISSING = 'This photo is not on this device';
 

@@ -1,11 +1,11 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 
+import type { MenuAction } from './ActionSheet';
+import { Header } from './Header';
 import { COLLECTIONS, type RecordRef } from '../domain/collections';
 import { useGo } from '../hooks/useGo';
 import { useSave } from '../hooks/useSave';
-import type { MenuAction } from './ActionSheet';
-import { Header } from './Header';
 
 type Props = RecordRef & { title?: string; onEdit: () => unknown; menu?: MenuAction[] };
 

@@ -3,6 +3,13 @@ import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RowGroup } from './Card';
+import { Pill } from './Chip';
+import { PhotoView } from './PhotoView';
+import { Row } from './Row';
+import { Inline } from './Stack';
+import { SyncBadge } from './SyncBadge';
+import { Text } from './Text';
 import { COLLECTIONS, type Filed } from '../domain/collections';
 import { formatDay } from '../domain/dates';
 import type { Stored } from '../domain/stored';
@@ -12,13 +19,6 @@ import { useOpenRecord } from '../hooks/useOpenRecord';
 import { LOOKS } from '../theme/looks';
 import type { Hue } from '../theme/palette';
 import { RADIUS } from '../theme/tokens';
-import { RowGroup } from './Card';
-import { Pill } from './Chip';
-import { PhotoView } from './PhotoView';
-import { Row } from './Row';
-import { Inline } from './Stack';
-import { SyncBadge } from './SyncBadge';
-import { Text } from './Text';
 
 const STATUS_HUES = { draft: 'amber', planned: 'violet', done: 'blue', evaluated: 'green' } satisfies Record<
   string,

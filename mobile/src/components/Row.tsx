@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Look } from '../theme/looks';
-import { SPACE } from '../theme/tokens';
 import { Icon, IconDisc } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable } from './Touchable';
+import type { Look } from '../theme/looks';
+import { SPACE } from '../theme/tokens';
 
 type Props = {
   title: string;

@@ -4,9 +4,9 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Stack } from './Stack';
 import { MAX_WIDTH, SPACE } from '../theme/tokens';
 import { makeStyles } from '../theme/usePalette';
-import { Stack } from './Stack';
 
 type FrameProps = {
   /** Pinned under the content, above the keyboard and the home bar. */

@@ -12,12 +12,12 @@ import {
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWide } from '../hooks/useWide';
-import { RADIUS, SPACE } from '../theme/tokens';
-import { makeStyles } from '../theme/usePalette';
 import { IconButton } from './Button';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
+import { useWide } from '../hooks/useWide';
+import { RADIUS, SPACE } from '../theme/tokens';
+import { makeStyles } from '../theme/usePalette';
 
 type Props = {
   title: string;

@@ -2,9 +2,9 @@ import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { makeStyles } from '../theme/usePalette';
 import { Card } from './Card';
 import { Inline, Stack } from './Stack';
+import { makeStyles } from '../theme/usePalette';
 
 /** Rows in outline, while the real ones load. */
 export function Skeleton({ rows = 4 }: { rows?: number }): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { tagText } from '../domain/tags';
-import { useTags } from '../hooks/useTags';
 import { Pill } from './Chip';
 import { Inline } from './Stack';
+import { tagText } from '../domain/tags';
+import { useTags } from '../hooks/useTags';
 
 export function TagPills({ tagIds }: { tagIds: readonly string[] }): ReactNode {
   const tags = useTags(tagIds);

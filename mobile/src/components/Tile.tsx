@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { Look } from '../theme/looks';
-import { RADIUS, SPACE } from '../theme/tokens';
-import { makeStyles } from '../theme/usePalette';
 import { IconDisc } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { Look } from '../theme/looks';
+import { RADIUS, SPACE } from '../theme/tokens';
+import { makeStyles } from '../theme/usePalette';
 
 type Props = { label: string; look: Look; onPress: () => unknown; small?: boolean };
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { Photo } from '../domain/records/photo';
-import { useSave } from '../hooks/useSave';
 import { Chip } from './Chip';
 import { ChildChooser } from './fields/ChildChooser';
 import { Inline, Stack } from './Stack';
+import type { Photo } from '../domain/records/photo';
+import { useSave } from '../hooks/useSave';
 
 /** Marks the children in a photo, which is what the privacy gate goes by. */
 export function WhoIsInIt({ photo }: { photo: Photo }): ReactNode {

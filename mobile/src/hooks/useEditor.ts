@@ -7,11 +7,11 @@ import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import type { z } from 'zod';
 
-import { draftDropped, draftKept, type Draft } from '../store/drafts';
-import { editorsCounted } from '../store/status';
 import { useFields, type Fields } from './useFields';
 import { useLatest } from './useLatest';
 import { useSession } from './useSession';
+import { draftDropped, draftKept, type Draft } from '../store/drafts';
+import { editorsCounted } from '../store/status';
 
 const KEEP_EVERY_MS = 5000;
 
@@ -85,7 +85,7 @@ export function useEditor<T extends { id: string }>({
   const progress = useRef({
     saving: false,
     finished: false,
-    autosaved: false,
+    autosaved: null as Draft['changes'] | null,
     errand: null as Promise<void> | null,
   });
 
@@ -97,9 +97,10 @@ export function useEditor<T extends { id: string }>({
     const state = progress.current;
     const kept = store.getState().drafts[draftKey];
     const changes = changesFrom(opening.base, fields.form.getValues());
-    let unsaved = !state.finished && (state.autosaved || Object.keys(changes).length > 1);
+    const touched = state.autosaved ? !isEqual(state.autosaved, changes) : Object.keys(changes).length > 1;
+    let unsaved = touched && !state.finished;
     if (unsaved && autosave?.(cloneDeep(fields.form.getValues()))) {
-      state.autosaved = true;
+      state.autosaved = changes;
       unsaved = false;
     }
     if (!unsaved && !state.errand) {

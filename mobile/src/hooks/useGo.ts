@@ -1,8 +1,8 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import type { Destination } from '../navigation/routes';
 import { useEnsureAccess } from './useEnsureAccess';
+import type { Destination } from '../navigation/routes';
 
 export type Go = {
   to: (...destination: Destination) => void;

@@ -1,8 +1,8 @@
+import { useGo } from './useGo';
+import { useSession } from './useSession';
 import type { Filed, RecordRef } from '../domain/collections';
 import type { Destination } from '../navigation/routes';
 import { selectRecord } from '../store/selectors';
-import { useGo } from './useGo';
-import { useSession } from './useSession';
 
 function destinationOf({ collection, record }: Filed): Destination {
   const { id } = record;

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { countOf } from '../domain/text';
-import type { PhotoSource } from '../services/photos';
-import { photoErrandSet } from '../store/device';
-import { importPhotos } from '../store/importPhotos';
 import type { EditorControls } from './useEditor';
 import { useLatest } from './useLatest';
 import { useAppSelector } from './useRecords';
 import { useServices, useSession } from './useSession';
+import { countOf } from '../domain/text';
+import type { PhotoSource } from '../services/photos';
+import { photoErrandSet } from '../store/device';
+import { importPhotos } from '../store/importPhotos';
 
 export type PhotoImportOptions = {
   editor: Pick<EditorControls, 'draftKey' | 'stepOut'>;

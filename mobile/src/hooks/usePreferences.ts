@@ -1,5 +1,5 @@
-import type { Preferences } from '../store/preferences';
 import { provided } from './provided';
+import type { Preferences } from '../store/preferences';
 
 export const [PreferencesContext, usePreferences] = provided<{
   preferences: Preferences;

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
-import type { Change } from '../domain/collections';
-import { commit, type CommitOptions } from '../store/commit';
 import { useEnsureAccess } from './useEnsureAccess';
 import { useSession } from './useSession';
 import { useSnackbar } from './useSnackbar';
+import type { Change } from '../domain/collections';
+import { commit, type CommitOptions } from '../store/commit';
 
 type SaveOptions = CommitOptions & {
   /** Shown once the change is on the device. */

@@ -1,8 +1,8 @@
+import { provided } from './provided';
 import type { Account } from '../services/auth';
 import type { PhotoFiles } from '../services/photos';
 import type { Services } from '../services/services';
 import type { OpenStore } from '../store/openStore';
-import { provided } from './provided';
 
 /** The account that is open on this device. */
 export type Session = OpenStore & { account: Account; photoFiles: PhotoFiles };

@@ -1,6 +1,6 @@
+import { useAppSelector } from './useRecords';
 import type { Tag } from '../domain/records/tag';
 import { selectTagsById } from '../store/tags';
-import { useAppSelector } from './useRecords';
 
 /** Built-in and custom tags alike. */
 export function useTags(tagIds: readonly string[]): Tag[] {

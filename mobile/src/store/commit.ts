@@ -2,14 +2,14 @@ import { FORMAT_VERSION } from '@fairywren/common';
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 
-import { COLLECTIONS, type Change, type Content, type Filed } from '../domain/collections';
-import { contentOf, isLive, revise } from '../domain/stored';
-import { summarise } from '../domain/summary';
 import { selectCanEdit } from './access';
 import { photosLoosened } from './device';
 import { entriesPut, type FiledEntry } from './records';
 import { selectEntry } from './selectors';
 import type { AppThunk } from './state';
+import { COLLECTIONS, type Change, type Content, type Filed } from '../domain/collections';
+import { contentOf, isLive, revise } from '../domain/stored';
+import { summarise } from '../domain/summary';
 
 export type CommitOptions = {
   /** For what must work without a subscription: Undo, removing a child, answering the privacy gate. */

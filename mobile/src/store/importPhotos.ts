@@ -1,9 +1,9 @@
-import { today } from '../domain/dates';
-import { newId } from '../domain/ids';
-import type { PhotoEncoder, PhotoFiles, PhotoPicker } from '../services/photos';
 import { commit } from './commit';
 import { photoErrandSet } from './device';
 import type { AppThunk } from './state';
+import { today } from '../domain/dates';
+import { newId } from '../domain/ids';
+import type { PhotoEncoder, PhotoFiles, PhotoPicker } from '../services/photos';
 
 type PhotoTools = { encodePhoto: PhotoEncoder; photoFiles: PhotoFiles };
 

@@ -50,9 +50,8 @@ export async function openStore(storage: KeyValueStorage, uid: string): Promise<
 
   const adapter: Storage = {
     getItem: async () => latest,
-    setItem: (_key, state: Snapshot) => {
-      // redux-persist goes on changing the object that it hands over.
-      latest = { ...state };
+    setItem: (_key, { _persist, ...state }: Snapshot) => {
+      latest = state;
       return write();
     },
     removeItem: rows.erase,

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { fullName } from '../domain/children';
-import { DEFAULT_PROFILE, PROFILE_ID, type Profile } from '../domain/records/profile';
 import { createIndex, selectAll, selectRecord } from './selectors';
 import type { RootState } from './state';
+import { fullName } from '../domain/children';
+import { DEFAULT_PROFILE, PROFILE_ID, type Profile } from '../domain/records/profile';
 
 export function selectProfile(state: RootState): Profile {
   return selectRecord(state, 'profile', PROFILE_ID) ?? DEFAULT_PROFILE;

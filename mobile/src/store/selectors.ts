@@ -1,10 +1,10 @@
 import { COLLECTION_NAMES, type CollectionName } from '@fairywren/common';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { bucketOf, type Filed } from '../domain/collections';
-import { isLive, type Entry, type Stored } from '../domain/stored';
 import type { Bucket, Buckets } from './records';
 import type { RootState } from './state';
+import { bucketOf, type Filed } from '../domain/collections';
+import { isLive, type Entry, type Stored } from '../domain/stored';
 
 export function selectBuckets<C extends CollectionName>(state: RootState, collection: C): Buckets<C> {
   return state.records[collection] as Buckets<C>;

@@ -2,10 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 
-import { BUILT_IN_FRAMEWORKS, BUILT_IN_TAGS } from '../content/frameworks';
-import type { Framework, Tag } from '../domain/records/tag';
 import { selectAll } from './selectors';
 import type { RootState } from './state';
+import { BUILT_IN_FRAMEWORKS, BUILT_IN_TAGS } from '../content/frameworks';
+import type { Framework, Tag } from '../domain/records/tag';
 
 /** The built-in ones, then hers in the order she made them. */
 export const selectFrameworks = createSelector(

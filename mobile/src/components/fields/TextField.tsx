@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { usePalette } from '../../theme/usePalette';
@@ -14,6 +14,7 @@ type Props = InputProps<string> &
     lines?: number;
     /** Counts characters as she nears this many. It never cuts what she types or pastes. */
     limit?: number;
+    ref?: Ref<TextInput>;
     leading?: ReactNode;
     trailing?: ReactNode;
   };

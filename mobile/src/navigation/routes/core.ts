@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { Day } from '../../domain/dates';
 import type { PlanningTabParams } from './planning';
+import type { Day } from '../../domain/dates';
 
 export type TabRoutes = {
   Home: undefined;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { SignInForm } from './SignInForm';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useGo } from '../../hooks/useGo';
 import { useSession } from '../../hooks/useSession';
-import { SignInForm } from './SignInForm';
 
 export function SignInAgainScreen(): ReactNode {
   const go = useGo();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { SignInForm } from './SignInForm';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { SignInForm } from './SignInForm';
 
 export function SignInScreen(): ReactNode {
   return (

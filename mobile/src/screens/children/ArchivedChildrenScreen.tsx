@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useArchiving } from './useArchiving';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -11,7 +12,6 @@ import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { selectChildren } from '../../store/people';
-import { useArchiving } from './useArchiving';
 
 export function ArchivedChildrenScreen(): ReactNode {
   const go = useGo();

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { ConsentCard } from './ConsentCard';
+import { FamilyCard } from './FamilyCard';
+import { FocusListField } from './FocusListField';
 import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
 import { MultiChoiceField, optionsOf, WeekdaysField } from '../../components/fields/ChoiceField';
@@ -19,9 +22,6 @@ import { useRecord } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
-import { ConsentCard } from './ConsentCard';
-import { FamilyCard } from './FamilyCard';
-import { FocusListField } from './FocusListField';
 
 export function ChildEditorScreen({ route }: ScreenProps<'ChildEditor'>): ReactNode {
   const go = useGo();

@@ -1,5 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
+import { ChildCard } from './ChildCard';
+import { ChildRecords } from './ChildRecords';
+import { DeleteChildSheet } from './DeleteChildSheet';
+import { useArchiving } from './useArchiving';
 import { optionsOf } from '../../components/fields/ChoiceField';
 import { Gone } from '../../components/Gone';
 import { Header } from '../../components/Header';
@@ -9,10 +13,6 @@ import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ChildSegment } from '../../navigation/routes/core';
 import { ChildDay } from '../day/ChildDay';
-import { ChildCard } from './ChildCard';
-import { ChildRecords } from './ChildRecords';
-import { DeleteChildSheet } from './DeleteChildSheet';
-import { useArchiving } from './useArchiving';
 
 const SEGMENTS = optionsOf<ChildSegment>({
   observations: 'Observations',

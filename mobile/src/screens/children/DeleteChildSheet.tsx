@@ -1,7 +1,8 @@
+import { COLLECTION_NAMES } from '@fairywren/common';
 import countBy from 'lodash/countBy';
 import { useState, type ReactNode } from 'react';
 
-import { COLLECTION_NAMES } from '@fairywren/common';
+import { useArchiving } from './useArchiving';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
 import { Notice } from '../../components/Notice';
@@ -19,7 +20,6 @@ import { draftDropped } from '../../store/drafts';
 import { selectChildren } from '../../store/people';
 import { selectEverything } from '../../store/selectors';
 import type { RootState } from '../../store/state';
-import { useArchiving } from './useArchiving';
 
 function removalOf(child: Child, state: RootState): Change[] {
   const others = selectChildren(state).filter(({ id }) => id !== child.id);

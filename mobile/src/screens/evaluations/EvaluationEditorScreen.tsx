@@ -1,6 +1,7 @@
 import union from 'lodash/union';
 import type { ReactNode } from 'react';
 
+import { ObservationLinksField } from './ObservationLinksField';
 import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
 import { DateField } from '../../components/fields/DateField';
@@ -23,7 +24,6 @@ import { useAppSelector, useRecord } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectObservationsOf } from '../../store/people';
-import { ObservationLinksField } from './ObservationLinksField';
 
 export function EvaluationEditorScreen({ route: { params } }: ScreenProps<'EvaluationEditor'>): ReactNode {
   const go = useGo();

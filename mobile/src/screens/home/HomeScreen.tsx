@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { ChildRow } from './ChildRow';
+import { HomeNotices } from './HomeNotices';
+import { Shortcuts } from './Shortcuts';
 import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
@@ -12,9 +15,6 @@ import { useWide } from '../../hooks/useWide';
 import { selectActiveChildren, selectChildren, selectProfile } from '../../store/people';
 import { LOOKS } from '../../theme/looks';
 import { TodayPanel } from '../day/TodayPanel';
-import { ChildRow } from './ChildRow';
-import { HomeNotices } from './HomeNotices';
-import { Shortcuts } from './Shortcuts';
 
 function Children(): ReactNode {
   const go = useGo();

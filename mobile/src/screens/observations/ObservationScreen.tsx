@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { AlsoForSheet } from './AlsoForSheet';
 import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
 import { ChildByline } from '../../components/ChildByline';
@@ -21,7 +22,6 @@ import { useAppSelector, useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectActiveChildren, selectPlansFrom } from '../../store/people';
 import { LOOKS } from '../../theme/looks';
-import { AlsoForSheet } from './AlsoForSheet';
 
 export function ObservationScreen({ route: { params } }: ScreenProps<'Observation'>): ReactNode {
   const { id } = params;

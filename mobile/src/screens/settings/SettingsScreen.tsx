@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SignOutRow } from './SignOutRow';
 import { Avatar } from '../../components/Avatar';
 import { Card, RowGroup } from '../../components/Card';
 import { ChoiceField, optionsOf } from '../../components/fields/ChoiceField';
@@ -15,7 +16,6 @@ import { useServices, useSession } from '../../hooks/useSession';
 import { selectProfile } from '../../store/people';
 import { SubscriptionRow } from '../account/SubscriptionRow';
 import { SyncRow } from '../sync/SyncRow';
-import { SignOutRow } from './SignOutRow';
 
 const THEMES = optionsOf({ system: 'Match my device', light: 'Light', dark: 'Dark' });
 
