@@ -1,3 +1,4 @@
+import { upserted } from '../lists';
 import type { Child, Focus } from '../records/child';
 
 export type FocusKind = 'interest' | 'goal';
@@ -13,4 +14,12 @@ export function focusesOf(child: Pick<Child, 'interests' | 'goals'>): KindedFocu
 
 export function currentFocuses(child: Child): KindedFocus[] {
   return focusesOf(child).filter(({ restingSince }) => !restingSince);
+}
+
+export function withFocus(child: Child, { kind, ...focus }: KindedFocus): Child {
+  return { ...child, [`${kind}s`]: upserted(child[`${kind}s`], focus) };
+}
+
+export function withoutFocus(child: Child, { kind, id }: KindedFocus): Child {
+  return { ...child, [`${kind}s`]: child[`${kind}s`].filter((focus) => focus.id !== id) };
 }

@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
 
 import type { Filed } from '../collections';
 import type { Day } from '../dates';
@@ -93,12 +94,13 @@ export function followUpsIn(papers: Papers, children: readonly Child[], today: D
   return orderBy(waiting, ['date', 'id'], ['desc', 'desc']);
 }
 
-/** The record with the item let go on a day or, with no day, taken up again. */
-export function letGo(
-  { id, filed }: Pick<FollowUp, 'id' | 'filed'>,
-  letGoOn: Day | undefined,
-): FollowUp['filed'] {
-  if (filed.collection !== 'weeks') return { ...filed, record: { ...filed.record, letGoOn } } as typeof filed;
-  const suggestions = filed.record.suggestions.map((one) => (one.id === id ? { ...one, letGoOn } : one));
-  return { ...filed, record: { ...filed.record, suggestions } };
+/** The records, marked so that these items wait no longer. Nothing is deleted. */
+export function letGo(followUps: readonly FollowUp[], letGoOn: Day): FollowUp['filed'][] {
+  const ids = new Set(followUps.map(({ id }) => id));
+  return uniqBy(followUps, ({ filed }) => filed.record).map(({ filed }) => {
+    if (filed.collection !== 'weeks')
+      return { ...filed, record: { ...filed.record, letGoOn } } as typeof filed;
+    const suggestions = filed.record.suggestions.map((one) => (ids.has(one.id) ? { ...one, letGoOn } : one));
+    return { ...filed, record: { ...filed.record, suggestions } };
+  });
 }

@@ -7,6 +7,7 @@ import type { Tag } from '../records/tag';
 import { coverageOf } from './coverage';
 import type { Papers } from './followUps';
 import type { Learner } from './situation';
+import { DAYS } from './weights';
 
 /** Being one of the group is not the same as being planned for. */
 function isMadeFor(childId: string, { childIds, reasons }: Plan): boolean {
@@ -30,4 +31,13 @@ export function learnerOf(child: Child, { papers, tags, today, daysAttended }: L
     // With nothing documented at all, no outcome stands out.
     quietOutcomes: quiet.length < coverage.length ? quiet.map(({ tag }) => tag) : [],
   };
+}
+
+export function isOverlooked(learner: Learner | undefined): learner is Learner {
+  return learner !== undefined && learner.daysUnnoticed >= DAYS.overlooked;
+}
+
+export function overlookedSentence(name: string, learner: Learner | undefined): string | undefined {
+  if (!isOverlooked(learner)) return undefined;
+  return `${name} has been here ${learner.daysUnnoticed} days without an observation or a plan of their own.`;
 }

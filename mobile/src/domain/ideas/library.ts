@@ -1,27 +1,36 @@
+import once from 'lodash/once';
 import union from 'lodash/union';
 
 import type { Experience } from '../records/experience';
 import { exposureOf, type Exposure } from './cautions';
 import type { Reader } from './reader';
 import { isNamedIn, subjectOf, type Subject } from './subject';
+import { wordsOf, type Word } from './words';
 
 /** An experience, read once for everything that ranking asks of it. */
-export type Listing = { experience: Experience; subject: Subject; exposure: Exposure };
+export type Listing = {
+  experience: Experience;
+  own: boolean;
+  subject: Subject;
+  exposure: Exposure;
+  searchWords: () => Word[];
+};
 
-export function listingOf(experience: Experience, read: Reader): Listing {
+export function listingOf(experience: Experience, own: boolean, read: Reader): Listing {
   const { title, summary, intention, topicIds } = experience;
   const subject = subjectOf([title, summary, intention].join('\n'), read);
   return {
     experience,
-    // Her own experiences have no labelled topics, so theirs are read from their words.
+    own,
+    // She labels no topics on her own experiences, so theirs are read from their words.
     subject: {
       ...subject,
-      topicIds:
-        topicIds.length > 0
-          ? topicIds
-          : union(subject.topicIds, subjectOf(experience.steps.join('\n'), read).topicIds),
+      topicIds: own
+        ? union(subject.topicIds, topicIds, subjectOf(experience.steps.join('\n'), read).topicIds)
+        : topicIds,
     },
     exposure: exposureOf(experience),
+    searchWords: once(() => wordsOf([title, summary, intention, ...experience.materials].join(' '))),
   };
 }
 
@@ -40,3 +49,7 @@ export function closeness(wanted: Subject, { subject }: Listing): number {
 
 /** Anything less close is no honest reason for an experience. */
 export const CLOSE_ENOUGH = 0.3;
+
+export function matchesFor(subject: Subject, library: readonly Listing[]): Listing[] {
+  return library.filter((listing) => closeness(subject, listing) >= CLOSE_ENOUGH);
+}

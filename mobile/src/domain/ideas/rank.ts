@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
@@ -10,6 +11,7 @@ import type { Reason } from '../records/plan';
 import type { Tag } from '../records/tag';
 import { joinWords } from '../text';
 import { ageCautions, attendeesOf, cautionsFor, suits, type Attendee, type Caution } from './cautions';
+import { isOverlooked, overlookedSentence } from './learners';
 import { hereSentence } from './sentences';
 import type { Candidate, Lead, Situation } from './situation';
 import { invitedTo, isAfterSchool, type Slot } from './slots';
@@ -49,16 +51,12 @@ export function settingOf(situation: Situation, day: Day, present: readonly Chil
 }
 
 /** An experience, weighed for a day. */
-export type Weighed = Pick<Candidate, 'experience' | 'pulls' | 'favourite'> & {
+export type Weighed = Pick<Candidate, 'experience' | 'pulls'> & {
   joining: Attendee[];
   cautions: Caution[];
   /** Its worth apart from the leads it follows. */
   merit: number;
 };
-
-function isOverlooked(childId: string | undefined, { learners }: Setting): boolean {
-  return (learners[childId ?? '']?.daysUnnoticed ?? 0) >= DAYS.overlooked;
-}
 
 function quietOutcome({ tagIds }: Experience, { id }: Attendee, { learners }: Setting): Tag | undefined {
   return learners[id]?.quietOutcomes.find((outcome) => tagIds.some((tagId) => tagId.startsWith(outcome.id)));
@@ -70,7 +68,7 @@ function seasonWeight({ seasons }: Experience, { season }: Setting): number {
 }
 
 export function weigh(candidate: Candidate, setting: Setting, invited: Attendee[]): Weighed {
-  const { experience, favourite, plannedOn } = candidate;
+  const { experience, plannedOn } = candidate;
   const joining = invited.filter((attendee) => suits(experience, attendee));
   const pulls = candidate.pulls.filter(
     ({ lead: { reason } }) => !reason.childId || joining.some(({ id }) => id === reason.childId),
@@ -84,15 +82,16 @@ export function weigh(candidate: Candidate, setting: Setting, invited: Attendee[
   const merit = sum([
     WEIGHTS.wholeGroup * share(joining),
     WEIGHTS.quietOutcome * share(joining.filter((attendee) => quietOutcome(experience, attendee, setting))),
-    pulls.some(({ lead }) => isOverlooked(lead.reason.childId, setting)) ? WEIGHTS.overlooked : 0,
-    WEIGHTS.overlooked * share(joining.filter(({ id }) => isOverlooked(id, setting))),
+    pulls.some(({ lead }) => isOverlooked(setting.learners[lead.reason.childId ?? '']))
+      ? WEIGHTS.overlooked
+      : 0,
+    WEIGHTS.overlooked * share(joining.filter(({ id }) => isOverlooked(setting.learners[id]))),
     seasonWeight(experience, setting),
-    favourite ? WEIGHTS.favourite : 0,
     WEIGHTS.justPlanned * (1 - gap / DAYS.variety),
     cautions.some(({ substitute }) => substitute) ? WEIGHTS.substitute : 0,
     cautions.some(({ kind }) => kind === 'smallParts') ? WEIGHTS.smallParts : 0,
   ]);
-  return { experience, favourite, pulls, joining, cautions, merit };
+  return { experience, pulls, joining, cautions, merit };
 }
 
 export function canSuggest({ joining, cautions }: Weighed): boolean {
@@ -142,32 +141,26 @@ export function bestFirst(options: Weighed[], bonus: (option: Weighed) => number
 
 const MOST_SENTENCES = 3;
 
-function explain({ experience, joining, favourite }: Weighed, leads: Lead[], setting: Setting): string {
+function explain({ experience, joining }: Weighed, leads: Lead[], setting: Setting): string {
   const named = joining.filter(({ id }) => leads.some(({ reason }) => reason.childId === id));
-  const overlooked = named.find(({ id }) => isOverlooked(id, setting));
-  const sentences = leads.map(({ sentence }) => sentence);
-  if (named.length > 0)
-    sentences.push(
+  const overlooked = (named.length > 0 ? named : joining)
+    .map(({ id, name }) => overlookedSentence(name, setting.learners[id]))
+    .find(Boolean);
+  const [quiet] = joining.flatMap((attendee) => {
+    const outcome = quietOutcome(experience, attendee, setting);
+    return outcome ? `The ${outcome.label} outcome has not come up lately for ${attendee.name}.` : [];
+  });
+  return compact([
+    ...leads.map(({ sentence }) => sentence),
+    named.length > 0 &&
       hereSentence(
         named.map(({ name }) => name),
         setting.dayName,
       ),
-    );
-  if (overlooked) {
-    const days = setting.learners[overlooked.id]?.daysUnnoticed;
-    sentences.push(`${overlooked.name} has come ${days} days with no observation or plan of their own.`);
-  }
-  if (leads.length === 0) {
-    const [quiet] = joining.flatMap((attendee) => {
-      const outcome = quietOutcome(experience, attendee, setting);
-      return outcome ? `The ${outcome.label} outcome has not come up lately for ${attendee.name}.` : [];
-    });
-    if (quiet) sentences.push(quiet);
-    else if (joining.length > 0) sentences.push(`Suits ${joinWords(joining.map(({ name }) => name))}.`);
-    if (favourite) sentences.push('One of your favourites.');
-  }
-  if (experience.seasons.includes(setting.season)) sentences.push(`Good in ${setting.season}.`);
-  return sentences.join(' ');
+    overlooked,
+    leads.length === 0 && (quiet ?? `Suits ${joinWords(joining.map(({ name }) => name))}.`),
+    experience.seasons.includes(setting.season) && `Good in ${setting.season}.`,
+  ]).join(' ');
 }
 
 export function ideaOf(weighed: Weighed, setting: Setting): Idea {
@@ -178,7 +171,7 @@ export function ideaOf(weighed: Weighed, setting: Setting): Idea {
     childIds: weighed.joining.map(({ id }) => id),
     // Only what she was told about is linked, since a link closes a follow-up.
     reasons: spoken.map(({ reason }) => reason),
-    why: explain(weighed, spoken, setting),
+    why: canSuggest(weighed) ? explain(weighed, spoken, setting) : '',
     cautions: weighed.cautions,
   };
 }

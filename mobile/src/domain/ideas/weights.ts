@@ -8,7 +8,6 @@ export const WEIGHTS = {
   wholeGroup: 3,
   inSeason: 0.6,
   outOfSeason: -4,
-  favourite: 0.7,
   justPlanned: -8,
   substitute: -1,
   smallParts: -1.5,
@@ -25,6 +24,7 @@ export const DAYS = {
   halfLife: 14,
   /** Older things drop out of Follow up and suggestions. */
   recent: 56,
+  year: 366,
   /** An experience is fresh again after this. */
   variety: 28,
   /** Days attended, not calendar days. */

@@ -1,11 +1,19 @@
 import { z } from 'zod';
 
+import { newId } from '../ids';
 import { allergen } from './allergens';
 import { id, list, requiredText, tagIds, text } from './fields';
 
 /** Under 18 months, under 3, 3 and over, and at school. */
 export const AGE_BANDS = ['baby', 'toddler', 'preschool', 'school'] as const;
 export type AgeBand = (typeof AGE_BANDS)[number];
+
+export const AGE_NAMES: Record<AgeBand, string> = {
+  baby: 'Babies',
+  toddler: 'Toddlers',
+  preschool: 'Preschoolers',
+  school: 'School children',
+};
 
 const lines = list(text('note'), 30);
 
@@ -28,7 +36,9 @@ export const experienceSchema = z.object({
   materials: lines,
   steps: lines,
   /** It suits exactly the ages that have a variation. */
-  variations: z.partialRecord(z.enum(AGE_BANDS), text('note')),
+  variations: z
+    .partialRecord(z.enum(AGE_BANDS), text('note'))
+    .refine((ages) => Object.keys(ages).length > 0, 'Choose at least one age'),
   intention: text('note'),
   questions: lines,
   lookFor: lines,
@@ -57,3 +67,29 @@ export const experienceSchema = z.object({
 });
 
 export type Experience = z.infer<typeof experienceSchema>;
+
+export function blankExperience(): Experience {
+  return {
+    id: newId(),
+    title: '',
+    summary: '',
+    kind: 'interest',
+    topicIds: [],
+    slotId: 'inside',
+    place: 'either',
+    minutes: 20,
+    mess: 'some',
+    noPreparation: false,
+    seasons: [],
+    materials: [],
+    steps: [],
+    variations: { toddler: '', preschool: '' },
+    intention: '',
+    questions: [],
+    lookFor: [],
+    tagIds: [],
+    hazards: [],
+    allergens: [],
+    extensions: [],
+  };
+}

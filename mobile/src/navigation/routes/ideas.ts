@@ -1,7 +1,12 @@
 import type { Day } from '../../domain/dates';
+import type { Filters } from '../../domain/ideas/browse';
+import type { FocusKind } from '../../domain/ideas/focuses';
 
 export type IdeasRoutes = {
+  Ideas: Filters;
   Experience: { id: string; date?: Day };
-  ExperienceEditor: { id?: string; planId?: string };
+  /** A new experience starts from a plan, from another experience or from nothing. */
+  ExperienceEditor: { id?: string; planId?: string; copyOf?: string };
   Learning: { childId: string };
+  FocusEditor: { childId: string; kind: FocusKind; id?: string };
 };

@@ -1,5 +1,111 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { Inline, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { shiftDay } from '../../domain/dates';
+import { letGo, type FollowUp } from '../../domain/ideas/followUps';
+import { DAYS } from '../../domain/ideas/weights';
+import { useGo } from '../../hooks/useGo';
+import { useAppSelector } from '../../hooks/useRecords';
+import { useSave } from '../../hooks/useSave';
+import { useToday } from '../../hooks/useToday';
+import { selectFollowUps } from '../../store/ideas/followUps';
+import { CardList } from './CardList';
+import { FollowUpCard } from './FollowUpCard';
+import { STEP_LOOKS } from './looks';
+import { Strip } from './Strip';
+
+const GROUPS: [name: string, kinds: FollowUp['kind'][]][] = [
+  ['Observations', ['observation']],
+  ['Plans', ['overdue', 'done']],
+  ['Next steps', ['evaluation']],
+  ['Families', ['suggestion']],
+];
+
+/** Fewer old items than this are quicker to read than to clear. */
+const BACKLOG = 3;
 
 export function FollowUpView({ header }: { header: ReactNode }): ReactNode {
-  return header;
+  const go = useGo();
+  const save = useSave();
+  const today = useToday();
+  const [wholeYear, setWholeYear] = useState(false);
+  const [chosen, setChosen] = useState('All');
+  const followUps = useAppSelector((state) =>
+    selectFollowUps(state, today, wholeYear ? DAYS.year : DAYS.recent),
+  );
+
+  const all = { name: 'All', items: followUps };
+  const groups = GROUPS.map(([name, kinds]) => ({
+    name,
+    items: followUps.filter(({ kind }) => kinds.includes(kind)),
+  })).filter(({ items }) => items.length > 0);
+  const shown = groups.find(({ name }) => name === chosen) ?? all;
+  const monthAgo = shiftDay(today, -28);
+  const old = shown.items.filter(({ date }) => date < monthAgo);
+
+  return (
+    <CardList
+      items={shown.items}
+      idOf={({ id }) => id}
+      renderItem={(followUp) => <FollowUpCard followUp={followUp} />}
+      header={
+        <>
+          {header}
+          <Stack gap="xs">
+            {groups.length > 1 && (
+              <Strip
+                label="Show"
+                options={[all, ...groups].map(({ name, items }) => ({
+                  value: name,
+                  label: `${name} ${items.length}`,
+                }))}
+                value={shown.name}
+                onChange={setChosen}
+              />
+            )}
+            <Inline>
+              <Stack grow>
+                <Text variant="detail" tone="muted">
+                  From the last {wholeYear ? 'year' : 'eight weeks'}
+                </Text>
+              </Stack>
+              <Button
+                label={wholeYear ? 'Recent only' : 'Look further back'}
+                variant="plain"
+                small
+                onPress={() => setWholeYear(!wholeYear)}
+              />
+            </Inline>
+            {old.length >= BACKLOG && (
+              <Notice
+                icon="leaf"
+                text={`${old.length} are more than four weeks old. Not everything needs a plan.`}
+                action={{
+                  label: 'Let them go',
+                  onPress: () =>
+                    save(letGo(old, today), { message: `${old.length} taken off the list`, undo: true }),
+                }}
+              />
+            )}
+          </Stack>
+        </>
+      }
+      empty={
+        <EmptyState
+          look={STEP_LOOKS.review}
+          title="Nothing is waiting"
+          text="Observations, next steps, family suggestions and plans to evaluate wait here until you act on them or let them go."
+          action={{
+            label: 'Write an observation',
+            icon: 'eye',
+            onPress: () => go.edit('ObservationEditor', {}),
+          }}
+        />
+      }
+    />
+  );
 }

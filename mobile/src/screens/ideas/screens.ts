@@ -1,4 +1,15 @@
 import type { IdeasRoutes } from '../../navigation/routes/ideas';
 import type { ScreenTable } from '../../navigation/screenTable';
+import { ExperienceEditorScreen } from './ExperienceEditorScreen';
+import { ExperienceScreen } from './ExperienceScreen';
+import { FocusEditorScreen } from './FocusEditorScreen';
+import { IdeasScreen } from './IdeasView';
+import { LearningScreen } from './LearningScreen';
 
-export const IDEAS_SCREENS: Partial<ScreenTable<IdeasRoutes>> = {};
+export const IDEAS_SCREENS: ScreenTable<IdeasRoutes> = {
+  Ideas: { title: 'Ideas', screen: () => IdeasScreen },
+  Experience: { title: 'Experience', screen: () => ExperienceScreen },
+  ExperienceEditor: { title: 'My own experience', screen: () => ExperienceEditorScreen },
+  Learning: { title: 'Learning', screen: () => LearningScreen },
+  FocusEditor: { title: 'Interest or goal', screen: () => FocusEditorScreen },
+};

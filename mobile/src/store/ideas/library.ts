@@ -3,18 +3,31 @@ import sortBy from 'lodash/sortBy';
 
 import { EXPERIENCES } from '../../content/experiences';
 import { mentionsIn } from '../../content/vocabulary';
-import { listingOf } from '../../domain/ideas/library';
+import type { KindedFocus } from '../../domain/ideas/focuses';
+import { listingOf, matchesFor } from '../../domain/ideas/library';
 import type { Experience } from '../../domain/records/experience';
 import { selectAll, selectRecord } from '../selectors';
 import type { RootState } from '../state';
+import { selectNames, subjectOfCause } from './reasons';
 
 /** A built-in experience or one of her own. */
 export function selectExperience(state: RootState, id: string | undefined): Experience | undefined {
   return selectRecord(state, 'experiences', id) ?? EXPERIENCES.find((experience) => experience.id === id);
 }
 
-const listing = weakMapMemoize((experience: Experience) => listingOf(experience, mentionsIn));
+const matches = weakMapMemoize(matchesFor);
+const listing = weakMapMemoize((experience: Experience) =>
+  listingOf(experience, !EXPERIENCES.includes(experience), mentionsIn),
+);
 
 export const selectLibrary = createSelector([(state: RootState) => selectAll(state, 'experiences')], (own) =>
   [...sortBy(own, 'id'), ...EXPERIENCES].map((experience) => listing(experience)),
 );
+
+/** How many experiences follow an interest or goal. */
+export function selectMatchCount(
+  state: RootState,
+  { kind, label }: Pick<KindedFocus, 'kind' | 'label'>,
+): number {
+  return matches(subjectOfCause(selectNames(state), kind, label), selectLibrary(state)).length;
+}

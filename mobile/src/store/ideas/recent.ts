@@ -1,7 +1,6 @@
 import type { CollectionName } from '@fairywren/common';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
-import memoize from 'lodash/memoize';
 
 import { fromDay, shiftDay, toDay, type Day } from '../../domain/dates';
 import type { Papers } from '../../domain/ideas/followUps';
@@ -45,11 +44,14 @@ export const selectPapers: Between<Papers> = createSelector(
   (observations, evaluations, plans, weeks) => ({ observations, evaluations, plans, weeks }),
 );
 
-const around = memoize((today: Day): [Day, Day] => [shiftDay(today, -DAYS.recent), shiftDay(today, 366)]);
+const around = weakMapMemoize((today: Day, daysBack: number): [Day, Day] => [
+  shiftDay(today, -daysBack),
+  shiftDay(today, DAYS.year),
+]);
 
 /** Suggestions and Follow up read only these, so year ten costs what the first term does. */
-export function selectRecentPapers(state: RootState, today: Day): Papers {
-  return selectPapers(state, ...around(today));
+export function selectRecentPapers(state: RootState, today: Day, daysBack: number = DAYS.recent): Papers {
+  return selectPapers(state, ...around(today, daysBack));
 }
 
 export function selectToday(_state: RootState, today: Day): Day {

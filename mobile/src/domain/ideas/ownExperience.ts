@@ -1,0 +1,45 @@
+import compact from 'lodash/compact';
+
+import { ageBandOf } from '../children';
+import { today } from '../dates';
+import type { Child } from '../records/child';
+import { AGE_BANDS, AGE_NAMES, blankExperience, type Experience } from '../records/experience';
+import type { Plan } from '../records/plan';
+import { DEFAULT_PROFILE } from '../records/profile';
+
+/** A plan as an experience to use again, keeping the hazards and allergens of the one it was made from. */
+export function experienceFromPlan(
+  plan: Plan,
+  source: Experience | undefined,
+  children: readonly Child[],
+): Experience {
+  const blank = blankExperience();
+  const variations = { ...source?.variations };
+  for (const child of children) variations[ageBandOf(child, plan.plannedDate ?? today())] ??= '';
+  const steps = plan.experiences.filter((step) => {
+    const age = AGE_BANDS.find((band) => step.startsWith(`${AGE_NAMES[band]}:`));
+    if (age) variations[age] = step.slice(step.indexOf(':') + 1).trim();
+    return !age;
+  });
+  return {
+    ...(source ?? blank),
+    id: blank.id,
+    title: plan.title,
+    kind: plan.kind,
+    slotId: source?.slotId ?? DEFAULT_PROFILE.slots.find(({ id }) => id === plan.slotId)?.id ?? blank.slotId,
+    materials: compact(plan.resources.split('\n')),
+    steps,
+    variations: Object.keys(variations).length > 0 ? variations : blank.variations,
+    intention: plan.rationale,
+    tagIds: plan.tagIds,
+  };
+}
+
+/** Without the empty lines that typing a list leaves. */
+export function tidied(experience: Experience): Experience {
+  const lists = (['materials', 'steps', 'questions', 'lookFor', 'extensions'] as const).map((name) => [
+    name,
+    compact(experience[name]),
+  ]);
+  return { ...experience, ...Object.fromEntries(lists) };
+}
