@@ -114,14 +114,15 @@ service cloud.firestore {
 
     function profileShape(record) {
       return holdsOnly(record, ['displayName', 'serviceName', 'country', 'logoPhotoId', 'slots', 'workingDays',
-          'favouriteExperienceIds'])
+          'favouriteExperienceIds', 'wallThemeId'])
         && isText(record.displayName, 80)
         && isText(record.serviceName, 80)
         && isText(record.country, 80)
         && (!('logoPhotoId' in record) || isText(record.logoPhotoId, 200))
         && isList(record.slots, 8)
         && isList(record.workingDays, 100)
-        && isList(record.favouriteExperienceIds, 500);
+        && isList(record.favouriteExperienceIds, 500)
+        && (!('wallThemeId' in record) || record.wallThemeId in ['gumLeaf', 'wattle', 'coast', 'bright', 'plain', 'inkSaver']);
     }
 
     function childrenShape(record) {
@@ -244,7 +245,7 @@ service cloud.firestore {
         && isText(record.title, 200)
         && record.kind in ['interest', 'need']
         && isText(record.rationale, 2000)
-        && isList(record.experiences, 30)
+        && isList(record.experiences, 40)
         && isText(record.resources, 2000)
         && (!('plannedDate' in record) || isDay(record.plannedDate))
         && (!('slotId' in record) || isText(record.slotId, 200))

@@ -1,5 +1,6 @@
 import type { CollectionName } from '@fairywren/common';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { useMemo } from 'react';
+import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 
 import type { Stored } from '../domain/stored';
 import { selectRecord } from '../store/selectors';
@@ -21,4 +22,11 @@ export function useRecords<C extends CollectionName>(collection: C, ids: readonl
     (state) => ids.map((id) => selectRecord(state, collection, id)).filter((record) => record !== undefined),
     shallowEqual,
   );
+}
+
+/** The state, taken afresh only when a record changes, for memoising work that reads many records. */
+export function useRecordsState(): RootState {
+  const store = useStore<RootState>();
+  const records = useAppSelector((state) => state.records);
+  return useMemo(() => ({ ...store.getState(), records }), [store, records]);
 }

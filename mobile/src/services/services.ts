@@ -21,6 +21,7 @@ export type DeviceServices = {
   encodePhoto: PhotoEncoder;
   photoFilesOf: (uid: Account['uid']) => PhotoFiles;
   outputs: Outputs;
+  openLink: (url: string) => Promise<unknown>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 };
 

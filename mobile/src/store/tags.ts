@@ -19,3 +19,25 @@ export const selectTags = createSelector([(state: RootState) => selectAll(state,
 ]);
 
 export const selectTagsById = createSelector([selectTags], (tags): Record<string, Tag> => keyBy(tags, 'id'));
+
+/** The tags that she picks from: an outcome's parts, not the outcome itself. */
+export const selectInsertableTags = createSelector([selectTags], (tags) => {
+  const parentIds = new Set(tags.map((tag) => tag.parentId));
+  return tags.filter((tag) => !parentIds.has(tag.id));
+});
+
+const TAGGED = ['observations', 'evaluations', 'plans', 'reflections', 'creations'] as const;
+
+/** The records that carry a tag, the latest written first. */
+export const selectTagged = createSelector(
+  [
+    (_state: RootState, tagId: string) => tagId,
+    ...TAGGED.map((collection) => (state: RootState) => selectAll(state, collection)),
+  ],
+  (tagId, ...lists) =>
+    TAGGED.flatMap((collection, index) =>
+      (lists[index] ?? [])
+        .filter(({ tagIds }) => tagIds.includes(tagId))
+        .map((record) => ({ id: record.id, collection, record })),
+    ).sort((a, b) => b.record.createdAt - a.record.createdAt),
+);

@@ -6,7 +6,7 @@ import type { Tag } from '../../domain/records/tag';
 import { frameworkShortName, tagText } from '../../domain/tags';
 import { matcher } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useRecords';
-import { selectFrameworks, selectTags } from '../../store/tags';
+import { selectFrameworks, selectInsertableTags, selectTags } from '../../store/tags';
 import { Button } from '../Button';
 import { RowGroup } from '../Card';
 import { Chip } from '../Chip';
@@ -32,13 +32,12 @@ type Props = {
 export function TagPicker({ value, onChange, onClose, frameworkId: firstId = 'eylf' }: Props): ReactNode {
   const frameworks = useAppSelector(selectFrameworks);
   const tags = useAppSelector(selectTags);
+  const choices = useAppSelector(selectInsertableTags);
   const [frameworkId, setFrameworkId] = useState(firstId);
   const [query, setQuery] = useState('');
 
   const searching = query.trim() !== '';
   const matches = matcher(query);
-  const parentIds = new Set(tags.map((tag) => tag.parentId));
-  const choices = tags.filter((tag) => !parentIds.has(tag.id));
   const here = choices.filter((tag) => tag.frameworkId === frameworkId);
   const shown = searching
     ? [...new Set([...here, ...choices])]

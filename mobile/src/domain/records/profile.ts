@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import { WEEKDAYS } from '../dates';
+import { THEME_IDS } from './creation';
 import { id, list, requiredText, text } from './fields';
 
 export const PROFILE_ID = 'me';
+export const MAX_SLOTS = 8;
 
 export const profileSchema = z.object({
   id,
@@ -11,9 +13,13 @@ export const profileSchema = z.object({
   serviceName: text('name'),
   country: text('name'),
   logoPhotoId: id.optional(),
-  slots: list(z.object({ id, name: requiredText('name', 'Give this part of the day a name') }), 8).min(1),
+  slots: list(
+    z.object({ id, name: requiredText('name', 'Give this part of the day a name') }),
+    MAX_SLOTS,
+  ).min(1),
   workingDays: z.array(z.literal(WEEKDAYS)).min(1, 'Choose at least one day'),
   favouriteExperienceIds: list(id, 500),
+  wallThemeId: z.enum(THEME_IDS).optional(),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

@@ -1,1 +1,11 @@
-export type ReferenceRoutes = { Tags: undefined; References: undefined; Guide: undefined; Search: undefined };
+export type ReferenceRoutes = {
+  Tags: undefined;
+  Framework: { id: string };
+  Tag: { id: string };
+  FrameworkEditor: { id?: string };
+  TagEditor: { frameworkId: string; id?: string };
+  References: undefined;
+  Guide: undefined;
+  Article: { id: string };
+  Search: undefined;
+};

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { openURL } from 'expo-linking';
 
 import type { DeviceServices } from '../services';
 import { encodePhoto } from './encodePhoto';
@@ -17,5 +18,6 @@ export const phoneServices: DeviceServices = {
   encodePhoto,
   photoFilesOf: phonePhotoFiles,
   outputs: phoneOutputs,
+  openLink: (url) => openURL(url),
   DateTimeInput: PhoneDateTimeInput,
 };
