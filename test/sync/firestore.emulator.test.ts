@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, initializeFirestore, setLogLevel } from 'firebase/firestore';
+import uniq from 'lodash/uniq';
+
+import { openDevice, SUBSCRIBED, type Device } from './device';
+import { aReflection } from './records';
+import { syncScenarios } from './scenarios';
+import { EMULATOR_PORTS, PROJECT_ID } from '../../dev/emulators/addresses';
+import { grantEntitlement } from '../../dev/emulators/admin';
+import { DEFAULT_PROFILE } from '../../mobile/src/domain/records/profile';
+import { createCloud } from '../../mobile/src/services/firebase/cloud';
+import { entitlementHeard } from '../../mobile/src/store/access';
+import { selectQueue } from '../../mobile/src/store/queue';
+import { selectEverything } from '../../mobile/src/store/selectors';
+import { selectCaughtUp } from '../../mobile/src/store/syncActivity';
+
+let uid: string;
+let devices: Device[];
+
+beforeEach(async () => {
+  setLogLevel('silent');
+  uid = randomUUID();
+  devices = [];
+  await grantEntitlement(uid);
+});
+
+afterEach(() => {
+  devices.forEach((device) => device.kill());
+  return Promise.all(getApps().map(deleteApp));
+});
+
+async function addDevice() {
+  const firestore = initializeFirestore(initializeApp({ projectId: PROJECT_ID }, randomUUID()), {
+    ignoreUndefinedProperties: true,
+  });
+  connectFirestoreEmulator(firestore, '127.0.0.1', EMULATOR_PORTS.firestore, { mockUserToken: { sub: uid } });
+  const device = await openDevice(
+    createCloud(() => firestore),
+    uid,
+  );
+  devices.push(device);
+  return device;
+}
+
+function isSettled() {
+  const states = devices.map(({ state }) => state).filter((state) => state.syncActivity.online);
+  const idle = states.every(
+    (state) =>
+      selectCaughtUp(state) &&
+      state.syncProgress.departed.length === 0 &&
+      selectQueue(state).every(({ entry }) => entry.attempts && entry.notBefore),
+  );
+  const versions = states.map((state) =>
+    selectEverything(state, 'withConflictCopies')
+      .flatMap(({ record }) => (record.syncState === 'synced' ? `${record.id}/${record.updatedAt}` : []))
+      .sort()
+      .join(),
+  );
+  return idle && uniq(versions).length <= 1;
+}
+
+async function settle() {
+  while (!isSettled()) await sleep(25);
+}
+
+describe('against Firestore and its rules', () => syncScenarios(() => ({ addDevice, settle })));
+
+it('keeps work that the rules refuse for want of a subscription, and sends it on renewal', async () => {
+  await grantEntitlement(uid, { status: 'expired' });
+  const [phone, tablet] = [await addDevice(), await addDevice()];
+  await phone.save('reflections', aReflection('Written as it ran out'));
+  await phone.save('profile', { ...DEFAULT_PROFILE, displayName: 'Tess' });
+  await settle();
+  expect(phone.all('reflections')).toMatchObject([{ syncState: 'local' }]);
+  expect(selectEverything(tablet.state)).toMatchObject([{ collection: 'profile' }]);
+
+  await grantEntitlement(uid);
+  phone.store.dispatch(entitlementHeard({ ...SUBSCRIBED, originalTransactionId: '1001' }));
+  await settle();
+  expect(tablet.all('reflections')).toMatchObject([{ text: 'Written as it ran out' }]);
+});
