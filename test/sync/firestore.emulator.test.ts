@@ -38,7 +38,7 @@ async function addDevice() {
   });
   connectFirestoreEmulator(firestore, '127.0.0.1', EMULATOR_PORTS.firestore, { mockUserToken: { sub: uid } });
   const device = await openDevice(
-    createCloud(() => firestore),
+    createCloud(() => firestore, 5),
     uid,
   );
   devices.push(device);

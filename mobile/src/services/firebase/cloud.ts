@@ -30,10 +30,15 @@ function cursorAt(snapshot: QueryDocumentSnapshot): Cursor {
 }
 
 /** Listens to one page of changes at a time, moving on whenever a page fills. */
-function follow(records: CollectionReference, start: Cursor | undefined, follower: Follower): () => void {
+function follow(
+  records: CollectionReference,
+  pageSize: number,
+  start: Cursor | undefined,
+  follower: Follower,
+): () => void {
   function listen(after: Cursor | undefined): () => void {
     const from = after ? [startAfter(new Timestamp(after.seconds, after.nanoseconds), after.id)] : [];
-    const page = query(records, orderBy('serverAt'), orderBy(documentId()), ...from, limit(PAGE_SIZE));
+    const page = query(records, orderBy('serverAt'), orderBy(documentId()), ...from, limit(pageSize));
     const unreported = new Set<string>();
     return onSnapshot(
       page,
@@ -46,7 +51,7 @@ function follow(records: CollectionReference, start: Cursor | undefined, followe
         const documents = snapshot.docs.filter(({ id }) => unreported.delete(id)).map(documentOf);
         const last = snapshot.docs.at(-1);
         const cursor = last && cursorAt(last);
-        const current = snapshot.size < PAGE_SIZE;
+        const current = snapshot.size < pageSize;
         if (!current) {
           stop();
           stop = listen(cursor);
@@ -60,12 +65,12 @@ function follow(records: CollectionReference, start: Cursor | undefined, followe
   return () => stop();
 }
 
-export function createCloud(firestore: () => Firestore): Cloud {
+export function createCloud(firestore: () => Firestore, pageSize = PAGE_SIZE): Cloud {
   return {
     collection(uid, name) {
       const records = collection(firestore(), 'educators', uid, name);
       return {
-        follow: (after, follower) => follow(records, after, follower),
+        follow: (after, follower) => follow(records, pageSize, after, follower),
         // Unlike a plain write, a transaction is never held back and replayed later without its check.
         transact: (id, decide) =>
           runTransaction(firestore(), async (transaction) => {
