@@ -6,6 +6,7 @@ import { createApp } from '../mobile/src';
 import { createServerServices } from '../mobile/src/services/firebase/serverServices';
 import { phoneServices } from '../mobile/src/services/phone/deviceServices';
 import { browserServices } from './browser/deviceServices';
+import { withDemo } from './demo/install';
 import { connectEmulators } from './emulators/connect';
 import { StandInPanel } from './panel/StandInPanel';
 import { withStandIns } from './standIns/withStandIns';
@@ -16,6 +17,6 @@ const services = withStandIns(
   { ...(inBrowser ? browserServices : phoneServices), ...createServerServices(firebase) },
   firebase,
 );
-const App = createApp(services);
+const App = createApp(withDemo(services));
 
 registerRootComponent(() => createElement(StandInPanel, { services }, createElement(App)));
