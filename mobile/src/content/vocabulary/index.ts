@@ -1,18 +1,20 @@
 import once from 'lodash/once';
 
 import { createReader, type Mention } from '../../domain/ideas/reader';
+import { TOPIC_NAMES } from '../topicNames';
 import { INTEREST_WORDS } from './interests';
 import { GOAL_WORDS, OUTCOME_WORDS, SCHEMA_WORDS } from './learning';
 
 const DECOYS = `water bottle, drink of water, drink water, sip of water, glass of water, car seat, car park, in the car,
   school bus, off the bus, build confidence, build on, build up, build relationship, build friendship, build trust,
-  build skills, build vocabulary, build strength, draw attention, drop off, drop her off, drop him off, a drop of,
+  build skills, build vocabulary, build strength, draw attention, drop off, drop him off, a drop of,
   spill drop, personal space, quiet space, play space, more space, own space to, space to, space for, make space,
   need space, run out, run late, nose running, running nose, glue stick, carrot stick, stick to, stick with, stick it,
-  rock to sleep, rock baby, rock doll, rock back, ice cream, ice block, ice pack, fairy bread, hot dog, fish fingers,
-  fish and chips, chicken sandwich, chicken nugget, chicken pox, eat chicken, tummy bug, sausage roll, bread roll,
+  rock … to sleep, rock baby, rock doll, rock back, ice cream, ice block, ice pack, fairy bread, hot dog, fish fingers,
+  fish and chips, chicken sandwich, chicken nugget, chicken pox, eat … chicken, tummy bug, sausage roll, bread roll,
   toilet roll, roll eyes, a number of, sort of, sort out, all sorts, carry on, carried away, loads of, throw up,
-  throw tantrum, chuck tanty, light up, had a ball, cotton ball, booked in, fair bit, fair while, mix up`;
+  throw tantrum, chuck tanty, piece of cake, was raining, chicken … for lunch, fish … for lunch, eat … fish,
+  eat … cake, eat … soup, talk to, talk about, light up, had a ball, cotton ball, fair bit, fair while, mix up`;
 
 const GIVEN_NAMES = `Rose, Daisy, Lily, Poppy, Jasmine, Rosemary, Basil, Blossom, River, Ocean, Rain, Storm, Wren,
   Joey, Maggie, Kitty, Bunny, Jet, Dino, Prince`;
@@ -21,6 +23,7 @@ const GIVEN_NAMES = `Rose, Daisy, Lily, Poppy, Jasmine, Rosemary, Basil, Blossom
 const reader = once(() =>
   createReader({
     words: { interest: INTEREST_WORDS, schema: SCHEMA_WORDS, goal: GOAL_WORDS, outcome: OUTCOME_WORDS },
+    topicNames: TOPIC_NAMES,
     decoys: DECOYS,
     givenNames: GIVEN_NAMES,
   }),

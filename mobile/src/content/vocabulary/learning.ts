@@ -1,19 +1,19 @@
 import type { GOAL_TOPICS, SCHEMA_TOPICS } from '../topicNames';
 
 export const SCHEMA_WORDS: Record<keyof typeof SCHEMA_TOPICS, string> = {
-  trajectory: `trajectory/throwing and dropping, throw/chuck/toss/fling/flung/hurl/launch, drop,
-    knock down/knock over/knock it down/knock it over/knock them down/knock them over`,
-  transporting: `transporting/carrying things about, carry/cart/lug/haul, wheelbarrow/trolley/wagon/push pram,
+  trajectory: `trajectory, throw/chuck/toss/fling/flung/hurl/launch, drop,
+    knock … down/knock … over`,
+  transporting: `transporting, carry/cart/lug/haul, wheelbarrow/trolley/wagon/push pram,
     load/unload/deliver, fill and empty/fill and dump/fill bag/fill basket/fill pockets`,
-  rotation: `rotation/spinning and rolling, spin/twirl/whirl/round and round/around and around/in circles, roll,
+  rotation: `rotation, spin/twirl/whirl/round and round/around and around/in circles, roll,
     wheel`,
-  enclosing: `enclosing/enclosure/making enclosures, fence around/build fence/make fence/fence in/wall around/
+  enclosing: `enclosing/enclosure, fence around/build fence/make fence/fence in/wall around/
     border around/pen for, climb into box/sit in box/sit inside`,
-  enveloping: `enveloping/wrapping and hiding, wrap/swaddle/cover up/cover self/cover them/cover it/tuck in,
+  enveloping: `enveloping, wrap/swaddle/cover … up/cover self/cover … with/tuck … in,
     hide/hidden/hide and seek/under blanket/bury, peekaboo/peek a boo/peepo`,
-  connecting: `connecting/joining things, join together/join up/join them/join track/join carriages/link/
-    clip together/click together/hook together, tie/knot/sticky tape, thread`,
-  positioning: `positioning/lining things up, line up/line them up/in line/in row/in long line/in long row/
+  connecting: `connecting, join … together/join … up/join track/join carriages/link/
+    clip … together/click … together/hook … together/tape … together, tie/knot/sticky tape, thread`,
+  positioning: `positioning, line … up/in … line/in … row/
     end to end/side by side, arrange/in order/by size/by colour`,
   transforming: `transforming/mixing and changing, mix/stir/mixture, melt/dissolve/change colour, squish/mash/smear`,
 };
@@ -23,20 +23,21 @@ export const GOAL_WORDS: Record<keyof typeof GOAL_TOPICS, string> = {
     cling/clingy/miss mum/miss dad/mum left/dad left/comforter/comfort toy/feel secure`,
   turnTaking: `taking turns/turn taking/take it in turns/wait turn/wait for turn/have turn/had turn/your turn/
     ask for turn/share/snatch/social skills/play with others`,
-  feelings: `big feelings/feelings/emotion/self regulation/regulate/tantrum/tanty/meltdown/frustrated/angry/anger/
+  feelings: `big feelings/feelings/emotion/self regulation/regulate/tantrum/tanty/
+    throw tantrum/chuck tanty/meltdown/frustrated/angry/anger/
     calm down/calm self/calmed/deep breath/overwhelmed/upset/biting/hitting/cope with losing`,
   talking: `talking/speech/language/vocabulary/new word/first word/two word/three word/use words/more words/sentence/
     babble/words together/copy sound/key word sign/communicate/conversation`,
-  selfHelp: `doing it myself/self help/self care/independence/by self/do it self/did it self, pour/jug,
+  selfHelp: `self help/self care/independence/by self/did it self, pour/jug,
     dress self/get dressed/dressing/put on shoes/put shoes on/shoes on/put on hat/put on socks/put on jumper/
     put on jacket/zip/do up buttons/shoelace, feed self/self feeding/use spoon/use fork/cutlery/serve self/spread,
     toilet/toilet training/potty/loo/undies, wash hands/handwashing/hand washing`,
   school: `starting school/big school/school readiness/ready for school/transition to school/start prep/start kindy/
-    start kinder/start preschool/ready for kindy/ready for prep/kindy next year/school next year/orientation/
+    start kinder/start preschool/ready for kindy/ready for prep/kindy next year/going to kindy/going to kinder/school next year/orientation/
     school uniform/school visit/kindy visit, write name/name writing/letters in name/letters of name, lunchbox/lunch box`,
-  hands: `using hands and fingers/fine motor/hand eye, pincer/grasp/grip/reach for, scissors/snip/cutting,
+  hands: `fine motor/hand eye, pincer/grasp/grip/reach for, scissors/snip/cutting,
     thread/bead, tongs/tweezers/peg`,
-  moving: `moving with confidence/gross motor/coordination, crawl/tummy time/roll over/sit up/sit unsupported,
+  moving: `gross motor/coordination, crawl/tummy time/roll over/sit up/sit unsupported,
     pull self up/pull up to stand/pull to stand/cruise/first steps/learn to walk/stand alone/take steps/toddle,
     balance, hop/jump, catch ball/catching`,
 };
@@ -54,7 +55,8 @@ export const OUTCOME_WORDS: Record<string, string> = {
     excursion, playgroup, community`,
   'eylf-2.2': `culture, another language, different language, diwali, eid, ramadan, lunar new year, naidoc,
     harmony day, hanukkah, same and different, acknowledgement of country`,
-  'eylf-2.3': 'fair, unfair, fairness, rules, one each, equal, everyone gets, wait turn, wait for turn',
+  'eylf-2.3':
+    'fair, not fair, unfair, fairness, rules, one each, equal, everyone gets, wait turn, wait for turn',
   'eylf-2.4': `recycle, compost, worm farm, watering, plant, seedling, litter, pick up rubbish, habitat, feed chooks,
     collect eggs, save water, living thing, put it back, snail, slater, worm, caterpillar, veggie patch`,
   'eylf-3.1': `calm down, calm self, calmed, deep breath, feelings, felt sad, felt angry, felt happy, laugh, giggle, joke`,
@@ -64,19 +66,19 @@ export const OUTCOME_WORDS: Record<string, string> = {
     look both ways, need rest, helmet`,
   'eylf-4.1': `curious, curiosity, fascinated, wonder, keep trying, keep going, persist, persevere, concentrate,
     absorbed, engrossed, focused, again and again, over and over, try again, start again, watch, ask why, explore,
-    intently, rebuilt`,
-  'eylf-4.2': `work out, work it out, figure out, figure it out, solve, problem solving, experiment, test, predict,
+    intently, rebuilt, didnt give up, never give up`,
+  'eylf-4.2': `work … out, figure … out, solve, problem solving, experiment, test, predict,
     investigate, compare, discover, measure, magnifying glass, another way, different way, what would happen, puzzle,
     wider base`,
   'eylf-4.3':
     'remember, recall, like at home, like we did, same way, just like, copy, imitate, had learnt, had seen',
-  'eylf-4.4': `loose parts, natural material, look it up, look up in, show how, show him how, show her how,
-    show them how, teach, collect, gather`,
+  'eylf-4.4': `loose parts, natural material, look it up, show … how,
+    teach, collect, gather`,
   'eylf-5.1': `tell me, tell us, explain, describe, chat, conversation, babble, new word, first word, point at, point to,
     signed, listen, talk about, ask me, sentence`,
   'eylf-5.2': 'book, story, read, rhyme, sing, song, turn page, retell, comic',
   'eylf-5.3':
     'draw, paint, pretend, role play, dress up, act out, collage, clay, make up, design, dance, perform',
-  'eylf-5.4': 'count, number, letters, write, pattern, sorting, shapes, alphabet, symbol, tally',
+  'eylf-5.4': 'count, number, letters, write, pattern, sort, shapes, alphabet, symbol, tally',
   'eylf-5.5': 'ipad, tablet, camera, take photo, computer, laptop, video, stop motion, coding',
 };

@@ -9,7 +9,7 @@ const LISTED: Record<Allergen, AllergyWords> = {
       pikelet, pancake, cake, cupcake, muffin, lamington`,
   },
   dairy: {
-    called: 'lactose, casein, CMPA, CMPI',
+    called: 'lactose, casein, CMPA, CMPI, DF',
     foundIn: `dairy, milk, milkshake, cheese, yoghurt, yogurt, butter, buttermilk, ghee, cream, icecream, custard,
       chocolate, Milo, pikelet, pancake, cake, cupcake, muffin, lamington, scone, pizza`,
   },
@@ -19,7 +19,7 @@ const LISTED: Record<Allergen, AllergyWords> = {
       brazil nut, chestnut, pesto, marzipan, Nutella, birdseed, bird seed, muesli`,
   },
   wheat: {
-    called: 'coeliac, celiac',
+    called: 'coeliac, celiac, GF',
     foundIn: `wheat, gluten, flour, dough, playdough, playdoh, play doh, pasta, spaghetti, macaroni, noodle,
       couscous, semolina, bread, toast, sandwich, cracker, biscuit, bikkie, bickie, cookie, gingerbread, cereal,
       Weetbix, Weet-Bix, oat, oat milk, barley, rye, damper, scone, pizza, pastry, pikelet, pancake, cake, cupcake,

@@ -1,4 +1,5 @@
-import { isPastTense, listed, phraseFinder, wordSet, type Word } from './words';
+import { listed, phraseFinder } from './phrases';
+import { isPastTense, wordSet, type Word } from './words';
 
 const CLAUSE_ENDS = wordSet('. ! ? ; but then until although though however whereas');
 const JOINERS = wordSet(', and so');
@@ -6,7 +7,7 @@ const CLAUSE_STARTS = wordSet(`she he they we i it was is has had now later inst
   enjoys prefers wants put read let`);
 const SIDE_CLAUSES = wordSet('when whenever while as because after before if once');
 
-type Cue = 'not' | 'dislike' | 'fear' | 'keenIfNot' | 'overcome';
+type Cue = 'not' | 'dislike' | 'fear' | 'verdict' | 'keenIfNot' | 'overcome';
 
 const CUES: Record<Cue, string> = {
   not: `not, no, never, neither, nor, without, didnt, doesnt, dont, wont, wouldnt, isnt, wasnt, werent, hasnt,
@@ -16,7 +17,8 @@ const CUES: Record<Cue, string> = {
     used to like, steer clear, allergic, unsure of, unsure about, wary, hesitant`,
   fear: `scared, afraid, frightened, fright, terrified, petrified, fear, phobia, nervous, anxious, worried, upset,
     distressed, startled, spooked, freaked, panicked, cried, sobbed, in tears, into tears, flinched, cowered,
-    was scary, is scary, are scary, were scary, too scary, too loud, cover ears, stung, bitten, nightmare`,
+    cover ears, stung, bitten, nightmare`,
+  verdict: 'scary, yucky, yuck, gross, boring, too loud, too much',
   keenIfNot: `stop, wait, get enough, resist, believe, mind, only, take eyes, put down, leave, give up, tire,
     need help, need any help, help, any help, hesitate, seen, bother, take long, spill, prompting, being asked`,
   overcome: 'overcame, overcome, got over, conquered, less, used to be, despite, pretend, faced',
@@ -24,11 +26,16 @@ const CUES: Record<Cue, string> = {
 
 const findCues = phraseFinder(
   Object.entries(CUES).flatMap(([cue, words]) => listed(words).map((word) => [word, cue as Cue] as const)),
-  listed('oh no, no time, no trouble, no problem, no worries, no one, cried out, not long'),
+  ['no,', ...listed('oh no, no time, no trouble, no problem, no worries, no one, cried out, not long')],
 );
 
 /** How many words may stand between "not" and what it turns round, as in "not at all scared". */
 const REACH = 4;
+
+/** Words that name nothing, so that "was terrified of it" must be about something said before. */
+const EMPTY =
+  wordSet(`it them that this of by with in on to for at all about a her him his their thing fan want like
+  enjoy keen interested touch try join go near today much very really`);
 
 function clausesOf(words: Word[], isName: (word: Word) => boolean): Word[][] {
   let clause: Word[] = [];
@@ -49,24 +56,33 @@ function clausesOf(words: Word[], isName: (word: Word) => boolean): Word[][] {
   return clauses;
 }
 
-function unwelcomeIn(clause: Word[]): Word[] {
+function unwelcomeIn(clause: Word[], previous: Word[] = []): Word[] {
   const cues = findCues(clause);
   const turnsNext = (at: number): boolean => {
     const [cue, next] = [cues[at], cues[at + 1]];
     if (!cue || !next || next.first - cue.last > REACH) return false;
     return (cue.meaning === 'not' || cue.meaning === 'overcome') && next.meaning !== 'not';
   };
-  return cues.flatMap(({ meaning, first }, at) => {
-    if (turnsNext(at) || turnsNext(at - 1)) return [];
-    // What frightens can come first: "the thunder scared him".
+  return cues.flatMap(({ meaning, first, last }, at) => {
+    if (turnsNext(at) || turnsNext(at - 1) || meaning === 'keenIfNot' || meaning === 'overcome') return [];
+    const rest = clause.slice(last + 1);
+    if (rest.every(({ plain }) => EMPTY.has(plain))) {
+      // A bare "she cried" is as likely to follow her words as a fright.
+      const isSpeech = first === 1 && clause[first]?.plain === 'cried';
+      return isSpeech || first > REACH ? clause : [...previous, ...clause];
+    }
+    // What frightens can come first: "the thunder scared him so much".
     if (meaning === 'fear') return clause;
-    if (meaning !== 'not' && meaning !== 'dislike') return [];
-    const end = clause.findIndex((word, place) => place > first + REACH - 1 && SIDE_CLAUSES.has(word.plain));
-    return clause.slice(first, end < 0 ? undefined : end);
+    if (meaning === 'verdict') return [];
+    const end = rest.findIndex(
+      ({ plain }, place) => SIDE_CLAUSES.has(plain) && !EMPTY.has(rest[place - 1]?.plain ?? ''),
+    );
+    return end < 0 ? rest : rest.slice(0, end);
   });
 }
 
 /** The words that tell of something the child disliked, feared, or did not do. */
 export function unwelcomeWords(words: Word[], isName: (word: Word) => boolean): Set<Word> {
-  return new Set(clausesOf(words, isName).flatMap(unwelcomeIn));
+  const clauses = clausesOf(words, isName).filter((clause) => clause.length > 0);
+  return new Set(clauses.flatMap((clause, at) => unwelcomeIn(clause, clauses[at - 1])));
 }

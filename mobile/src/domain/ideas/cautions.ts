@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 
 import { ageBandOf, distinctName } from '../children';
 import type { Day } from '../dates';
@@ -9,7 +10,8 @@ import type { AgeBand, Experience } from '../records/experience';
 import type { Plan } from '../records/plan';
 import { joinWords } from '../text';
 import { sourceFinder, triggersOf } from './allergies';
-import { listed, phraseFinder, wordsOf } from './words';
+import { listed, phraseFinder } from './phrases';
+import { wordsOf } from './words';
 
 export type Caution = {
   kind: 'allergen' | 'smallParts' | 'age';
@@ -55,9 +57,12 @@ function exposureIn(lines: string[], declared?: Experience): Exposure {
   };
 }
 
+function linesOf({ title, materials, steps, variations }: Experience): string[] {
+  return [...materials, ...steps, ...Object.values(variations), title].filter(Boolean);
+}
+
 export function exposureOf(experience: Experience): Exposure {
-  const { title, materials, steps, variations } = experience;
-  return exposureIn([...materials, ...steps, ...Object.values(variations), title], experience);
+  return exposureIn(linesOf(experience), experience);
 }
 
 function names(attendees: Attendee[]): string {
@@ -83,7 +88,7 @@ function allergenCautions(exposure: Exposure, attendees: Attendee[]): Caution[] 
     const { substitute, source } = group[0] ?? {};
     const ending = substitute
       ? ', so make this change:'
-      : `, and this ${source ? `has “${source}”` : 'uses it'}.`;
+      : `, and this ${source ? `mentions “${source}”` : 'uses it'}.`;
     return { kind: 'allergen', text: joinWords(who) + ending, substitute, rulesOut: !substitute };
   });
 }
@@ -121,14 +126,18 @@ export function planCautions(
   present: readonly Child[],
   day: Day,
 ): Caution[] {
-  // A substitute names what it replaces.
-  const lines = [plan.resources, ...plan.experiences, plan.title].map((line) =>
-    (experience?.allergens ?? []).reduce((rest, { substitute = '' }) => rest.replace(substitute, ''), line),
-  );
+  const lines = [...plan.resources.split('\n'), ...plan.experiences, plan.title];
+  // The experience's substitutes do not cover what she has added.
+  const original = experience ? linesOf(experience) : [];
+  const added = lines.filter((line) => !original.some((kept) => line.endsWith(kept)));
   const attendees = attendeesOf(present, day);
   const invited = attendees.filter(({ id }) => plan.childIds.includes(id));
-  return [
-    ...cautionsFor(exposureIn(lines, experience), attendees),
-    ...(experience ? ageCautions(experience, invited) : []),
-  ];
+  return uniqBy(
+    [
+      ...cautionsFor(exposureIn(lines, experience), attendees),
+      ...cautionsFor(exposureIn(added), attendees),
+      ...(experience ? ageCautions(experience, invited) : []),
+    ],
+    'text',
+  );
 }

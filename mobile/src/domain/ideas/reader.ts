@@ -1,7 +1,8 @@
 import type { Child } from '../records/child';
 import { fullName } from '../children';
 import { unwelcomeWords } from './attitude';
-import { listed, phraseFinder, typedBetween, wordSet, wordsOf, type Word } from './words';
+import { listed, phraseFinder } from './phrases';
+import { typedBetween, wordSet, wordsOf, type Word } from './words';
 
 export type MentionKind = 'interest' | 'schema' | 'goal' | 'outcome';
 
@@ -11,6 +12,7 @@ export type Vocabulary = {
    * of saying one thing. The first thing is the topic as a whole.
    */
   words: Record<MentionKind, Record<string, string>>;
+  topicNames: Record<string, string>;
   /** Phrases that hold a listed word and mean something else. */
   decoys: string;
   /** Listed words that are also given names. */
@@ -32,6 +34,9 @@ export type Mention = {
 export type Reader = (text: string, names?: readonly string[]) => Mention[];
 
 const ARTICLES = wordSet('a an the some her his their our my');
+const RELATIONS = wordSet(
+  'friend mate sister brother cousin aunty auntie baby neighbour dog cat and with to ,',
+);
 
 /** "Rose picked a rose" has one name in it, and so has "Mia Stone threw a stone". */
 function namesAmong(words: Word[], fullNames: readonly string[]): Set<Word> {
@@ -43,7 +48,7 @@ function namesAmong(words: Word[], fullNames: readonly string[]): Set<Word> {
     if (!given.has(word.plain) && !family.has(word.plain)) return;
     const before = words.slice(Math.max(0, at - 2), at);
     const isName = given.has(word.plain)
-      ? !before.some(({ plain }) => ARTICLES.has(plain))
+      ? !before.some(({ plain }) => ARTICLES.has(plain)) || RELATIONS.has(before.at(-1)?.plain ?? '')
       : before.slice(-1).some((previous) => names.has(previous));
     if (isName || /^\p{Lu}/u.test(word.typed)) names.add(word);
   });
@@ -63,7 +68,7 @@ export function createReader(vocabulary: Vocabulary): Reader {
     phraseFinder(
       Object.entries(topics).flatMap(([id, things]) =>
         listed(things).flatMap((ways, place) => {
-          const phrases = ways.split('/');
+          const phrases = ways.split('/').concat((place === 0 && vocabulary.topicNames[id]) || []);
           const meaning = { kind: kind as MentionKind, id, thing: place > 0 ? phrases[0] : undefined };
           return phrases.map((phrase) => [phrase, meaning] as const);
         }),
@@ -78,10 +83,14 @@ export function createReader(vocabulary: Vocabulary): Reader {
     return finders
       .flatMap((find) => find(words))
       .flatMap((found) => {
-        const word = words[found.last];
+        const word = words[found.first];
         // A struggle shows a goal as much as a success does: "didn't want to share".
         if (!word || (found.meaning.kind !== 'goal' && unwelcome.has(word))) return [];
-        return { ...found.meaning, typed: typedBetween(text, words, found), end: word.end };
+        return {
+          ...found.meaning,
+          typed: typedBetween(text, words, found),
+          end: (words[found.last] ?? word).end,
+        };
       });
   };
 }

@@ -52,7 +52,7 @@ export function subjectOf(text: string, read: Reader, { names, readAs }: Options
   return {
     topicIds,
     highlight: mentions.find(({ id }) => id === topicIds[0])?.end,
-    wholeTopicIds: mentions.flatMap(({ id, thing }) => (thing ? [] : id)),
+    wholeTopicIds: uniq(mentions.flatMap(({ id, thing }) => (thing ? [] : id))),
     things: uniq(mentions.flatMap(({ thing }) => thing ?? [])),
     keywords: keywordsOf(text, names),
   };

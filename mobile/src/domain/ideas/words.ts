@@ -27,8 +27,6 @@ const OWN_STEMS = wordPairs(`leaves>leaf mice>mouse geese>goose teeth>tooth feet
   animated>animated animatedly>animated watered>watering watering>watering lightly>lightly hugely>hugely
   positive>positive naturally>naturally shopping>shopping starting>start parked>parked parking>parked`);
 
-const FILLERS = wordSet('a an the his her their its my our own some');
-
 const readWord = memoize((typed: string): Pick<Word, 'plain' | 'stem'> => {
   const plain = fold(typed).replace(/'s$/, '').replace("'", '');
   return { plain, stem: OWN_STEMS.get(plain) ?? stem(IRREGULAR_PAST.get(plain) ?? plain) };
@@ -47,53 +45,10 @@ export function isPastTense({ plain }: Word): boolean {
   return IRREGULAR_PAST.has(plain) || /^\w{2,}[^e]ed$/.test(plain);
 }
 
-/** Words found together: `first` and `last` are their places in the list that was searched. */
-export type Found<T> = { meaning: T; first: number; last: number };
+/** Places in a list of words. */
+export type Span = { first: number; last: number };
 
-/**
- * Makes a search for phrases in any inflection, with or without words such as "the" and "her". The longest
- * phrase wins, so a decoy such as "water bottle" hides the "water" in it.
- */
-export function phraseFinder<T>(
-  phrases: (readonly [phrase: string, meaning: T])[],
-  decoys: string[] = [],
-): (words: Word[]) => Found<T>[] {
-  const entries = [...phrases, ...decoys.map((decoy) => [decoy] as const)].map(([phrase, ...meanings]) => ({
-    stems: wordsOf(phrase).flatMap((word) => (FILLERS.has(word.plain) ? [] : word.stem)),
-    meanings,
-  }));
-  const byFirstStem = new Map(Object.entries(groupBy(entries, ({ stems }) => stems[0] ?? '')));
-
-  return (words) => {
-    const kept = words.flatMap((word, place) => (FILLERS.has(word.plain) ? [] : { stem: word.stem, place }));
-    const found: Found<T>[] = [];
-    let next = 0;
-    kept.forEach((word, at) => {
-      const fits = (at < next ? undefined : byFirstStem.get(word.stem))?.filter(({ stems }) =>
-        stems.every((part, offset) => kept[at + offset]?.stem === part),
-      );
-      if (!fits?.length) return;
-      next = at + Math.max(...fits.map(({ stems }) => stems.length));
-      const last = kept[next - 1]?.place ?? word.place;
-      for (const { stems, meanings } of fits) {
-        if (at + stems.length === next)
-          found.push(...meanings.map((meaning) => ({ meaning, first: word.place, last })));
-      }
-    });
-    return found;
-  };
-}
-
-/** The items of a comma-separated word list. */
-export function listed(words: string): string[] {
-  return words.split(/,\s*/);
-}
-
-/** The stretch of text, as typed, from one word to another. */
-export function typedBetween(
-  text: string,
-  words: Word[],
-  { first, last }: Omit<Found<never>, 'meaning'>,
-): string {
+/** A stretch of the text, as typed. */
+export function typedBetween(text: string, words: Word[], { first, last }: Span): string {
   return text.slice(words[first]?.start, words[last]?.end).replace(/\s+/g, ' ');
 }

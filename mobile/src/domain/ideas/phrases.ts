@@ -1,0 +1,67 @@
+import groupBy from 'lodash/groupBy';
+
+import { isPastTense, wordSet, wordsOf, type Span, type Word } from './words';
+
+export type Found<T> = Span & { meaning: T };
+
+type Part = { stem: string; slack: number; isNoun: boolean };
+
+const FILLERS = wordSet('a an the his her their its my our own some');
+const LONGEST_GAP = 3;
+
+/** The items of a comma-separated word list. */
+export function listed(words: string): string[] {
+  return words.split(/,\s*/);
+}
+
+function partsOf(phrase: string): Part[] {
+  const isNoun = /^\w+([^s]s|ing)$/.test(phrase.trim());
+  return phrase.split('…').flatMap((run, gaps) =>
+    wordsOf(run)
+      .filter(({ plain }) => !FILLERS.has(plain))
+      .map(({ stem }, place) => ({ stem, isNoun, slack: gaps > 0 && place === 0 ? LONGEST_GAP : 0 })),
+  );
+}
+
+/** The place just after a phrase that starts here, or 0 if it does not. */
+function endOf(parts: Part[], words: Word[], start: number): number {
+  let next = start;
+  for (const { stem, slack, isNoun } of parts) {
+    const reach = words.slice(next, next + slack + 1);
+    const word = reach.find((one) => one.stem === stem || !/\w/.test(one.stem));
+    if (word?.stem !== stem || (isNoun && isPastTense(word))) return 0;
+    next += reach.indexOf(word) + 1;
+  }
+  return next;
+}
+
+/**
+ * Makes a search for phrases in any inflection, with or without words such as "the" and "her". A word listed
+ * as "rocks" or "running" is a noun, so it is not "rocked" or "ran". "Line … up" allows a few words between.
+ * The longest phrase wins, so a decoy such as "water bottle" hides the "water" in it.
+ */
+export function phraseFinder<T>(
+  phrases: (readonly [phrase: string, meaning: T])[],
+  decoys: string[] = [],
+): (words: Word[]) => Found<T>[] {
+  const entries = [...phrases, ...decoys.map((decoy) => [decoy] as const)].map(([phrase, ...meanings]) => ({
+    parts: partsOf(phrase),
+    meanings,
+  }));
+  const byFirstStem = new Map(Object.entries(groupBy(entries, ({ parts }) => parts[0]?.stem)));
+
+  return (words) => {
+    const kept = words.flatMap((word, place) => (FILLERS.has(word.plain) ? [] : { ...word, place }));
+    let next = 0;
+    return kept.flatMap(({ stem, place: first }, at) => {
+      const candidates = byFirstStem.get(stem);
+      if (at < next || !candidates) return [];
+      const ends = candidates.map(({ parts }) => endOf(parts, kept, at));
+      next = Math.max(at + 1, ...ends);
+      const meanings = new Set(
+        candidates.flatMap((entry, index) => (ends[index] === next ? entry.meanings : [])),
+      );
+      return [...meanings].map((meaning) => ({ meaning, first, last: kept[next - 1]?.place ?? first }));
+    });
+  };
+}
