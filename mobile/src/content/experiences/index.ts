@@ -1,4 +1,3 @@
-import type { Experience } from '../../domain/records/experience';
 import { EXPLORERS } from './afterSchool/explorers';
 import { GAMES } from './afterSchool/games';
 import { SCIENCE } from './afterSchool/science';
@@ -27,6 +26,7 @@ import { SELF_HELP } from './needs/selfHelp';
 import { SETTLING } from './needs/settling';
 import { TALKING } from './needs/talking';
 import { TURN_TAKING } from './needs/turnTaking';
+import type { Experience } from '../../domain/records/experience';
 
 /** The built-in library. Topics, outcomes, hazards and allergens are model-labelled. */
 export const EXPERIENCES: readonly Experience[] = [

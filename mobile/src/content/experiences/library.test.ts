@@ -1,10 +1,10 @@
 import countBy from 'lodash/countBy';
 import uniq from 'lodash/uniq';
 
+import { EXPERIENCES } from '.';
 import { ALLERGENS } from '../../domain/records/allergens';
 import { AGE_BANDS, experienceSchema } from '../../domain/records/experience';
 import { GOAL_TOPICS, INTEREST_TOPICS, SCHEMA_TOPICS } from '../topicNames';
-import { EXPERIENCES } from '.';
 
 const anyOf = (words) => new RegExp(`\\b(?:${words.split(/,\s+/).join('|')})(?:e?s)?\\b`, 'i');
 

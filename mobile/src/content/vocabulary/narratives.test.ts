@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import uniq from 'lodash/uniq';
 
+import { mentionsIn } from '.';
 import { subjectOf } from '../../domain/ideas/subject';
 import { BUILT_IN_TAGS } from '../frameworks';
 import { GOAL_TOPICS, TOPIC_NAMES } from '../topicNames';
-import { mentionsIn } from '.';
 import { OUTCOME_WORDS } from './learning';
 
 const NAMES = [

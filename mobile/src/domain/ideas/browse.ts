@@ -1,12 +1,12 @@
 import sortBy from 'lodash/sortBy';
 
-import type { AgeBand, Experience } from '../records/experience';
 import { CLOSE_ENOUGH, closeness } from './library';
 import { bestFirst, canSuggest, ideaOf, weighAll, type Idea, type Setting } from './rank';
 import type { Reader } from './reader';
 import type { Candidate } from './situation';
 import { subjectOf } from './subject';
 import { wordsOf, type Word } from './words';
+import type { AgeBand, Experience } from '../records/experience';
 
 export type Filters = {
   childId?: string;

@@ -1,8 +1,8 @@
+import { triggersOf } from './allergies';
+import { planCautions } from './cautions';
 import { ARJUN, ISLA, JACK, MIA, NOAH, TODAY } from '../../../../test/ideas/service';
 import { blankExperience } from '../records/experience';
 import { blankPlan } from '../records/plan';
-import { triggersOf } from './allergies';
-import { planCautions } from './cautions';
 
 describe('a health note', () => {
   it.each([

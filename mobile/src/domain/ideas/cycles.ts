@@ -5,9 +5,9 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Day } from '../dates';
+import type { Cause } from './sentences';
 import type { Observation } from '../records/observation';
 import type { Plan, Reason } from '../records/plan';
-import type { Cause } from './sentences';
 
 export type CycleStep = {
   /** A `review` is a plan's own evaluation, and has the plan's id. */

@@ -2,10 +2,10 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 
 import { weekdayOf, type Day } from '../dates';
-import type { Plan } from '../records/plan';
 import { bestFirst, ideaOf, pullOf, weighForSlot, type Idea, type Setting, type Weighed } from './rank';
 import { isAfterSchool } from './slots';
 import { WEIGHTS } from './weights';
+import type { Plan } from '../records/plan';
 
 export type Proposal = { date: Day; slotId: string; idea: Idea; alternatives: Idea[] };
 

@@ -4,9 +4,6 @@ import sortBy from 'lodash/sortBy';
 
 import { distinctName } from '../children';
 import { daysBetween, type Day } from '../dates';
-import type { Child } from '../records/child';
-import type { Observation } from '../records/observation';
-import type { Reason } from '../records/plan';
 import { currentFocuses } from './focuses';
 import type { FollowUp } from './followUps';
 import { CLOSE_ENOUGH, closeness, type Listing } from './library';
@@ -14,6 +11,9 @@ import { sentenceFor, type Cause } from './sentences';
 import type { Candidate, Lead } from './situation';
 import type { Subject } from './subject';
 import { DAYS, WEIGHTS } from './weights';
+import type { Child } from '../records/child';
+import type { Observation } from '../records/observation';
+import type { Reason } from '../records/plan';
 
 /** The share of its weight that a lead keeps however old it is. A goal holds until she rests it. */
 const LASTING: Record<Reason['kind'], number> = {

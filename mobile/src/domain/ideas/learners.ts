@@ -1,13 +1,13 @@
 import max from 'lodash/max';
 
 import type { Day } from '../dates';
-import type { Child } from '../records/child';
-import type { Plan } from '../records/plan';
-import type { Tag } from '../records/tag';
 import { coverageOf } from './coverage';
 import type { Papers } from './followUps';
 import type { Learner } from './situation';
 import { DAYS } from './weights';
+import type { Child } from '../records/child';
+import type { Plan } from '../records/plan';
+import type { Tag } from '../records/tag';
 
 /** Being one of the group is not the same as being planned for. */
 function isMadeFor(childId: string, { childIds, reasons }: Plan): boolean {

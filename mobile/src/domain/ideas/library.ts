@@ -1,11 +1,11 @@
 import once from 'lodash/once';
 import union from 'lodash/union';
 
-import type { Experience } from '../records/experience';
 import { exposureOf, type Exposure } from './cautions';
 import type { Reader } from './reader';
 import { isNamedIn, subjectOf, type Subject } from './subject';
 import { wordsOf, type Word } from './words';
+import type { Experience } from '../records/experience';
 
 /** An experience, read once for everything that ranking asks of it. */
 export type Listing = {

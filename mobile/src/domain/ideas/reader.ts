@@ -1,8 +1,8 @@
-import type { Child } from '../records/child';
 import { fullName } from '../children';
 import { unwelcomeWords } from './attitude';
 import { listed, phraseFinder } from './phrases';
 import { typedBetween, wordSet, wordsOf, type Word } from './words';
+import type { Child } from '../records/child';
 
 export type MentionKind = 'interest' | 'schema' | 'goal' | 'outcome';
 

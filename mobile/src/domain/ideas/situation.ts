@@ -1,9 +1,9 @@
 import type { Day } from '../dates';
-import type { Reason } from '../records/plan';
-import type { Tag } from '../records/tag';
 import type { Listing } from './library';
 import type { Slot } from './slots';
 import type { Subject } from './subject';
+import type { Reason } from '../records/plan';
+import type { Tag } from '../records/tag';
 
 /** Something worth responding to: an interest, a goal or an open follow-up. */
 export type Lead = { reason: Reason; subject: Subject; weight: number; sentence: string };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { STEP_LOOKS } from './looks';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
@@ -13,7 +14,6 @@ import { useGo } from '../../hooks/useGo';
 import type { Destination } from '../../navigation/routes';
 import { SPACE } from '../../theme/tokens';
 import { makeStyles } from '../../theme/usePalette';
-import { STEP_LOOKS } from './looks';
 
 function destinationOf({ kind, id, date }: CycleStep, childId: string): Destination {
   switch (kind) {

@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HAZARD_NAMES } from './wording';
 import { Card } from '../../components/Card';
 import { Passage } from '../../components/Section';
 import { Inline, Stack } from '../../components/Stack';
@@ -11,7 +12,6 @@ import { Text } from '../../components/Text';
 import { ALLERGEN_NAMES } from '../../domain/records/allergens';
 import { AGE_BANDS, AGE_NAMES, type Experience } from '../../domain/records/experience';
 import { joinWords } from '../../domain/text';
-import { HAZARD_NAMES } from './wording';
 
 function ListCard({
   title,

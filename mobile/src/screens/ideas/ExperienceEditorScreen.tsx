@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { HAZARD_NAMES, MESS_NAMES, PLACE_NAMES } from './wording';
 import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
 import { ChoiceField, MultiChoiceField, optionsOf } from '../../components/fields/ChoiceField';
@@ -19,7 +20,6 @@ import { useAppSelector, useRecord, useRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectExperience } from '../../store/ideas/library';
-import { HAZARD_NAMES, MESS_NAMES, PLACE_NAMES } from './wording';
 
 const SLOTS = DEFAULT_PROFILE.slots.map(({ id, name }) => ({ value: id, label: name }));
 const MINUTES = [10, 20, 30, 45, 60];

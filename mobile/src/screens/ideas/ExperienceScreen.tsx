@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 
+import { DayChooser, useSetting } from './DayChooser';
+import { ExperienceDetails } from './ExperienceDetails';
+import { IdeaSummary } from './IdeaCard';
+import { useIdeaActions } from './useIdeaActions';
 import type { MenuAction } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Gone } from '../../components/Gone';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { ideaOf, weighAll, type Idea } from '../../domain/ideas/rank';
 import type { Day } from '../../domain/dates';
+import { ideaOf, weighAll, type Idea } from '../../domain/ideas/rank';
 import { useGo } from '../../hooks/useGo';
 import { useRecord } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import type { ScreenProps } from '../../navigation/routes';
-import { DayChooser, useSetting } from './DayChooser';
-import { ExperienceDetails } from './ExperienceDetails';
-import { IdeaSummary } from './IdeaCard';
-import { useIdeaActions } from './useIdeaActions';
 
 function OpenIdea({ idea, date, children }: { idea: Idea; date: Day; children: ReactNode }): ReactNode {
   const go = useGo();

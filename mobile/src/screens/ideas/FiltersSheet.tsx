@@ -1,6 +1,7 @@
 import omit from 'lodash/omit';
 import type { ReactNode } from 'react';
 
+import { MESS_NAMES, PLACE_NAMES } from './wording';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { MultiChoiceField, optionsOf } from '../../components/fields/ChoiceField';
@@ -14,7 +15,6 @@ import { AGE_NAMES } from '../../domain/records/experience';
 import { countOf } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useRecords';
 import { selectActiveChildren } from '../../store/people';
-import { MESS_NAMES, PLACE_NAMES } from './wording';
 
 type Props = { filters: Filters; onChange: (filters: Filters) => void };
 type Facet = { name: keyof Filters; label: string; options: Option<string | number>[] };

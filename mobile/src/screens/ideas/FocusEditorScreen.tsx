@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SOURCE_NAMES } from './wording';
 import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
 import { ChoiceField, optionsOf } from '../../components/fields/ChoiceField';
@@ -19,7 +20,6 @@ import { useGo } from '../../hooks/useGo';
 import { useRecord } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import type { ScreenProps } from '../../navigation/routes';
-import { SOURCE_NAMES } from './wording';
 
 const WORDS = {
   interest: { label: 'Interest', example: 'snails', topics: Object.values<string>(INTEREST_TOPICS) },

@@ -3,6 +3,9 @@ import partition from 'lodash/partition';
 import upperFirst from 'lodash/upperFirst';
 import { useState, type ReactNode } from 'react';
 
+import { STEP_LOOKS } from './looks';
+import { StartersSheet } from './StartersSheet';
+import { SOURCE_NAMES } from './wording';
 import { ActionSheet, type MenuAction } from '../../components/ActionSheet';
 import { Button, IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -22,9 +25,6 @@ import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { selectMatchCount } from '../../store/ideas/library';
-import { STEP_LOOKS } from './looks';
-import { StartersSheet } from './StartersSheet';
-import { SOURCE_NAMES } from './wording';
 
 function FocusRow({ child, focus }: { child: Child; focus: KindedFocus }): ReactNode {
   const { id, kind, label, source, since, restingSince } = focus;

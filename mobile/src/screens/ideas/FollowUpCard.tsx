@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { LEVEL } from './CardList';
+import { STEP_LOOKS } from './looks';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
@@ -16,8 +18,6 @@ import { useAppSelector } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { selectActiveChildren } from '../../store/people';
 import type { Look } from '../../theme/looks';
-import { LEVEL } from './CardList';
-import { STEP_LOOKS } from './looks';
 
 const KINDS: Record<FollowUp['kind'], { look: Look; dated: string }> = {
   observation: { look: STEP_LOOKS.observation, dated: 'Observed' },

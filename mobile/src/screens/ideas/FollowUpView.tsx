@@ -1,5 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
+import { CardList } from './CardList';
+import { FollowUpCard } from './FollowUpCard';
+import { STEP_LOOKS } from './looks';
+import { Strip } from './Strip';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
@@ -13,10 +17,6 @@ import { useAppSelector } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { selectFollowUps } from '../../store/ideas/followUps';
-import { CardList } from './CardList';
-import { FollowUpCard } from './FollowUpCard';
-import { STEP_LOOKS } from './looks';
-import { Strip } from './Strip';
 
 const GROUPS: [name: string, kinds: FollowUp['kind'][]][] = [
   ['Observations', ['observation']],

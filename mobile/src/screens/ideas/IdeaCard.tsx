@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { LEVEL } from './CardList';
+import { Cautions } from './Cautions';
+import { lookOf } from './looks';
+import { useIdeaActions } from './useIdeaActions';
+import { factsOf } from './wording';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
@@ -10,11 +15,6 @@ import { Touchable } from '../../components/Touchable';
 import type { Day } from '../../domain/dates';
 import type { Idea } from '../../domain/ideas/rank';
 import { useGo } from '../../hooks/useGo';
-import { LEVEL } from './CardList';
-import { Cautions } from './Cautions';
-import { lookOf } from './looks';
-import { useIdeaActions } from './useIdeaActions';
-import { factsOf } from './wording';
 
 /** What an experience is, why it is suggested and what to watch for that day. */
 export function IdeaSummary({ idea: { experience, why, cautions } }: { idea: Idea }): ReactNode {

@@ -1,5 +1,12 @@
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
+import { CardList } from './CardList';
+import { DayChooser, useSetting } from './DayChooser';
+import { ActiveFilters, FiltersSheet } from './FiltersSheet';
+import { IdeaCard } from './IdeaCard';
+import { noMatchFor, StartersSheet, type Unmatched } from './StartersSheet';
+import { Strip } from './Strip';
+import { UnmatchedInterests } from './UnmatchedInterests';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { optionsOf } from '../../components/fields/ChoiceField';
@@ -10,13 +17,6 @@ import { browse, type Filters, type Shelf } from '../../domain/ideas/browse';
 import { useGo } from '../../hooks/useGo';
 import type { ScreenProps } from '../../navigation/routes';
 import { LOOKS } from '../../theme/looks';
-import { CardList } from './CardList';
-import { DayChooser, useSetting } from './DayChooser';
-import { ActiveFilters, FiltersSheet } from './FiltersSheet';
-import { IdeaCard } from './IdeaCard';
-import { noMatchFor, StartersSheet, type Unmatched } from './StartersSheet';
-import { Strip } from './Strip';
-import { UnmatchedInterests } from './UnmatchedInterests';
 
 const SHELVES = optionsOf<Shelf>({ suggested: 'Suggested', favourites: 'Favourites', own: 'My own' });
 

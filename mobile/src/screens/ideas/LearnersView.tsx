@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { CardList, LEVEL } from './CardList';
+import { STEP_LOOKS } from './looks';
 import { Avatar } from '../../components/Avatar';
 import { RowGroup } from '../../components/Card';
 import { Pill } from '../../components/Chip';
@@ -18,8 +20,6 @@ import { selectLearners } from '../../store/ideas/learning';
 import { selectActiveChildren } from '../../store/people';
 import { LOOKS } from '../../theme/looks';
 import { SPACE } from '../../theme/tokens';
-import { CardList, LEVEL } from './CardList';
-import { STEP_LOOKS } from './looks';
 
 const MOST_PILLS = 6;
 

@@ -1,6 +1,9 @@
 import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 
+import { CycleCard } from './CycleCard';
+import { FocusSection } from './FocusSection';
+import { OutcomesChart } from './OutcomesChart';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChildByline } from '../../components/ChildByline';
@@ -23,9 +26,6 @@ import { useToday } from '../../hooks/useToday';
 import { useWide } from '../../hooks/useWide';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectCycles } from '../../store/ideas/learning';
-import { CycleCard } from './CycleCard';
-import { FocusSection } from './FocusSection';
-import { OutcomesChart } from './OutcomesChart';
 
 const UNITS = optionsOf<Unit>({ week: '12 weeks', month: '12 months' });
 

@@ -1,6 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 
+import { STEP_LOOKS } from './looks';
+import { noMatchFor, type Unmatched } from './StartersSheet';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Notice } from '../../components/Notice';
 import { currentFocuses } from '../../domain/ideas/focuses';
@@ -8,8 +10,6 @@ import type { Setting } from '../../domain/ideas/rank';
 import { countOf } from '../../domain/text';
 import { useAppSelector, useRecords } from '../../hooks/useRecords';
 import { selectMatchCount } from '../../store/ideas/library';
-import { STEP_LOOKS } from './looks';
-import { noMatchFor, type Unmatched } from './StartersSheet';
 
 type Props = { setting: Setting; childId?: string; onChoose: (unmatched: Unmatched) => void };
 

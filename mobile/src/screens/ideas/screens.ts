@@ -1,10 +1,10 @@
-import type { IdeasRoutes } from '../../navigation/routes/ideas';
-import type { ScreenTable } from '../../navigation/screenTable';
 import { ExperienceEditorScreen } from './ExperienceEditorScreen';
 import { ExperienceScreen } from './ExperienceScreen';
 import { FocusEditorScreen } from './FocusEditorScreen';
 import { IdeasScreen } from './IdeasView';
 import { LearningScreen } from './LearningScreen';
+import type { IdeasRoutes } from '../../navigation/routes/ideas';
+import type { ScreenTable } from '../../navigation/screenTable';
 
 export const IDEAS_SCREENS: ScreenTable<IdeasRoutes> = {
   Ideas: { title: 'Ideas', screen: () => IdeasScreen },

@@ -28,7 +28,7 @@ export const selectCoverage: ForChild<Coverage[]> = createSelector(
   (child, papers, tags, end) => (child ? coverageOf(child, papers, tags, end) : []),
 );
 
-const selectObservationsDuring = createIndex('observations', ({ planId }) => (planId ? [planId] : []));
+export const selectObservationsDuring = createIndex('observations', ({ planId }) => (planId ? [planId] : []));
 
 /** A new array each time: compare it by value in a component. */
 export function selectCycles(state: RootState, childId: string, start: Day, end: Day): Cycle[] {

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import uniq from 'lodash/uniq';
 
+import { selectLearners } from './learning';
+import { selectMatchCount } from './library';
+import { selectIdeas, selectIdeasAbout, selectProposals, selectSetting } from './suggestions';
 import {
   ARJUN,
   attended,
@@ -26,9 +29,6 @@ import { swapped } from '../../domain/ideas/fillWeek';
 import { ALLERGENS } from '../../domain/records/allergens';
 import { blankExperience } from '../../domain/records/experience';
 import { DEFAULT_PROFILE } from '../../domain/records/profile';
-import { selectLearners } from './learning';
-import { selectMatchCount } from './library';
-import { selectIdeas, selectIdeasAbout, selectProposals, selectSetting } from './suggestions';
 
 const ideasOn = (state, day = THURSDAY) => selectIdeas(state, TODAY, day);
 const idsOf = (ideas) => ideas.map(({ experience }) => experience.id);
