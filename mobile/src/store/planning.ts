@@ -1,82 +1,128 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
+import unionBy from 'lodash/unionBy';
 
 import { EXPERIENCES } from '../content/experiences';
-import { weekdayOf, type Day } from '../domain/dates';
+import { GOAL_TOPICS, TOPIC_NAMES } from '../content/topicNames';
+import { mentionsIn } from '../content/vocabulary';
+import { shiftDay, type Day } from '../domain/dates';
+import { attendingOn } from '../domain/ideas/attendance';
+import { planCautions } from '../domain/ideas/cautions';
+import { inSentence } from '../domain/ideas/sentences';
+import { slotsOf } from '../domain/ideas/slots';
+import { boardOf, place, type Board, type CautionsOf, type Placed } from '../domain/planning/board';
 import type { Calendar } from '../domain/planning/calendar';
-import { startPlan, type Cause, type PlanStart } from '../domain/planning/startPlan';
+import { startPlan, type PlanSource, type PlanStart } from '../domain/planning/startPlan';
+import type { Child } from '../domain/records/child';
+import type { Experience } from '../domain/records/experience';
 import type { Plan, Reason } from '../domain/records/plan';
-import { selectChildren, selectProfile } from './people';
+import type { Stored } from '../domain/stored';
+import { selectRoll } from './ideas/attendance';
+import { selectExperience } from './ideas/library';
+import { selectCause, selectNames, subjectOfCause } from './ideas/reasons';
+import { selectPapers } from './ideas/recent';
+import { selectProfile } from './people';
 import { createIndex, selectAll, selectRecord } from './selectors';
 import type { RootState } from './state';
 
 export const selectPlansExtending = createIndex('plans', ({ extendsPlanId }) => [extendsPlanId]);
 export const selectObservationsDuring = createIndex('observations', ({ planId }) => [planId]);
-const selectWeeksSuggesting = createIndex('weeks', ({ suggestions }) => suggestions.map(({ id }) => id));
 
-export const selectCalendar = createSelector(
-  [
-    selectProfile,
-    selectChildren,
-    (state: RootState) => selectAll(state, 'experiences'),
-    (_state: RootState, today: Day) => today,
-  ],
-  ({ slots, workingDays }, children, own, today): Calendar => ({
+const selectUndatedByStatus = createIndex('plans', ({ plannedDate, status }) =>
+  plannedDate ? [] : [status],
+);
+
+export function selectUndatedPlans(state: RootState): Stored<'plans'>[] {
+  return selectUndatedByStatus(state, 'planned');
+}
+
+/** In the order she made them, so that a plan keeps its place when it is edited. */
+export const selectPlansOfWeek = createSelector(
+  [(state: RootState, monday: Day) => selectPapers(state, monday, shiftDay(monday, 6)).plans],
+  (plans) =>
+    sortBy(
+      plans.filter(({ plannedDate }) => plannedDate),
+      ['createdAt', 'id'],
+    ),
+);
+
+const selectSlots = createSelector([selectProfile], (profile) => {
+  const purposes = slotsOf(profile, mentionsIn);
+  return profile.slots.map((slot, index) => ({ ...slot, purpose: purposes[index]?.purpose }));
+});
+
+export const selectCalendar: (state: RootState, today: Day) => Calendar = createSelector(
+  [selectRoll, selectSlots, (state: RootState) => selectAll(state, 'experiences')],
+  (roll, slots, own): Calendar => ({
+    ...roll,
     slots,
-    workingDays,
-    children,
-    today,
-    experienceOf: (id) => [...EXPERIENCES, ...own].find((each) => each.id === id),
-    presentOn: (day) => children.filter((child) => child.active && child.usualDays.includes(weekdayOf(day))),
+    presentOn: memoize((day: Day) => attendingOn(day, roll)),
+    experienceOf: (id) => [...own, ...EXPERIENCES].find((experience) => experience.id === id),
   }),
 );
 
-function selectSource(
-  state: RootState,
-  { kind, sourceId, childId }: Reason,
-): Pick<Cause, 'text' | 'childId' | 'tagIds'> | undefined {
-  switch (kind) {
-    case 'observation': {
-      const found = selectRecord(state, 'observations', sourceId);
-      return found && { childId: found.childId, text: found.narrative, tagIds: found.tagIds };
-    }
-    case 'evaluation': {
-      const found = selectRecord(state, 'evaluations', sourceId);
-      return found && { childId: found.childId, text: found.nextSteps, tagIds: found.tagIds };
-    }
-    case 'interest':
-    case 'goal': {
-      const found = selectRecord(state, 'children', childId)?.[`${kind}s`].find(({ id }) => id === sourceId);
-      return found && { childId, text: found.label };
-    }
-    case 'suggestion': {
-      const found = selectWeeksSuggesting(state, sourceId)[0]?.suggestions.find(({ id }) => id === sourceId);
-      return found && { childId: found.childId, text: found.text };
-    }
-  }
+const cautionsAmong = weakMapMemoize(
+  (plan: Plan, experience: Experience | undefined, day: Day, ...present: Child[]) =>
+    planCautions(plan, experience, present, day),
+);
+
+/** A plan's words are read again only when it changes, or the children who are there do. */
+function cautionsIn({ experienceOf }: Calendar): CautionsOf {
+  return (plan, day, present) => cautionsAmong(plan, experienceOf(plan.experienceId), day, ...present);
 }
 
-/** Those of the reasons whose sources still exist. */
-export function selectCauses(state: RootState, reasons: readonly Reason[]): Cause[] {
-  return reasons.flatMap((reason) => {
-    const source = selectSource(state, reason);
-    return source ? { ...reason, ...source } : [];
-  });
+export function placeIn(calendar: Calendar, plan: Plan): Placed {
+  return place(plan, calendar, cautionsIn(calendar));
+}
+
+export const selectBoard: (state: RootState, today: Day, monday: Day) => Board = createSelector(
+  [
+    (_state: RootState, _today: Day, monday: Day) => monday,
+    (state: RootState, _today: Day, monday: Day) => selectPlansOfWeek(state, monday),
+    (state: RootState, today: Day) => selectCalendar(state, today),
+  ],
+  (monday, plans, calendar) => boardOf(monday, plans, calendar, cautionsIn(calendar)),
+);
+
+function reasonFrom(state: RootState, from: PlanSource | undefined): Reason[] {
+  if (!from || from.kind === 'experience' || from.kind === 'plan') return [];
+  const reason = {
+    kind: from.kind,
+    sourceId: from.id,
+    childId: 'childId' in from ? from.childId : undefined,
+  };
+  const cause = selectCause(state, reason);
+  return cause ? [{ ...reason, childId: cause.childId }] : [];
+}
+
+/** A title from what a reason is about. Only an interest is quoted, since a title goes on the wall. */
+function topicOf(state: RootState, reason: Reason | undefined): Pick<Plan, 'title' | 'kind'> | undefined {
+  const cause = reason && selectCause(state, reason);
+  if (!cause) return undefined;
+  if (cause.kind === 'interest') return { title: `Exploring ${inSentence(cause.text)}`, kind: 'interest' };
+  const [topicId = ''] = subjectOfCause(selectNames(state), cause.kind, cause.text).topicIds;
+  const name = TOPIC_NAMES[topicId];
+  if (!name) return undefined;
+  return topicId in GOAL_TOPICS
+    ? { title: name, kind: 'need' }
+    : { title: `Exploring ${inSentence(name)}`, kind: cause.kind === 'goal' ? 'need' : 'interest' };
 }
 
 /** A new plan, not yet saved, from whatever it starts from. */
-export function planFrom(state: RootState, today: Day, start: PlanStart): Plan {
-  const { from, experienceId, reasons = [], ...given } = start;
-  const link: Reason[] =
-    from && from.kind !== 'experience' && from.kind !== 'plan'
-      ? [{ kind: from.kind, sourceId: from.id, childId: 'childId' in from ? from.childId : undefined }]
-      : [];
+export function planFrom(state: RootState, today: Day, { from, experienceId, ...given }: PlanStart): Plan {
+  const reasons = unionBy(reasonFrom(state, from), given.reasons, 'sourceId');
+  const tagged =
+    from?.kind === 'observation' || from?.kind === 'evaluation'
+      ? selectRecord(state, `${from.kind}s`, from.id)
+      : undefined;
   return startPlan(
     {
       ...given,
-      causes: selectCauses(state, [...link, ...reasons]),
-      experience: selectCalendar(state, today).experienceOf(
-        from?.kind === 'experience' ? from.id : experienceId,
-      ),
+      reasons,
+      tagIds: given.tagIds ?? tagged?.tagIds,
+      topic: topicOf(state, reasons[0]),
+      experience: selectExperience(state, from?.kind === 'experience' ? from.id : experienceId),
       earlier: from?.kind === 'plan' ? selectRecord(state, 'plans', from.id) : undefined,
     },
     selectCalendar(state, today),

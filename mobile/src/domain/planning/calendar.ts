@@ -1,27 +1,35 @@
+import intersectionBy from 'lodash/intersectionBy';
 import range from 'lodash/range';
 
 import { distinctName, isSchoolAge } from '../children';
-import { mondayOf, shiftDay, weekdayOf, type Day, type Weekday } from '../dates';
+import { mondayOf, shiftDay, WEEKDAY_NAMES, weekdayOf, type Day, type Weekday } from '../dates';
+import { attendeesOf } from '../ideas/cautions';
+import { invitedTo, isAfterSchool } from '../ideas/slots';
 import type { Child } from '../records/child';
 import type { Experience } from '../records/experience';
 import type { Plan } from '../records/plan';
 import type { Profile } from '../records/profile';
 import { joinWords } from '../text';
 
+/** A part of the day. Its `purpose` is the library's name for it, whatever she calls it. */
+export type Slot = Profile['slots'][number] & { purpose?: string };
+
 /** What planning needs to know of her service. */
-export type Calendar = Pick<Profile, 'slots' | 'workingDays'> & {
+export type Calendar = {
   today: Day;
+  workingDays: readonly Weekday[];
+  slots: Slot[];
   children: readonly Child[];
   presentOn: (day: Day) => Child[];
   experienceOf: (id: string | undefined) => Experience | undefined;
 };
 
-export type Slot = Profile['slots'][number];
-
-const AFTER_SCHOOL = 'after-school';
-
 /** Where a plan shows when it has no part of the day, or she has removed the one it had. */
 export const ANY_TIME: Slot = { id: 'any', name: 'Any time' };
+
+export function dayName(day: Day): string {
+  return WEEKDAY_NAMES[weekdayOf(day)];
+}
 
 export function daysFrom(first: Day, count: number): Day[] {
   return range(count).map((offset) => shiftDay(first, offset));
@@ -64,22 +72,38 @@ export function nextDayInCare(childIds: readonly string[], calendar: Calendar, a
   return dayInCare(childIds, daysFrom(first, 7), calendar) ?? first;
 }
 
-export function namesOf(some: readonly Child[], { children }: Pick<Calendar, 'children'>): string {
-  return joinWords(some.map((child) => distinctName(child, children)));
+export function namesOf(
+  some: readonly Child[],
+  { children }: Pick<Calendar, 'children'>,
+  conjunction?: 'or',
+): string {
+  return joinWords(
+    some.map((child) => distinctName(child, children)),
+    conjunction,
+  );
 }
 
 export function childrenOf(childIds: readonly string[], { children }: Pick<Calendar, 'children'>): Child[] {
   return children.filter(({ id }) => childIds.includes(id));
 }
 
-/** Who a part of the day is for: the school children after school, and the little ones until then. */
-export function groupIn(slotId: string | undefined, day: Day, calendar: Calendar): Child[] {
-  const present = calendar.presentOn(day);
-  const group = present.filter((child) => isSchoolAge(child, day) === (slotId === AFTER_SCHOOL));
-  return slotId && group.length > 0 ? group : present;
+/** Who a part of the day is for. It may be nobody, as after school is on a day with no school children. */
+export function invitedIn(slotId: string | undefined, day: Day, { slots, presentOn }: Calendar): Child[] {
+  const present = presentOn(day);
+  const slot = slotOf(slotId, slots);
+  const allTogether =
+    slot === ANY_TIME || weekdayOf(day) > 5 || !slots.some(({ purpose }) => isAfterSchool(purpose));
+  if (isAfterSchool(slot.purpose) && weekdayOf(day) > 5) return [];
+  return intersectionBy(present, invitedTo(slot.purpose, attendeesOf(present, day), allTogether), 'id');
 }
 
-/** After school for school children alone, otherwise the wanted part of the day if she still has it. */
+/** Who a plan in that place would be for. */
+export function groupIn(slotId: string | undefined, day: Day, calendar: Calendar): Child[] {
+  const invited = invitedIn(slotId, day, calendar);
+  return invited.length > 0 ? invited : calendar.presentOn(day);
+}
+
+/** After school for school children alone, otherwise her part of the day that has the wanted purpose. */
 export function slotFor(
   children: readonly Child[],
   day: Day,
@@ -87,7 +111,9 @@ export function slotFor(
   { slots }: Calendar,
 ): string | undefined {
   const allAtSchool = children.length > 0 && children.every((child) => isSchoolAge(child, day));
-  return [allAtSchool ? AFTER_SCHOOL : wanted, wanted].find((id) => slots.some((slot) => slot.id === id));
+  const afterSchool =
+    allAtSchool && weekdayOf(day) <= 5 && slots.find(({ purpose }) => isAfterSchool(purpose));
+  return (afterSchool || slots.find(({ purpose }) => purpose && purpose === wanted))?.id;
 }
 
 export function slotOf(slotId: string | undefined, slots: readonly Slot[]): Slot {

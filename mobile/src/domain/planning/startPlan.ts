@@ -4,10 +4,13 @@ import union from 'lodash/union';
 
 import { ageBandOf } from '../children';
 import type { Day } from '../dates';
+import { suits } from '../ideas/cautions';
 import type { Child } from '../records/child';
 import { AGE_BANDS, type AgeBand, type Experience } from '../records/experience';
+import { LIMITS } from '../records/fields';
 import { blankPlan, MAX_STEPS, type Plan, type Reason } from '../records/plan';
 import { frameworkFor, tagIdsFor } from '../tags';
+import { excerpt } from '../text';
 import { childrenOf, groupIn, nextDayInCare, slotFor, type Calendar } from './calendar';
 
 export type PlanSource =
@@ -24,17 +27,20 @@ type Given = {
   title?: string;
   steps?: string[];
   tagIds?: string[];
+  reasons?: Reason[];
   spontaneous?: boolean;
 };
 
 /** The start of a plan as ids, which is how it travels between screens. */
-export type PlanStart = Given & { from?: PlanSource; experienceId?: string; reasons?: Reason[] };
-
-/** A reason, with the words and tags that its link leads to. */
-export type Cause = Reason & { text: string; tagIds?: string[] };
+export type PlanStart = Given & { from?: PlanSource; experienceId?: string };
 
 /** The start of a plan with its links followed. */
-type Beginning = Given & { causes?: Cause[]; experience?: Experience; earlier?: Plan };
+type Beginning = Given & {
+  /** What the first reason is about, when that was recognised. */
+  topic?: Pick<Plan, 'title' | 'kind'>;
+  experience?: Experience;
+  earlier?: Plan;
+};
 
 /** A title goes on the wall, so none of these quotes what she wrote about a child. */
 const OPENINGS: Record<Reason['kind'], Pick<Plan, 'title' | 'kind' | 'rationale'>> = {
@@ -105,27 +111,26 @@ export function fitted(plan: Plan, calendar: Calendar): Plan {
   };
 }
 
-/** The plan, written out from a library experience. */
+/** The plan, written out from a library experience. With no children yet, it is for those it suits. */
 export function withExperience(plan: Plan, experience: Experience, calendar: Calendar): Plan {
   const day = plan.plannedDate ?? calendar.today;
-  const childIds =
-    plan.childIds.length > 0
-      ? plan.childIds
-      : groupIn(plan.slotId ?? experience.slotId, day, calendar)
-          .filter((child) => experience.variations[ageBandOf(child, day)] !== undefined)
-          .map(({ id }) => id);
+  const slotId =
+    plan.slotId ?? slotFor(childrenOf(plan.childIds, calendar), day, experience.slotId, calendar);
+  const suited = groupIn(slotId, day, calendar).filter((child) =>
+    suits(experience, { band: ageBandOf(child, day) }),
+  );
   return fitted(
     {
       ...plan,
-      childIds,
+      slotId,
+      childIds: plan.childIds.length > 0 ? plan.childIds : suited.map(({ id }) => id),
       experienceId: experience.id,
       title: experience.title,
       kind: experience.kind === 'need' ? 'need' : plan.kind,
       rationale: experience.intention,
       experiences: experience.steps,
-      resources: experience.materials.join('\n'),
+      resources: experience.materials.join('\n').slice(0, LIMITS.note),
       tagIds: experience.tagIds,
-      slotId: plan.slotId ?? slotFor(childrenOf(childIds, calendar), day, experience.slotId, calendar),
     },
     calendar,
   );
@@ -133,35 +138,38 @@ export function withExperience(plan: Plan, experience: Experience, calendar: Cal
 
 /** A new plan from any source, with all that the source tells us filled in. */
 export function startPlan(beginning: Beginning, calendar: Calendar): Plan {
-  const { causes = [], experience, earlier, spontaneous = false } = beginning;
+  const { reasons = [], topic, experience, earlier, spontaneous = false } = beginning;
   const childIds =
-    beginning.childIds ?? earlier?.childIds ?? union(compact(causes.map(({ childId }) => childId)));
+    beginning.childIds ?? earlier?.childIds ?? union(compact(reasons.map(({ childId }) => childId)));
   const children = childrenOf(childIds, calendar);
   const plannedDate =
     beginning.date ??
     (spontaneous ? calendar.today : nextDayInCare(childIds, calendar, earlier?.plannedDate));
-  const tagIds = union(beginning.tagIds, earlier?.tagIds, ...causes.map((cause) => cause.tagIds));
 
   const plan: Plan = {
     ...blankPlan(),
     childIds,
     plannedDate,
-    slotId: beginning.slotId ?? slotFor(children, plannedDate, earlier?.slotId, calendar),
-    experiences: beginning.steps ?? [],
-    tagIds: tagIdsForGroup(children, plannedDate, tagIds),
-    reasons: causes.map(({ kind, sourceId, childId }) => ({ kind, sourceId, childId })),
-    evaluationId: causes.find(({ kind }) => kind === 'evaluation')?.sourceId,
-    ...(causes[0] && OPENINGS[causes[0].kind]),
+    slotId: beginning.slotId ?? earlier?.slotId ?? slotFor(children, plannedDate, undefined, calendar),
+    experiences: beginning.steps ?? calendar.experienceOf(earlier?.experienceId)?.extensions ?? [],
+    tagIds: tagIdsForGroup(children, plannedDate, beginning.tagIds ?? earlier?.tagIds ?? []),
+    ...linkedTo(reasons),
+    ...(reasons[0] && OPENINGS[reasons[0].kind]),
+    ...topic,
     ...(earlier && {
       extendsPlanId: earlier.id,
       kind: earlier.kind,
-      title: `Going further: ${earlier.title.replace(/^Going further: /, '')}`,
+      title: excerpt(`Going further: ${earlier.title.replace(/^Going further: /, '')}`, LIMITS.line),
       rationale: 'To take an earlier experience further.',
-      resources: earlier.resources,
     }),
     ...(spontaneous && { spontaneous, status: 'done' }),
     ...(beginning.title && { title: beginning.title }),
     ...(beginning.newId && { id: beginning.newId }),
   };
   return experience ? withExperience(plan, experience, calendar) : plan;
+}
+
+/** A plan's linked evaluation is the first among its reasons. */
+export function linkedTo(reasons: Reason[]): Pick<Plan, 'reasons' | 'evaluationId'> {
+  return { reasons, evaluationId: reasons.find(({ kind }) => kind === 'evaluation')?.sourceId };
 }

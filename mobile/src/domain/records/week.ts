@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { Day } from '../dates';
 import { id, letGoOn, list, requiredText, text } from './fields';
 
+export const MAX_SUGGESTIONS = 30;
+
 const suggestionSchema = z.object({
   id,
   text: requiredText('note', 'Write what the family suggested'),
@@ -14,7 +16,7 @@ const suggestionSchema = z.object({
 export const weekSchema = z.object({
   id,
   focus: text('line'),
-  suggestions: list(suggestionSchema, 30),
+  suggestions: list(suggestionSchema, MAX_SUGGESTIONS),
   reflection: text('story'),
 });
 

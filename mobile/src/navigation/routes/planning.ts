@@ -9,7 +9,8 @@ export type PlanningRoutes = {
   /** `overPlan` says that the plan's own screen is underneath, to go back to. */
   EvaluatePlan: { id: string; overPlan?: boolean };
   FillWeek: { monday: Day };
-  WeekNotes: { monday: Day };
+  WeekNotes: { monday: Day; note: 'focus' | 'suggestions' | 'reflection' };
   WeekLayout: undefined;
+  WeekPrint: { monday: Day; copy: 'wall' | 'working' };
   CoordinatorPack: undefined;
 };

@@ -46,4 +46,4 @@ export function WeekBar({ monday, onChange }: { monday: Day; onChange: (monday: 
   );
 }
 
-const styles = StyleSheet.create({ name: { minHeight: TARGET, justifyContent: 'center' } });
+const styles = StyleSheet.create({ name: { minHeight: TARGET + 12, justifyContent: 'center' } });

@@ -1,15 +1,16 @@
 import { useState, type ReactNode } from 'react';
 
+import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { formatDay, mondayOf, type Day } from '../../../domain/dates';
+import { nextDayInCare } from '../../../domain/planning/calendar';
 import { moved } from '../../../domain/planning/rearrange';
 import type { Plan } from '../../../domain/records/plan';
-import { Button } from '../../../components/Button';
 import { SlotField } from '../SlotField';
 import { useCalendar } from '../useCalendar';
 import { useSavePlans } from '../useSavePlans';
 import { DayChoices } from './DayChoices';
-import { nextDayInCare } from '../../../domain/planning/calendar';
+import { PlanCautions } from './PlanCautions';
 
 export function MoveSheet({ plan, onClose }: { plan: Plan; onClose: () => void }): ReactNode {
   const calendar = useCalendar();
@@ -27,7 +28,12 @@ export function MoveSheet({ plan, onClose }: { plan: Plan; onClose: () => void }
     <Sheet
       title="Move to"
       onClose={onClose}
-      footer={<Button label={`Move to ${formatDay(day, 'weekday')}`} onPress={move} />}
+      footer={
+        <>
+          <PlanCautions plan={after} />
+          <Button label={`Move to ${formatDay(day, 'weekday')}`} onPress={move} />
+        </>
+      }
     >
       <DayChoices firstMonday={mondayOf(day)} chosen={[day]} onPress={setDay} />
       <SlotField value={slotId} onChange={setSlotId} />

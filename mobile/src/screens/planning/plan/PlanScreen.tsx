@@ -24,6 +24,8 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { selectObservationsDuring, selectPlansExtending } from '../../../store/planning';
 import { Faces } from '../Faces';
 import { useCalendar } from '../useCalendar';
+import { PlanCautions } from './PlanCautions';
+import { ReasonLine } from './ReasonLine';
 import { usePlanActions } from './usePlanActions';
 import { WhatNext } from './WhatNext';
 
@@ -44,6 +46,19 @@ function HowItWent({ plan }: { plan: Plan }): ReactNode {
           text={plan.participants.find(({ childId }) => childId === child.id)?.note ?? ''}
         />
       ))}
+    </Card>
+  );
+}
+
+function Why({ plan: { reasons, rationale, tagIds } }: { plan: Plan }): ReactNode {
+  if (reasons.length + rationale.length + tagIds.length === 0) return null;
+  return (
+    <Card title="Why">
+      {reasons.map((reason) => (
+        <ReasonLine key={reason.sourceId} reason={reason} />
+      ))}
+      <Passage label="Rationale" text={rationale} />
+      <TagPills tagIds={tagIds} />
     </Card>
   );
 }
@@ -95,7 +110,14 @@ export function PlanScreen({ route: { params } }: ScreenProps<'Plan'>): ReactNod
         collection="plans"
         id={id}
         onEdit={() => go.edit('PlanEditor', { id })}
-        menu={actions.others(plan)}
+        menu={[
+          ...actions.others(plan),
+          {
+            label: 'Save as my experience',
+            icon: 'bulb',
+            onPress: () => go.edit('ExperienceEditor', { planId: id }),
+          },
+        ]}
       />
       <Card>
         <Stack gap="xs">
@@ -120,13 +142,11 @@ export function PlanScreen({ route: { params } }: ScreenProps<'Plan'>): ReactNod
             </Text>
           </Inline>
         )}
+        <PlanCautions plan={plan} />
       </Card>
       {plan.followUp ? <HowItWent plan={plan} /> : null}
       {plan.status !== 'planned' && <WhatNext plan={plan} />}
-      <Card title="Why">
-        <Passage label="Rationale" text={plan.rationale} />
-        <TagPills tagIds={plan.tagIds} />
-      </Card>
+      <Why plan={plan} />
       <WhatToDo plan={plan} />
       <LinkedRecords title="It grew from" collection="plans" records={earlier} />
       <LinkedRecords title="Observed during it" collection="observations" records={observations} />
