@@ -17,6 +17,7 @@ import { startPlan, type PlanSource, type PlanStart } from '../domain/planning/s
 import type { Child } from '../domain/records/child';
 import type { Experience } from '../domain/records/experience';
 import type { Plan, Reason } from '../domain/records/plan';
+import { blankWeek, type Week } from '../domain/records/week';
 import type { Stored } from '../domain/stored';
 import { selectRoll } from './ideas/attendance';
 import { selectExperience } from './ideas/library';
@@ -46,6 +47,13 @@ export const selectPlansOfWeek = createSelector(
       ['createdAt', 'id'],
     ),
 );
+
+const unwrittenWeek = memoize(blankWeek);
+
+/** A week has no record until she writes a note on it. */
+export function selectWeek(state: RootState, monday: Day): Week {
+  return selectRecord(state, 'weeks', monday) ?? unwrittenWeek(monday);
+}
 
 const selectSlots = createSelector([selectProfile], (profile) => {
   const purposes = slotsOf(profile, mentionsIn);

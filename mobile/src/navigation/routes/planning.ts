@@ -11,6 +11,8 @@ export type PlanningRoutes = {
   FillWeek: { monday: Day };
   WeekNotes: { monday: Day; note: 'focus' | 'suggestions' | 'reflection' };
   WeekLayout: undefined;
-  WeekPrint: { monday: Day; copy: 'wall' | 'working' };
+  WallProgram: { monday: Day };
+  WorkingCopy: { monday: Day };
   CoordinatorPack: undefined;
+  PackPreview: { start: Day; end: Day; reflectionIds: string[] };
 };

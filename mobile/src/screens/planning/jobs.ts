@@ -1,34 +1,84 @@
-import { formatDay, today, type Day } from '../../domain/dates';
+import compact from 'lodash/compact';
+
+import type { Filed } from '../../domain/collections';
+import { today, type Day } from '../../domain/dates';
+import { wasDropped } from '../../domain/planning/board';
+import { THEME_IDS } from '../../domain/records/creation';
 import type { Plan } from '../../domain/records/plan';
-import { blankWeek } from '../../domain/records/week';
+import { layOutDocument } from '../../pages/document/layOutDocument';
 import type { ShareJob } from '../../pages/job';
+import { coordinatorPack, type Pack } from '../../pages/planning/coordinatorPack';
+import { planDocument } from '../../pages/planning/planDocument';
+import { wallProgram } from '../../pages/planning/wallProgram';
+import { workingCopy } from '../../pages/planning/workingCopy';
 import { documentsOf } from '../../pages/records/jobs';
-import { selectRecord } from '../../store/selectors';
+import { THEMES } from '../../pages/themes/themes';
+import { selectExperience } from '../../store/ideas/library';
+import { selectReasonText } from '../../store/ideas/reasons';
+import { selectProfile } from '../../store/people';
+import { placeIn, selectBoard, selectCalendar, selectPlansOfWeek, selectWeek } from '../../store/planning';
 import type { RootState } from '../../store/state';
 
-export function planJob(_state: RootState, plan: Plan): ShareJob {
+function reasonsOf(state: RootState, { reasons }: Plan): string[] {
+  return compact(reasons.map((reason) => selectReasonText(state, reason)));
+}
+
+export function planJob(state: RootState, plan: Plan): ShareJob {
   return {
     title: 'Plan',
     date: plan.plannedDate ?? today(),
-    audiences: ['family', 'wall', 'educator', 'social'],
+    audiences:
+      plan.childIds.length === 1
+        ? ['family', 'wall', 'educator', 'social']
+        : ['educator', 'family', 'wall', 'social'],
     records: [{ collection: 'plans', record: plan }],
-    layOut: documentsOf('plans', ({ record }) => ({
-      label: 'Plan',
-      title: record.title,
-      parts: [{ kind: 'list', heading: 'Experiences', items: record.experiences }],
-    })),
+    layOut: documentsOf('plans', (cleared, context) =>
+      planDocument(cleared, context, {
+        reasons: reasonsOf(state, plan),
+        cautions: placeIn(selectCalendar(state, today()), plan).cautions,
+        experience: selectExperience(state, plan.experienceId),
+      }),
+    ),
   };
 }
 
 export function weekJob(state: RootState, monday: Day): ShareJob {
+  const plans = selectPlansOfWeek(state, monday).filter((plan) => !wasDropped(plan));
+  const theme = THEMES[selectProfile(state).wallThemeId ?? THEME_IDS[0]];
   return {
-    title: 'Weekly program',
+    title: 'Wall program',
     date: monday,
-    audiences: ['wall', 'family', 'educator', 'social'],
-    records: [{ collection: 'weeks', record: selectRecord(state, 'weeks', monday) ?? blankWeek(monday) }],
-    layOut: documentsOf('weeks', ({ record }) => ({
-      title: `Week of ${formatDay(monday)}`,
-      parts: [{ kind: 'paragraph', text: record.focus }],
-    })),
+    audiences: ['wall', 'family', 'social'],
+    records: [
+      { collection: 'weeks', record: selectWeek(state, monday) },
+      ...plans.map((record): Filed => ({ collection: 'plans', record })),
+    ],
+    layOut: (cleared, context) => wallProgram(cleared, context, theme),
+  };
+}
+
+/** It has no records for the gate to clear, so the gate lets nobody else have it. */
+const HERS_ONLY = { audiences: ['educator'], records: [] } satisfies Partial<ShareJob>;
+
+export function workingCopyJob(state: RootState, monday: Day): ShareJob {
+  const week = {
+    board: selectBoard(state, today(), monday),
+    focus: selectWeek(state, monday).focus,
+    reasonsOf: (plan: Plan) => reasonsOf(state, plan),
+  };
+  return {
+    ...HERS_ONLY,
+    title: 'Working copy',
+    date: monday,
+    layOut: (_cleared, context) => layOutDocument(workingCopy(week, context), context),
+  };
+}
+
+export function packJob(pack: Pack): ShareJob {
+  return {
+    ...HERS_ONLY,
+    title: 'Coordinator pack',
+    date: pack.end,
+    layOut: (_cleared, context) => layOutDocument(coordinatorPack(pack, context), context),
   };
 }

@@ -76,13 +76,13 @@ export function useWeekActions(monday: Day): WeekActions {
         label: 'Wall program',
         detail: 'One page for families to read',
         icon: 'easel',
-        onPress: () => go.to('WeekPrint', { monday, copy: 'wall' }),
+        onPress: () => go.to('WallProgram', { monday }),
       },
       {
         label: 'Working copy',
         detail: 'Your steps, cautions and resources list',
         icon: 'clipboard',
-        onPress: () => go.to('WeekPrint', { monday, copy: 'working' }),
+        onPress: () => go.to('WorkingCopy', { monday }),
       },
       {
         label: 'Coordinator pack',
