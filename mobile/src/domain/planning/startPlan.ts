@@ -6,7 +6,7 @@ import { ageBandOf } from '../children';
 import type { Day } from '../dates';
 import { suits } from '../ideas/cautions';
 import type { Child } from '../records/child';
-import { AGE_BANDS, type AgeBand, type Experience } from '../records/experience';
+import { AGE_BANDS, AGE_NAMES, type AgeBand, type Experience } from '../records/experience';
 import { LIMITS } from '../records/fields';
 import { blankPlan, MAX_STEPS, type Plan, type Reason } from '../records/plan';
 import { frameworkFor, tagIdsFor } from '../tags';
@@ -69,13 +69,6 @@ const OPENINGS: Record<Reason['kind'], Pick<Plan, 'title' | 'kind' | 'rationale'
     kind: 'interest',
     rationale: 'To bring what matters at home into our days here.',
   },
-};
-
-const AGE_NAMES: Record<AgeBand, string> = {
-  baby: 'Babies',
-  toddler: 'Toddlers',
-  preschool: 'Preschoolers',
-  school: 'School children',
 };
 
 /** EYLF outcomes for the little ones and MTOP for the school children, translated only where one is missing. */

@@ -9,15 +9,7 @@ import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { useAppSelector } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
 import { selectReasonText } from '../../../store/ideas/reasons';
-import { LOOKS, type Look } from '../../../theme/looks';
-
-export const REASON_LOOKS: Record<Reason['kind'], Look> = {
-  observation: LOOKS.observations,
-  evaluation: LOOKS.evaluations,
-  interest: { icon: 'heart', hue: 'pink' },
-  goal: { icon: 'flag', hue: 'green' },
-  suggestion: { icon: 'home', hue: 'orange' },
-};
+import { STEP_LOOKS } from '../../ideas/looks';
 
 /** A reason as a sentence. It opens the record it came from or, in the editor, can be unlinked. */
 export function ReasonLine({ reason, onRemove }: { reason: Reason; onRemove?: () => void }): ReactNode {
@@ -28,7 +20,7 @@ export function ReasonLine({ reason, onRemove }: { reason: Reason; onRemove?: ()
   if (!sentence) return null;
   return (
     <Inline gap="m">
-      <IconDisc {...REASON_LOOKS[kind]} size={32} />
+      <IconDisc {...STEP_LOOKS[kind]} size={32} />
       <Stack grow>
         <Text>{sentence}</Text>
       </Stack>

@@ -15,9 +15,9 @@ import { daysBetween, formatDay, mondayOf, shiftDay, type Day } from '../../../d
 import { toggled } from '../../../domain/lists';
 import { excerpt } from '../../../domain/text';
 import { useGo } from '../../../hooks/useGo';
+import { useRecordsState } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
 import { reflectionsBetween } from '../../../store/planningPack';
-import { useRecordsState } from '../../sharing/useGate';
 
 const SPANS = { 'This week': 1, '4 weeks': 4, '3 months': 13, '6 months': 26 };
 

@@ -3,13 +3,13 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Header } from '../../../components/Header';
 import { THEME_IDS } from '../../../domain/records/creation';
+import { useRecordsState } from '../../../hooks/useRecords';
 import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
 import { THEMES } from '../../../pages/themes/themes';
 import { selectProfile } from '../../../store/people';
 import { packOf } from '../../../store/planningPack';
 import { ShareView } from '../../sharing/ShareView';
-import { useRecordsState } from '../../sharing/useGate';
 import { packJob, weekJob, workingCopyJob } from '../jobs';
 
 export function WallProgramScreen({ route: { params } }: ScreenProps<'WallProgram'>): ReactNode {

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
+import { Icon, IconDisc } from '../../../components/Icon';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { Idea } from '../../../domain/ideas/rank';
 import type { Slot } from '../../../domain/planning/calendar';
 import { SPACE } from '../../../theme/tokens';
 import { Cautions } from '../../ideas/Cautions';
+import { lookOf } from '../../ideas/looks';
 import { useCalendar } from '../useCalendar';
 import { slotHue } from './slotHue';
 
@@ -25,7 +26,8 @@ export function IdeaRow({
   return (
     <Stack gap="xs" style={styles.row}>
       <Inline gap="xs">
-        <Stack grow gap="none">
+        <IconDisc {...lookOf(idea.experience)} size={40} square />
+        <Stack grow gap="none" style={styles.title}>
           {slot && (
             <Text variant="overline" tone={slotHue(slot, slots)}>
               {slot.name}
@@ -49,5 +51,6 @@ export function IdeaRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: SPACE.m },
+  title: { paddingLeft: 6 },
   why: { gap: 6 },
 });

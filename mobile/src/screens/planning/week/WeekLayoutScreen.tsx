@@ -8,13 +8,11 @@ import { TextField } from '../../../components/fields/TextField';
 import { Text } from '../../../components/Text';
 import { newId } from '../../../domain/ids';
 import { toggled } from '../../../domain/lists';
-import { DEFAULT_PROFILE, PROFILE_ID, profileSchema } from '../../../domain/records/profile';
+import { DEFAULT_PROFILE, MAX_SLOTS, PROFILE_ID, profileSchema } from '../../../domain/records/profile';
 import { useEditor } from '../../../hooks/useEditor';
 import { useGo } from '../../../hooks/useGo';
 import { useRecord } from '../../../hooks/useRecords';
 import { useSave } from '../../../hooks/useSave';
-
-const MAX_SLOTS = 8;
 
 export function WeekLayoutScreen(): ReactNode {
   const go = useGo();

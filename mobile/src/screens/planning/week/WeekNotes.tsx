@@ -11,7 +11,7 @@ import { useGo } from '../../../hooks/useGo';
 import { useAppSelector, useRecord } from '../../../hooks/useRecords';
 import { selectPlansFrom } from '../../../store/people';
 import { LOOKS } from '../../../theme/looks';
-import { REASON_LOOKS } from '../plan/ReasonLine';
+import { STEP_LOOKS } from '../../ideas/looks';
 
 function SuggestionRow({
   id,
@@ -55,7 +55,7 @@ export function WeekNotes({ week }: { week: Week }): ReactNode {
               ? countOf(suggestions.length, 'suggestion')
               : 'Note what a family suggested'
           }
-          look={REASON_LOOKS.suggestion}
+          look={STEP_LOOKS.suggestion}
           onPress={() => go.edit('WeekNotes', { monday, note: 'suggestions' })}
         />
         {suggestions.map((suggestion) => (
