@@ -5,6 +5,9 @@ import { childIds, day, id, list, requiredText, tagIds, text } from './fields';
 export const CREATION_KINDS = ['story', 'experience', 'poster', 'display', 'certificate'] as const;
 export const THEME_IDS = ['gumLeaf', 'wattle', 'coast', 'bright', 'plain', 'inkSaver'] as const;
 
+export const MAX_BLOCKS = 60;
+export const PHOTOS_PER_BLOCK = 6;
+
 export const BLOCK_ROLES = [
   'heading',
   'text',
@@ -44,7 +47,7 @@ const blockSchema = z.object({
   role: z.enum(BLOCK_ROLES),
   text: text('story'),
   childId: id.optional(),
-  photos: list(placedPhotoSchema, 6),
+  photos: list(placedPhotoSchema, PHOTOS_PER_BLOCK),
 });
 
 const design = {
@@ -53,7 +56,7 @@ const design = {
   themeId: z.enum(THEME_IDS),
   paper: z.enum(['A4', 'A3']),
   title: text('line'),
-  blocks: list(blockSchema, 40),
+  blocks: list(blockSchema, MAX_BLOCKS),
 };
 
 export const creationSchema = z.object({
@@ -78,5 +81,9 @@ export type Creation = z.infer<typeof creationSchema>;
 export type CreationKind = Creation['kind'];
 export type ThemeId = Creation['themeId'];
 export type Block = z.infer<typeof blockSchema>;
+export type BlockRole = Block['role'];
+export type Recipient = Creation['recipients'][number];
 export type PlacedPhoto = z.infer<typeof placedPhotoSchema>;
 export type OwnTemplate = z.infer<typeof ownTemplateSchema>;
+/** What a template, built in or her own, gives a new creation. */
+export type Design = Pick<Creation, keyof typeof design>;
