@@ -196,7 +196,7 @@ service cloud.firestore {
         && record.themeId in ['gumLeaf', 'wattle', 'coast', 'bright', 'plain', 'inkSaver']
         && record.paper in ['A4', 'A3']
         && isText(record.title, 200)
-        && isList(record.blocks, 40);
+        && isList(record.blocks, 60);
     }
 
     function photosShape(record) {
@@ -299,7 +299,7 @@ service cloud.firestore {
         && record.themeId in ['gumLeaf', 'wattle', 'coast', 'bright', 'plain', 'inkSaver']
         && record.paper in ['A4', 'A3']
         && isText(record.title, 200)
-        && isList(record.blocks, 40)
+        && isList(record.blocks, 60)
         && isDay(record.date)
         && record.status in ['draft', 'final']
         && isList(record.childIds, 100)

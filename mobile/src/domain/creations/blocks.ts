@@ -72,3 +72,9 @@ export function quotationsIn(blocks: Block[]): string[] {
     blocks.every(({ role, text }) => role !== 'voice' || !text.includes(words)),
   );
 }
+
+/** Adds a block at the end. Asking for a child's paragraph gives one to every child who has none. */
+export function withBlock(blocks: Block[], role: BlockRole, childIds: string[]): Block[] {
+  const paragraphs = role === 'child' ? withParagraphsFor(blocks, childIds) : [];
+  return paragraphs.length > blocks.length ? paragraphs : [...blocks, newBlock(role)];
+}

@@ -6,7 +6,7 @@ import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import upperFirst from 'lodash/upperFirst';
 
-import { formatDay, type Day } from '../dates';
+import { formatDay, mondayOf, shiftDay, type Day } from '../dates';
 import type { Block, BlockRole, Creation } from '../records/creation';
 import type { DailyRecord } from '../records/dailyRecord';
 import type { Observation } from '../records/observation';
@@ -19,11 +19,10 @@ export const MOST_OBSERVATIONS = 10;
 export const MOST_SNAPSHOTS = 24;
 const SUGGESTED_SNAPSHOTS = 6;
 
+/** Without `ids`, a few photos from across the period. */
+export type PhotosSource = { kind: 'photos'; from: Day; to: Day; ids?: string[] };
 export type CreationSource =
-  | { kind: 'observations'; ids: string[] }
-  | { kind: 'plan'; id: string }
-  /** Without `ids`, a few photos from across the period. */
-  | { kind: 'photos'; from: Day; to: Day; ids?: string[] };
+  { kind: 'observations'; ids: string[] } | { kind: 'plan'; id: string } | PhotosSource;
 
 /** Her own words and photos, sorted by the role of the template block that each can fill. */
 export type Material = Pick<Creation, 'title' | 'childIds' | 'tagIds' | 'sources'> & {
@@ -41,7 +40,10 @@ function written(role: BlockRole, text: string, childId?: string): Block[] {
 }
 
 /** Words that are not about every child become that child's own paragraph, which no other family gets. */
-export function fromObservations(chosen: readonly Observation[], title = ''): Material {
+export function fromObservations(
+  chosen: readonly Observation[],
+  { title, plannedNext = [] }: { title?: string; plannedNext?: string[] } = {},
+): Material {
   const observations = sortBy(chosen, 'date');
   const childIds = uniq(observations.map(({ childId }) => childId));
   const [common, own] = partition(
@@ -64,6 +66,7 @@ export function fromObservations(chosen: readonly Observation[], title = ''): Ma
         ...written('heading', spansDays && date !== story[index - 1]?.date ? formatDay(date, 'long') : ''),
         ...written('text', narrative),
       ]),
+      next: written('next', plannedNext.join('\n')),
       child: own.flatMap(({ narrative, childId }) => written('child', narrative, childId)),
       photos: photoBlocks(uniq(observations.flatMap(({ photoIds }) => photoIds)).map((id) => placed(id))),
     },
@@ -98,6 +101,10 @@ export function fromPlan(plan: Plan, observations: readonly Observation[], summa
       steps: written('steps', compact(plan.experiences.filter((step) => step !== summary)).join('\n')),
     },
   };
+}
+
+export function weekOfPhotos(day: Day): PhotosSource {
+  return { kind: 'photos', from: mondayOf(day), to: shiftDay(mondayOf(day), 6) };
 }
 
 /** Oldest first, each once. Photos of care, such as a rash or a medicine label, are not for a page. */

@@ -37,7 +37,7 @@ export function startCreation(design: Design, material: Material): Creation {
     templateId,
     themeId,
     paper,
-    title: design.title || (isCertificate ? '' : material.title),
+    title: (!isCertificate && material.title) || design.title,
     date: (!isCertificate && material.date) || today(),
     status: 'draft',
     childIds: material.childIds,

@@ -1,12 +1,9 @@
-import type { Day } from '../../domain/dates';
+import type { CreationSource } from '../../domain/creations/material';
 import type { CreationKind } from '../../domain/records/creation';
-
-export type CreationSource =
-  | { kind: 'observations'; ids: string[] }
-  | { kind: 'plan'; id: string }
-  | { kind: 'photos'; from: Day; to: Day };
 
 export type CreationRoutes = {
   Creation: { id: string };
   NewCreation: { kind?: CreationKind; from?: CreationSource };
+  /** A saved creation, or a new one from a template, built in or her own. */
+  CreationEditor: { id?: string; templateId?: string; from?: CreationSource };
 };

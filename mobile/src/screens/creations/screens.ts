@@ -1,4 +1,11 @@
 import type { CreationRoutes } from '../../navigation/routes/creations';
 import type { ScreenTable } from '../../navigation/screenTable';
+import { CreationScreen } from './CreationScreen';
+import { CreationEditorScreen } from './editor/CreationEditorScreen';
+import { NewCreationScreen } from './starting/NewCreationScreen';
 
-export const CREATION_SCREENS: Partial<ScreenTable<CreationRoutes>> = {};
+export const CREATION_SCREENS: ScreenTable<CreationRoutes> = {
+  Creation: { title: 'Creation', screen: () => CreationScreen },
+  NewCreation: { title: 'Choose a template', screen: () => NewCreationScreen },
+  CreationEditor: { title: 'Creation', screen: () => CreationEditorScreen },
+};

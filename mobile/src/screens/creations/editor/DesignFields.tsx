@@ -1,0 +1,110 @@
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ChoiceField } from '../../../components/fields/ChoiceField';
+import { Field } from '../../../components/fields/Field';
+import { Grid, Inline } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { THEME_IDS } from '../../../domain/records/creation';
+import { templateOf, TEMPLATES } from '../../../pages/creations/catalogue';
+import { THEMES } from '../../../pages/themes/themes';
+import { withTemplate } from '../../../store/creations';
+import { RADIUS, SPACE } from '../../../theme/tokens';
+import { makeStyles } from '../../../theme/usePalette';
+import { Strip } from '../Strip';
+import { Thumbnail } from '../Thumbnail';
+import type { Desk } from './useDesk';
+
+const THUMBNAIL = 92;
+
+export function DesignFields({ desk: { creation, change } }: { desk: Desk }): ReactNode {
+  const styles = useStyles();
+  const current = templateOf(creation);
+  const settled = useDeferredValue(creation);
+  const choices = useMemo(
+    () =>
+      TEMPLATES.filter(({ kind }) => kind === settled.kind).map((template) => ({
+        template,
+        sample: withTemplate(settled, template),
+      })),
+    [settled],
+  );
+  return (
+    <>
+      <Field label="Theme">
+        <Grid columns={3} gap="s">
+          {THEME_IDS.map((themeId) => {
+            const { name, swatches } = THEMES[themeId];
+            const checked = themeId === creation.themeId;
+            return (
+              <Touchable
+                key={themeId}
+                role="radio"
+                aria-checked={checked}
+                onPress={() => change({ themeId })}
+                style={[styles.theme, checked && styles.chosen]}
+              >
+                <Inline gap="none">
+                  {swatches.map(({ bright }, index) => (
+                    <View key={index} style={[styles.swatch, { backgroundColor: bright }]} />
+                  ))}
+                </Inline>
+                <Text variant="caption" tone={checked ? 'violet' : 'secondary'} centred>
+                  {name}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </Grid>
+      </Field>
+      <Field label="Template">
+        <Strip>
+          {choices.map(({ template, sample }) => (
+            <Touchable
+              key={template.id}
+              role="radio"
+              aria-checked={template === current}
+              onPress={() => change(withTemplate(creation, template))}
+              style={styles.template}
+            >
+              <Thumbnail creation={sample} width={THUMBNAIL} chosen={template === current} hints />
+              <Text variant="caption" tone={template === current ? 'violet' : 'secondary'} centred>
+                {template.name}
+              </Text>
+            </Touchable>
+          ))}
+        </Strip>
+      </Field>
+      {current.papers.length > 1 && (
+        <ChoiceField
+          label="Paper"
+          options={current.papers.map((value) => ({ value, label: value }))}
+          value={creation.paper}
+          onChange={(paper) => change({ paper })}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  theme: {
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.control,
+    borderColor: palette.border,
+  },
+  chosen: { borderColor: palette.violet, backgroundColor: palette.tint.violet },
+  swatch: {
+    width: 20,
+    height: 20,
+    marginHorizontal: -2,
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+  template: { width: THUMBNAIL, gap: SPACE.xs },
+}));

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { TagField } from '../../../components/fields/TagField';
+import { frameworkFor } from '../../../domain/tags';
+import { useRecord } from '../../../hooks/useRecords';
+import type { Desk } from './useDesk';
+
+export function OutcomesField({ desk: { creation, change } }: { desk: Desk }): ReactNode {
+  const child = useRecord('children', creation.childIds[0]);
+  return (
+    <TagField
+      label="Outcomes and tags"
+      frameworkId={child && frameworkFor(child, creation.date)}
+      value={creation.tagIds}
+      onChange={(tagIds) => change({ tagIds })}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { Button } from '../../../components/Button';
+import { PhotoAdder } from '../../../components/fields/PhotoAdder';
+import { Sheet } from '../../../components/Sheet';
+import { countOf } from '../../../domain/text';
+import type { PhotoImportOptions } from '../../../hooks/usePhotoImport';
+import { useAppSelector } from '../../../hooks/useRecords';
+import { useSession } from '../../../hooks/useSession';
+import { selectSnapshotsOf } from '../../../store/creationSources';
+import { selectChildren } from '../../../store/people';
+import { ChildStrip } from '../ChildStrip';
+import { SnapshotGrid } from '../SnapshotGrid';
+
+type Props = Omit<PhotoImportOptions, 'childIds'> & {
+  label: string;
+  /** The one child whom the photos are for, if there is only one. */
+  childId?: string;
+};
+
+function RecordPhotosSheet({ childId, room, onAdd, onClose }: Props & { onClose: () => void }): ReactNode {
+  const { store } = useSession();
+  const children = useAppSelector(selectChildren).filter(({ id, active }) => active || id === childId);
+  const [whose, setWhose] = useState(childId);
+  const [photoIds, setPhotoIds] = useState<string[]>([]);
+  const snapshots = useMemo(() => selectSnapshotsOf(store.getState(), whose), [store, whose]);
+
+  function add(chosen: string[]): void {
+    onClose();
+    onAdd(chosen);
+  }
+
+  return (
+    <Sheet
+      title={room === 1 ? 'Choose a photo' : `Choose up to ${room} photos`}
+      onClose={onClose}
+      header={<ChildStrip options={children} value={whose} onChange={setWhose} />}
+      footer={
+        room > 1 && (
+          <Button
+            label={`Add ${countOf(photoIds.length, 'photo')}`}
+            disabled={photoIds.length === 0}
+            onPress={() => add(photoIds)}
+          />
+        )
+      }
+    >
+      <SnapshotGrid
+        key={whose}
+        snapshots={snapshots}
+        value={photoIds}
+        onChange={room === 1 ? add : setPhotoIds}
+        most={room}
+        empty="Photos you add to observations and daily records will appear here."
+      />
+    </Sheet>
+  );
+}
+
+/** A button that adds photos from the camera, the album or the children's records. */
+export function PhotoSources(props: Props): ReactNode {
+  const { label, childId, ...options } = props;
+  const [browsing, setBrowsing] = useState(false);
+  return (
+    <>
+      <PhotoAdder
+        {...options}
+        childIds={childId ? [childId] : null}
+        moreSources={[
+          {
+            label: 'Children’s records',
+            detail: 'Photos you already have here',
+            icon: 'albums',
+            onPress: () => setBrowsing(true),
+          },
+        ]}
+      >
+        {(open, busy) => (
+          <Button label={label} icon="camera" variant="soft" small busy={busy} onPress={open} />
+        )}
+      </PhotoAdder>
+      {browsing && <RecordPhotosSheet {...props} onClose={() => setBrowsing(false)} />}
+    </>
+  );
+}

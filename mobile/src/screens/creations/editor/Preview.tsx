@@ -1,0 +1,134 @@
+import clamp from 'lodash/clamp';
+import { memo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '../../../components/Button';
+import { placement } from '../../../components/page/pageLayers';
+import { PageView } from '../../../components/page/PageView';
+import { Inline, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { layersOf, type Page, type Size } from '../../../pages/page';
+import { LIGHT } from '../../../theme/palette';
+import { SPACE, TARGET } from '../../../theme/tokens';
+import { makeStyles } from '../../../theme/usePalette';
+import { spotOf, type Focus, type Spot } from './spot';
+import { MARGIN, Viewport } from './Viewport';
+
+const ZOOM_STEP = 1.5;
+const WIDEST = 1200;
+/** With less height than this, as above a keyboard, the page has all of it. */
+const ROOM_FOR_TOOLS = 190;
+const MIDDLE = { x: 0.5, y: 0.5 };
+
+type Props = {
+  pages: Page[];
+  focus?: Focus;
+  /** Fills the width, so that she can read what she types. */
+  closeUp: boolean;
+  onPressPart: (part: string) => void;
+  /** More tools, at the end of the bar. */
+  children?: ReactNode;
+};
+
+/** The live page. It follows the part that she is editing until she pages or zooms for herself. */
+export const Preview = memo(function Preview({
+  pages,
+  focus,
+  closeUp,
+  onPressPart,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const [size, setSize] = useState<Size>();
+  const [view, setView] = useState<{ spot: Spot; width?: number; following?: Focus }>({
+    spot: { index: 0, ...MIDDLE },
+  });
+  if (view.following !== focus) {
+    setView({
+      following: focus,
+      spot: (focus && spotOf(pages, focus, view.spot.index)) ?? view.spot,
+      width: focus ? view.width : undefined,
+    });
+  }
+
+  const index = Math.min(view.spot.index, pages.length - 1);
+  const page = pages[index];
+  if (!page || !size)
+    return <View style={styles.desk} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} />;
+
+  const hasTools = size.height >= ROOM_FOR_TOOLS;
+  const room = { width: size.width, height: size.height - (hasTools ? TARGET : 0) };
+  const across = room.width - 2 * MARGIN;
+  const whole = clamp(
+    ((room.height - 2 * MARGIN) * page.width) / page.height,
+    TARGET,
+    Math.max(TARGET, across),
+  );
+  const width = Math.max(whole, view.width ?? (closeUp || !hasTools ? across : 0));
+  const zoom = (factor: number): void => setView({ ...view, width: clamp(width * factor, whole, WIDEST) });
+  const turn = (by: number): void => setView({ ...view, spot: { x: 0.5, y: 0, index: index + by } });
+  const marked = layersOf(page).regions.filter(({ part }) => part === focus?.part);
+
+  return (
+    <View
+      role="region"
+      aria-label="Preview"
+      style={styles.desk}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      <Viewport
+        room={room}
+        content={{ width, height: (width * page.height) / page.width }}
+        spot={view.spot}
+        onZoom={zoom}
+      >
+        <PageView page={page} width={width} onPressPart={onPressPart} />
+        {marked.map((region, key) => (
+          <View key={key} style={[placement(region, width / page.width), styles.mark]} />
+        ))}
+      </Viewport>
+      {hasTools && (
+        <Inline gap="none" style={styles.tools}>
+          <IconButton
+            label="Previous page"
+            icon="chevron-back"
+            disabled={index === 0}
+            onPress={() => turn(-1)}
+          />
+          <Text variant="caption" tone="secondary">
+            {index + 1} of {pages.length}
+          </Text>
+          <IconButton
+            label="Next page"
+            icon="chevron-forward"
+            disabled={page === pages.at(-1)}
+            onPress={() => turn(1)}
+          />
+          <Stack grow />
+          <IconButton
+            label="Zoom out"
+            icon="remove"
+            disabled={width <= whole}
+            onPress={() => zoom(1 / ZOOM_STEP)}
+          />
+          <IconButton label="Zoom in" icon="add" disabled={width >= WIDEST} onPress={() => zoom(ZOOM_STEP)} />
+          {children}
+        </Inline>
+      )}
+    </View>
+  );
+});
+
+const useStyles = makeStyles((palette) => ({
+  desk: { flex: 1, backgroundColor: palette.divider },
+  tools: { paddingHorizontal: SPACE.xs, backgroundColor: palette.card },
+  // Paper is white in either theme.
+  mark: {
+    pointerEvents: 'none',
+    borderRadius: 3,
+    outlineWidth: 1.5,
+    outlineStyle: 'solid',
+    outlineOffset: 2,
+    outlineColor: LIGHT.violet,
+  },
+}));

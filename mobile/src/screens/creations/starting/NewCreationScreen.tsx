@@ -1,0 +1,90 @@
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { Segmented } from '../../../components/Segmented';
+import { Grid, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { CreationSource } from '../../../domain/creations/material';
+import { CREATION_KINDS } from '../../../domain/records/creation';
+import { useGo } from '../../../hooks/useGo';
+import { useAppSelector } from '../../../hooks/useRecords';
+import { useSave } from '../../../hooks/useSave';
+import { useSession } from '../../../hooks/useSession';
+import type { ScreenProps } from '../../../navigation/routes';
+import { TEMPLATES } from '../../../pages/creations/catalogue';
+import { selectSample } from '../../../store/creations';
+import { selectLikelySource } from '../../../store/creationSources';
+import { selectAll } from '../../../store/selectors';
+import { KINDS } from '../kinds';
+import { Thumbnail, useThumbnailGrid } from '../Thumbnail';
+import { SourceRow } from './SourceRow';
+
+const KIND_OPTIONS = CREATION_KINDS.map((value) => ({ value, label: KINDS[value].name }));
+
+type ChoiceProps = { id: string; name: string; description: string; from?: CreationSource; width: number };
+
+function TemplateChoice({ id, name, description, from, width }: ChoiceProps): ReactNode {
+  const go = useGo();
+  const { store } = useSession();
+  const sample = useMemo(() => selectSample(store.getState(), id, from), [store, id, from]);
+  return (
+    <Touchable onPress={() => go.replace('CreationEditor', { templateId: id, from })}>
+      <Stack gap="s">
+        <Thumbnail creation={sample} width={width} hints />
+        <Stack gap="none">
+          <Text variant="label">{name}</Text>
+          <Text variant="detail" tone="muted">
+            {description}
+          </Text>
+        </Stack>
+      </Stack>
+    </Touchable>
+  );
+}
+
+export function NewCreationScreen({ route: { params } }: ScreenProps<'NewCreation'>): ReactNode {
+  const save = useSave();
+  const { store } = useSession();
+  const { columns, width } = useThumbnailGrid(230);
+  const [kind, setKind] = useState(params.kind ?? 'story');
+  // Until she chooses, each kind starts from what it is usually made of.
+  const [chosen, setChosen] = useState<{ from?: CreationSource } | undefined>(params.from && params);
+  const likely = useMemo(() => selectLikelySource(store.getState(), kind), [store, kind]);
+  const from = chosen ? chosen.from : likely;
+  const own = useAppSelector((state) => selectAll(state, 'templates'));
+
+  return (
+    <Screen wide>
+      <Segmented options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      <SourceRow value={from} onChange={(source) => setChosen({ from: source })} />
+      <Grid columns={columns}>
+        {own
+          .filter((template) => template.kind === kind)
+          .map(({ id, name }) => (
+            <Stack key={id} gap="none">
+              <TemplateChoice id={id} name={name} description="Your own template" from={from} width={width} />
+              <Button
+                label="Delete"
+                name={`Delete the template ${name}`}
+                icon="trash-outline"
+                variant="plain"
+                small
+                danger
+                onPress={() =>
+                  save([{ collection: 'templates', deleteId: id }], {
+                    message: 'Template deleted',
+                    undo: true,
+                  })
+                }
+              />
+            </Stack>
+          ))}
+        {TEMPLATES.filter((template) => template.kind === kind).map((template) => (
+          <TemplateChoice key={template.id} {...template} from={from} width={width} />
+        ))}
+      </Grid>
+    </Screen>
+  );
+}
