@@ -1,6 +1,6 @@
+import type { TopicId } from './topicNames';
 import type { AwardLine } from '../domain/creations/awards';
 import type { AgeBand } from '../domain/records/experience';
-import type { TopicId } from './topicNames';
 
 type Row = [text: string, youngest: AgeBand, outcomes: string[], topicIds?: TopicId[]];
 

@@ -15,12 +15,12 @@ import {
   type Snapshot,
 } from '../domain/creations/material';
 import { daysBetween, shiftDay, today, type Day } from '../domain/dates';
-import type { CreationKind } from '../domain/records/creation';
-import type { Observation } from '../domain/records/observation';
 import { selectExperience } from './ideas/library';
 import { selectActiveChildren, selectObservationsOf, selectPlansFrom } from './people';
 import { createIndex, newestFirst, selectAll, selectRecord } from './selectors';
 import type { RootState } from './state';
+import type { CreationKind } from '../domain/records/creation';
+import type { Observation } from '../domain/records/observation';
 
 const selectObservationsOn = createIndex('observations', ({ date }) => [date]);
 const selectObservationsDuring = createIndex('observations', ({ planId }) => [planId]);

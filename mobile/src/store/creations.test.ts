@@ -1,5 +1,9 @@
 import { configureStore } from '@reduxjs/toolkit';
 
+import { selectAwards, selectNewCreation, withChildren } from './creations';
+import { selectChildren } from './people';
+import { entriesPut } from './records';
+import { rootReducer } from './state';
 import { AWARD_LINES } from '../content/awardLines';
 import { INTEREST_TOPICS } from '../content/topicNames';
 import type { Filed } from '../domain/collections';
@@ -14,10 +18,6 @@ import { blankObservation, type Observation } from '../domain/records/observatio
 import { blankPlan } from '../domain/records/plan';
 import { revise } from '../domain/stored';
 import { TEMPLATES } from '../pages/creations/catalogue';
-import { selectAwards, selectNewCreation, withChildren } from './creations';
-import { selectChildren } from './people';
-import { entriesPut } from './records';
-import { rootReducer } from './state';
 
 function child(firstName: string, lastName: string, years: number, interest?: string): Filed {
   const interests = interest ? [{ id: 'i', label: interest, since: today(), source: 'child' as const }] : [];

@@ -1,6 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import maxBy from 'lodash/maxBy';
 
+import { selectMaterial } from './creationSources';
+import { selectActiveChildren, selectObservationsOf } from './people';
+import { newestFirst, selectAll, selectRecord } from './selectors';
+import type { RootState } from './state';
+import { selectTagsById } from './tags';
 import { AWARD_LINES } from '../content/awardLines';
 import { mentionsIn } from '../content/vocabulary';
 import { ageBandOf } from '../domain/children';
@@ -11,11 +16,6 @@ import { startCreation } from '../domain/creations/start';
 import { today } from '../domain/dates';
 import type { BlockRole, Creation, Design, ThemeId } from '../domain/records/creation';
 import { templateOf, type Template, type TemplateId } from '../pages/creations/catalogue';
-import { selectMaterial } from './creationSources';
-import { selectActiveChildren, selectObservationsOf } from './people';
-import { newestFirst, selectAll, selectRecord } from './selectors';
-import type { RootState } from './state';
-import { selectTagsById } from './tags';
 
 const POSTERS_OF_EVERYONE: TemplateId[] = ['poster-welcome', 'poster-agreements'];
 const RECENT_OBSERVATIONS = 30;

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { BLOCK_ROLES } from '../records/creation';
 import {
   isEmpty,
   newBlock,
@@ -13,6 +12,7 @@ import {
 } from './blocks';
 import { placed, rotated, slid, zoomed } from './crop';
 import { recorded, stepped, typingRun, type History } from './history';
+import { BLOCK_ROLES } from '../records/creation';
 
 describe('blocks', () => {
   test.each([

@@ -1,7 +1,7 @@
 import { newId } from '../ids';
+import { isEmpty, newBlock } from './blocks';
 import { withNamesCleared, type Named } from '../privacy/names';
 import type { Block, BlockRole, Creation, OwnTemplate } from '../records/creation';
-import { isEmpty, newBlock } from './blocks';
 
 const QUOTATION = /["“”«»]|(?:^|\s)['‘]\S/;
 

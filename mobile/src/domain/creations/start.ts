@@ -1,8 +1,8 @@
 import { today } from '../dates';
 import { newId } from '../ids';
-import { MAX_BLOCKS, type Block, type BlockRole, type Creation, type Design } from '../records/creation';
 import { isEmpty, withParagraphsFor } from './blocks';
 import type { Material } from './material';
+import { MAX_BLOCKS, type Block, type BlockRole, type Creation, type Design } from '../records/creation';
 
 /** A story keeps all that was observed, whether or not its template has a place for it. */
 const STORY_ROLES: BlockRole[] = ['text', 'child', 'photos'];

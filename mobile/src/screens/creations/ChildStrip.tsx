@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { Strip } from './Strip';
 import { Chip } from '../../components/Chip';
 import { distinctName } from '../../domain/children';
 import type { Child } from '../../domain/records/child';
-import { Strip } from './Strip';
 
 type Props = { options: readonly Child[]; value?: string; onChange: (childId?: string) => void };
 

@@ -1,6 +1,9 @@
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { titleOf } from './kinds';
+import { MAT_SHAPE, Thumbnail } from './Thumbnail';
+import { useReuse } from './useReuse';
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/Button';
 import { StatusPill } from '../../components/RecordRow';
@@ -17,9 +20,6 @@ import { useAppSelector, useRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { selectCanEdit } from '../../store/access';
 import { SPACE } from '../../theme/tokens';
-import { titleOf } from './kinds';
-import { MAT_SHAPE, Thumbnail } from './Thumbnail';
-import { useReuse } from './useReuse';
 
 type Props = { creation: Stored<'creations'>; width: number };
 

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { KINDS } from './kinds';
+import { PAPER_SHADOW } from './Thumbnail';
+import { usePages } from './usePages';
+import { useReuse } from './useReuse';
 import { Button } from '../../components/Button';
 import { FewAtATime } from '../../components/FewAtATime';
 import { Gone } from '../../components/Gone';
@@ -14,10 +18,6 @@ import { useGo } from '../../hooks/useGo';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { MAX_WIDTH, SPACE } from '../../theme/tokens';
-import { KINDS } from './kinds';
-import { PAPER_SHADOW } from './Thumbnail';
-import { usePages } from './usePages';
-import { useReuse } from './useReuse';
 
 function OpenCreation({ creation }: { creation: Creation }): ReactNode {
   const { id, kind, status, blocks } = creation;

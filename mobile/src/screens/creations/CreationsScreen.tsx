@@ -2,6 +2,10 @@ import chunk from 'lodash/chunk';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { CreationCard } from './CreationCard';
+import { GalleryFilters } from './GalleryFilters';
+import { KINDS } from './kinds';
+import { useThumbnailGrid } from './Thumbnail';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -16,10 +20,6 @@ import { selectCreations } from '../../store/creations';
 import { selectChildren } from '../../store/people';
 import { LOOKS } from '../../theme/looks';
 import { MAX_WIDTH, SPACE } from '../../theme/tokens';
-import { CreationCard } from './CreationCard';
-import { GalleryFilters } from './GalleryFilters';
-import { KINDS } from './kinds';
-import { useThumbnailGrid } from './Thumbnail';
 
 export function CreationsScreen(): ReactNode {
   const go = useGo();

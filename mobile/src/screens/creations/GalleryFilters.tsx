@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { KINDS } from './kinds';
+import { Strip } from './Strip';
 import { Chip } from '../../components/Chip';
 import { ChildChooser } from '../../components/fields/ChildChooser';
 import { SearchField } from '../../components/fields/TextField';
@@ -9,8 +11,6 @@ import type { GalleryFilter } from '../../domain/creations/gallery';
 import { CREATION_KINDS } from '../../domain/records/creation';
 import { useAppSelector } from '../../hooks/useRecords';
 import { selectChildren } from '../../store/people';
-import { KINDS } from './kinds';
-import { Strip } from './Strip';
 
 type Props = { filter: GalleryFilter; onChange: (changes: Partial<GalleryFilter>) => void };
 

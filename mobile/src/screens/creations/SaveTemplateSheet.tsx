@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Thumbnail } from './Thumbnail';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
 import { Sheet } from '../../components/Sheet';
@@ -14,7 +15,6 @@ import { useFields } from '../../hooks/useFields';
 import { useAppSelector } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { selectChildren } from '../../store/people';
-import { Thumbnail } from './Thumbnail';
 
 const THUMBNAIL = 120;
 

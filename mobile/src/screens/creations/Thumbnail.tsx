@@ -2,12 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePages } from './usePages';
 import { PageView } from '../../components/page/PageView';
 import type { Creation } from '../../domain/records/creation';
 import { layOutWithHints } from '../../pages/creations/layOutCreation';
 import { MAX_WIDTH, RADIUS, SPACE } from '../../theme/tokens';
 import { makeStyles } from '../../theme/usePalette';
-import { usePages } from './usePages';
 
 /** Height over width. */
 export const MAT_SHAPE = 1.3;

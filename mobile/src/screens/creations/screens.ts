@@ -1,8 +1,8 @@
-import type { CreationRoutes } from '../../navigation/routes/creations';
-import type { ScreenTable } from '../../navigation/screenTable';
 import { CreationScreen } from './CreationScreen';
 import { CreationEditorScreen } from './editor/CreationEditorScreen';
 import { NewCreationScreen } from './starting/NewCreationScreen';
+import type { CreationRoutes } from '../../navigation/routes/creations';
+import type { ScreenTable } from '../../navigation/screenTable';
 
 export const CREATION_SCREENS: ScreenTable<CreationRoutes> = {
   Creation: { title: 'Creation', screen: () => CreationScreen },

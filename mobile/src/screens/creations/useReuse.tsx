@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
+import { SaveTemplateSheet } from './SaveTemplateSheet';
 import type { MenuAction } from '../../components/ActionSheet';
 import { duplicateOf } from '../../domain/creations/start';
 import type { Creation } from '../../domain/records/creation';
 import { useGo } from '../../hooks/useGo';
 import { useSave } from '../../hooks/useSave';
-import { SaveTemplateSheet } from './SaveTemplateSheet';
 
 /** The two ways to reuse a creation, as menu actions, and the sheet that one of them opens. */
 export function useReuse(creation: Creation): {

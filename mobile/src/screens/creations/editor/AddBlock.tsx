@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { ROLES } from './roles';
+import type { Desk } from './useDesk';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
@@ -7,8 +9,6 @@ import { Grid } from '../../../components/Stack';
 import { Tile } from '../../../components/Tile';
 import { withBlock } from '../../../domain/creations/blocks';
 import { BLOCK_ROLES, MAX_BLOCKS, type BlockRole } from '../../../domain/records/creation';
-import { ROLES } from './roles';
-import type { Desk } from './useDesk';
 
 export function AddBlock({ desk: { creation, change, open } }: { desk: Desk }): ReactNode {
   const [choosing, setChoosing] = useState(false);

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { OutcomesField } from './OutcomesField';
+import { Part } from './Part';
+import { PhotosFields } from './PhotosFields';
+import { ROLES, TOO_SMALL } from './roles';
+import type { Desk } from './useDesk';
+import { WordsField } from './WordsField';
 import { IconButton } from '../../../components/Button';
 import { ChildChooser } from '../../../components/fields/ChildChooser';
 import { shifted } from '../../../domain/creations/blocks';
@@ -10,12 +16,6 @@ import { useRecord } from '../../../hooks/useRecords';
 import { hintFor, templateOf } from '../../../pages/creations/catalogue';
 import { smallPhotoIds } from '../../../pages/creations/layOutCreation';
 import type { Page } from '../../../pages/page';
-import { OutcomesField } from './OutcomesField';
-import { Part } from './Part';
-import { PhotosFields } from './PhotosFields';
-import { ROLES, TOO_SMALL } from './roles';
-import type { Desk } from './useDesk';
-import { WordsField } from './WordsField';
 
 function summaryOf({ role, text, photos }: Block, creation: Creation): string {
   if (photos.length > 0) return countOf(photos.length, 'photo');

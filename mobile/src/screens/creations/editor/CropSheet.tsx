@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { TOO_SMALL } from './roles';
 import { Button, IconButton } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { PageView } from '../../../components/page/PageView';
@@ -16,7 +17,6 @@ import { smallPhotoIds } from '../../../pages/creations/layOutCreation';
 import { aspectOf, photoIn } from '../../../pages/flow/photo';
 import { layersOf, type Page } from '../../../pages/page';
 import { RADIUS, SPACE } from '../../../theme/tokens';
-import { TOO_SMALL } from './roles';
 
 const STAGE = { height: 260, widest: 480 };
 const NUDGE = 0.1;

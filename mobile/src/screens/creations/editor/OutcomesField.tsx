@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import type { Desk } from './useDesk';
 import { TagField } from '../../../components/fields/TagField';
 import { frameworkFor } from '../../../domain/tags';
 import { useRecord } from '../../../hooks/useRecords';
-import type { Desk } from './useDesk';
 
 export function OutcomesField({ desk: { creation, change } }: { desk: Desk }): ReactNode {
   const child = useRecord('children', creation.childIds[0]);

@@ -2,6 +2,10 @@ import uniqBy from 'lodash/uniqBy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CropSheet } from './CropSheet';
+import { PhotoSources } from './PhotoSources';
+import { TOO_SMALL } from './roles';
+import type { Desk, Typing } from './useDesk';
 import { Button, IconButton } from '../../../components/Button';
 import { TextField } from '../../../components/fields/TextField';
 import { Notice } from '../../../components/Notice';
@@ -17,10 +21,6 @@ import { hintFor, templateOf } from '../../../pages/creations/catalogue';
 import { smallPhotoIds } from '../../../pages/creations/layOutCreation';
 import type { Page } from '../../../pages/page';
 import { RADIUS } from '../../../theme/tokens';
-import { CropSheet } from './CropSheet';
-import { PhotoSources } from './PhotoSources';
-import { TOO_SMALL } from './roles';
-import type { Desk, Typing } from './useDesk';
 
 export function PhotosFields({ desk, pages, block }: { desk: Desk; pages: Page[]; block: Block }): ReactNode {
   const { creation, change, editor } = desk;

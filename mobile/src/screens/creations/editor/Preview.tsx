@@ -2,6 +2,8 @@ import clamp from 'lodash/clamp';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { spotOf, type Focus, type Spot } from './spot';
+import { MARGIN, Viewport } from './Viewport';
 import { IconButton } from '../../../components/Button';
 import { placement } from '../../../components/page/pageLayers';
 import { PageView } from '../../../components/page/PageView';
@@ -11,8 +13,6 @@ import { layersOf, type Page, type Size } from '../../../pages/page';
 import { LIGHT } from '../../../theme/palette';
 import { SPACE, TARGET } from '../../../theme/tokens';
 import { makeStyles } from '../../../theme/usePalette';
-import { spotOf, type Focus, type Spot } from './spot';
-import { MARGIN, Viewport } from './Viewport';
 
 const ZOOM_STEP = 1.5;
 const WIDEST = 1200;

@@ -1,5 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { Part } from './Part';
+import { PhotoSources } from './PhotoSources';
+import { TOO_SMALL } from './roles';
+import type { Desk, Typing } from './useDesk';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
@@ -15,10 +19,6 @@ import { useSession } from '../../../hooks/useSession';
 import { smallPhotoIds } from '../../../pages/creations/layOutCreation';
 import type { Page } from '../../../pages/page';
 import { selectAwards } from '../../../store/creations';
-import { Part } from './Part';
-import { PhotoSources } from './PhotoSources';
-import { TOO_SMALL } from './roles';
-import type { Desk, Typing } from './useDesk';
 
 function AwardChoices({
   recipient,

@@ -1,5 +1,5 @@
-import type { Page } from '../../../pages/page';
 import { changedAt, spotOf } from './spot';
+import type { Page } from '../../../pages/page';
 
 const pageWith = (y: number, height: number): Page => ({
   width: 100,

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
+import type { SourceSheetProps } from './sourceSheet';
 import { RowGroup } from '../../../components/Card';
 import { FewAtATime } from '../../../components/FewAtATime';
 import { SearchField } from '../../../components/fields/TextField';
@@ -10,7 +11,6 @@ import { formatDay } from '../../../domain/dates';
 import { matcher } from '../../../domain/text';
 import { useAppSelector } from '../../../hooks/useRecords';
 import { selectPlanChoices } from '../../../store/creationSources';
-import type { SourceSheetProps } from './sourceSheet';
 
 export function PlanSheet({ onPick, onClose }: SourceSheetProps): ReactNode {
   const plans = useAppSelector(selectPlanChoices);

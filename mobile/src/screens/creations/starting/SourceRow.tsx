@@ -1,5 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
+import { ObservationsSheet } from './ObservationsSheet';
+import { PeriodPhotosSheet } from './PeriodPhotosSheet';
+import { PlanSheet } from './PlanSheet';
+import type { SourceSheetProps } from './sourceSheet';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
@@ -9,10 +13,6 @@ import { formatPeriod } from '../../../domain/dates';
 import { countOf, excerpt } from '../../../domain/text';
 import { useRecord } from '../../../hooks/useRecords';
 import { LOOKS, type Look } from '../../../theme/looks';
-import { ObservationsSheet } from './ObservationsSheet';
-import { PeriodPhotosSheet } from './PeriodPhotosSheet';
-import { PlanSheet } from './PlanSheet';
-import type { SourceSheetProps } from './sourceSheet';
 
 function useDescription(source?: CreationSource): { title: string; subtitle: string; look: Look } {
   const observation = useRecord('observations', source?.kind === 'observations' ? source.ids[0] : undefined);
