@@ -1,6 +1,6 @@
-import { jpegOf, pdfBytes, readFont } from './pageImages';
 import { printHtml } from '../../mobile/src/pages/svg';
 import { loadAssets, type OutFile, type Outputs, type Printable } from '../../mobile/src/services/outputs';
+import { jpegOf, readFont } from './pageImages';
 
 const IMAGE_WIDTH = 1080;
 const ZIP = 'export.zip';
@@ -24,6 +24,11 @@ async function compose(href: string, file: OutFile): Promise<boolean> {
   return true;
 }
 
+/** Loaded on first use, which keeps its libraries out of start-up and away from Expo Go. */
+async function pdfOf(printable: Printable): Promise<Blob> {
+  return (await import('./paintPdf')).paintPdf(printable);
+}
+
 async function print(printable: Printable): Promise<void> {
   const srcdoc = printHtml(printable.pages, await loadAssets(printable, readFont), printable.name);
   document.getElementById('printing')?.remove();
@@ -40,9 +45,8 @@ async function removeZip(): Promise<void> {
 }
 
 export const browserOutputs: Outputs = {
-  pdf: async (printable) =>
-    outFile(`${printable.name}.pdf`, new Blob([await pdfBytes(printable)], { type: 'application/pdf' })),
-  pdfBytes,
+  pdf: async (printable) => outFile(`${printable.name}.pdf`, await pdfOf(printable)),
+  pdfBytes: async (printable) => new Uint8Array(await (await pdfOf(printable)).arrayBuffer()),
   image: async (printable) => outFile(`${printable.name}.jpg`, await jpegOf(printable, IMAGE_WIDTH)),
   print,
   share: download,
@@ -65,6 +69,6 @@ export const browserOutputs: Outputs = {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
   },
-  discard: async ({ uri }) => URL.revokeObjectURL(uri),
+  discard: removeZip,
   tidy: removeZip,
 };

@@ -71,7 +71,7 @@ export function copyFor(job: ShareJob, audience: Audience, known: Known, given: 
   };
 }
 
-type Account = Pick<Copy, 'leftOut' | 'questions'>;
+export type Account = Pick<Copy, 'leftOut' | 'questions'>;
 
 /** What several records or copies left out and ask, each said once. */
 export function accountOf(parts: Account[]): Account {

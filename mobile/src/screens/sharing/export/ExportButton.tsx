@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../../components/Button';
+import type { Bundle } from '../../../domain/export/bundle';
+import type { Page } from '../../../pages/page';
+import { useExporter } from './useExporter';
+
+/** It is off while there is no bundle, or another export is being made. */
+export function ExportButton({ bundle }: { bundle?: Bundle<Page[]> }): ReactNode {
+  const navigation = useNavigation();
+  const { busy, start } = useExporter();
+  return (
+    <Button
+      label="Export ZIP"
+      icon="folder-open"
+      disabled={!bundle || busy}
+      onPress={() => bundle && start(bundle, () => navigation.isFocused())}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { RowGroup } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { formatBytes } from '../../../domain/export/bundle';
+import { countOf } from '../../../domain/text';
+import { useGo } from '../../../hooks/useGo';
+import { everythingIn } from '../../../store/exports';
+import { LOOKS } from '../../../theme/looks';
+import { useRecordsState } from '../useGate';
+import { ExportButton } from './ExportButton';
+
+export function ExportEverythingScreen(): ReactNode {
+  const go = useGo();
+  const state = useRecordsState();
+  const bundle = useMemo(() => everythingIn(state, new Date()), [state]);
+  const photos = bundle.files.filter((file) => 'photo' in file);
+  return (
+    <Screen footer={<ExportButton bundle={bundle} />}>
+      <Text tone="secondary">
+        Your records are yours, with or without a subscription. This makes one ZIP file of about{' '}
+        {formatBytes(bundle.estimatedBytes)} to keep in Files or on a drive.
+      </Text>
+      <RowGroup>
+        <Row
+          look={{ icon: 'documents', hue: 'teal' }}
+          title="Every record"
+          subtitle="Archived children’s too, as data files (JSON) that other software can read"
+        />
+        <Row look={LOOKS.photos} title={countOf(photos.length, 'photo')} subtitle="At full size" />
+      </RowGroup>
+      <Notice
+        kind="warning"
+        icon="lock-closed"
+        text="It holds every child’s private details, so keep it safe and never give it to a family."
+      />
+      <RowGroup>
+        <Row
+          look={{ icon: 'folder-open', hue: 'violet' }}
+          title="For a family, export a portfolio"
+          subtitle="One child’s records as PDFs, with their photos"
+          onPress={() => go.to('Portfolio', {})}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
