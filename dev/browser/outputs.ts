@@ -1,6 +1,6 @@
+import { jpegOf, readFont } from './pageImages';
 import { printHtml } from '../../mobile/src/pages/svg';
 import { loadAssets, type OutFile, type Outputs, type Printable } from '../../mobile/src/services/outputs';
-import { jpegOf, readFont } from './pageImages';
 
 const IMAGE_WIDTH = 1080;
 const ZIP = 'export.zip';

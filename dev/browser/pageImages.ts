@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+
 import { Asset } from 'expo-asset';
 import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
@@ -9,15 +10,14 @@ import { loadAssets, type Printable } from '../../mobile/src/services/outputs';
 import { PAGE_FONTS } from '../../mobile/src/services/pageFonts';
 
 /** Kept once fetched, so that pages can still be made after the connection drops. */
-export const fontBytes = memoize(
-  (font: FontName): Promise<Uint8Array> =>
-    fetch(Asset.fromModule(PAGE_FONTS[font]).uri, { cache: 'force-cache' }).then(
-      async (response) => new Uint8Array(await response.arrayBuffer()),
-      (error: unknown) => {
-        fontBytes.cache.delete(font);
-        throw error;
-      },
-    ),
+export const fontBytes = memoize((font: FontName): Promise<Uint8Array> =>
+  fetch(Asset.fromModule(PAGE_FONTS[font]).uri, { cache: 'force-cache' }).then(
+    async (response) => new Uint8Array(await response.arrayBuffer()),
+    (error: unknown) => {
+      fontBytes.cache.delete(font);
+      throw error;
+    },
+  ),
 );
 
 export async function readFont(font: FontName): Promise<string> {

@@ -2,6 +2,7 @@ import { create, type Font } from 'fontkit';
 import memoize from 'lodash/memoize';
 import PDFDocument from 'pdfkit';
 
+import { fontBytes } from './pageImages';
 import {
   ALIGNMENT,
   assetsOf,
@@ -14,7 +15,6 @@ import {
 } from '../../mobile/src/pages/page';
 import { roundedPath } from '../../mobile/src/pages/shapes';
 import type { Printable } from '../../mobile/src/services/outputs';
-import { fontBytes } from './pageImages';
 
 type Pdf = PDFKit.PDFDocument;
 
@@ -38,7 +38,9 @@ function paintPhoto(pdf: Pdf, photo: PagePhoto, source: string | undefined): voi
   if (!source) return;
   const { x, y, width, height } = photo.image;
   pdf.path(roundedPath(photo, ...photo.corners)).clip();
-  pdf.rotate(photo.rotation, { origin: [x + width / 2, y + height / 2] }).image(source, x, y, { width, height });
+  pdf
+    .rotate(photo.rotation, { origin: [x + width / 2, y + height / 2] })
+    .image(source, x, y, { width, height });
 }
 
 /** For scripts and emoji that the page fonts lack: only the browser can reach the device's own fonts. */
@@ -70,7 +72,9 @@ async function paintLine(pdf: Pdf, line: TextLine): Promise<void> {
 export async function paintPdf({ name, pages, photoFiles }: Printable): Promise<Blob> {
   const pdf = new PDFDocument({ autoFirstPage: false, font: '', lang: 'en-AU', info: { Title: name } });
   const chunks: BlobPart[] = [];
-  const ended = new Promise((resolve) => pdf.on('data', (chunk: BlobPart) => chunks.push(chunk)).on('end', resolve));
+  const ended = new Promise((resolve) =>
+    pdf.on('data', (chunk: BlobPart) => chunks.push(chunk)).on('end', resolve),
+  );
   const sources: Partial<Record<string, string>> = {};
   for (const photoId of assetsOf(pages).photoIds) {
     const base64 = await photoFiles.base64(photoId, 'full');
@@ -82,7 +86,10 @@ export async function paintPdf({ name, pages, photoFiles }: Printable): Promise<
     const { back, photos, front, lines } = layersOf(page);
     pdf.addPage({ size: [width, height], margin: 0 }).scale(page.enlargement ?? 1);
     for (const item of [...back, ...photos, ...front, ...lines]) {
-      pdf.save().translate(item.x, item.y).rotate(item.tilt ?? 0);
+      pdf
+        .save()
+        .translate(item.x, item.y)
+        .rotate(item.tilt ?? 0);
       if (item.kind === 'shape') paintShape(pdf, item);
       else if (item.kind === 'photo') paintPhoto(pdf, item, sources[item.photoId]);
       else await paintLine(pdf, item);

@@ -2,13 +2,13 @@ import once from 'lodash/once';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
+import type { PageContext, ShareJob } from './job';
+import type { Page } from './page';
 import { safeName } from '../domain/export/fileNames';
 import { keyOf, type Audience, type Cleared, type Known, type Question } from '../domain/privacy/cleared';
 import { clear } from '../domain/privacy/gate';
 import { summarise } from '../domain/summary';
 import { joinWords } from '../domain/text';
-import type { PageContext, ShareJob } from './job';
-import type { Page } from './page';
 
 /** A job as one audience gets it. */
 export type Copy = {

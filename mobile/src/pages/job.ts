@@ -1,9 +1,9 @@
+import type { Letterhead, Page } from './page';
 import type { Filed } from '../domain/collections';
 import type { Day } from '../domain/dates';
 import type { Audience, Cleared } from '../domain/privacy/cleared';
 import type { Profile } from '../domain/records/profile';
 import type { Tag } from '../domain/records/tag';
-import type { Letterhead, Page } from './page';
 
 /** What pages may use besides cleared records. None of it is about a child. */
 export type PageContext = Letterhead & {

@@ -5,6 +5,9 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import upperFirst from 'lodash/upperFirst';
 
+import { accountOf, copyFor, type Account } from './copy';
+import type { PageContext, ShareJob } from './job';
+import type { Page } from './page';
 import { fullName } from '../domain/children';
 import { COLLECTIONS } from '../domain/collections';
 import type { Day } from '../domain/dates';
@@ -15,9 +18,6 @@ import type { Audience, Known } from '../domain/privacy/cleared';
 import type { Child } from '../domain/records/child';
 import type { Photo } from '../domain/records/photo';
 import { summarise } from '../domain/summary';
-import { accountOf, copyFor, type Account } from './copy';
-import type { PageContext, ShareJob } from './job';
-import type { Page } from './page';
 
 /** On the low side, so that only a portfolio that is sure to be too large is refused unmade. */
 const BYTES_IN_A_PDF = 20_000;
@@ -27,7 +27,11 @@ export type PortfolioOrder = { child: Child; from: Day; to: Day; audience: Audie
 export type Portfolio = Bundle<Page[]> & Account;
 
 /** One PDF for each record, and each photo once, as the privacy gate clears them. No page is laid out yet. */
-export async function bundlePortfolio(order: PortfolioOrder, known: Known, context: PageContext): Promise<Portfolio> {
+export async function bundlePortfolio(
+  order: PortfolioOrder,
+  known: Known,
+  context: PageContext,
+): Promise<Portfolio> {
   const { child, from, to, audience, jobs } = order;
   const unique = createNamer();
   const accounts: Account[] = [];

@@ -1,9 +1,9 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
+import type { PhotoFiles } from './photos';
 import { assetsOf, type FontName, type Page } from '../pages/page';
 import type { PageAssets } from '../pages/svg';
-import type { PhotoFiles } from './photos';
 
 /** A temporary file, under the name that its reader will see. */
 export type OutFile = { name: string; uri: string; mimeType: string };

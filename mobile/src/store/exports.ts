@@ -1,13 +1,13 @@
 import { COLLECTION_NAMES } from '@fairywren/common';
 
+import { createIndex, selectAll } from './selectors';
+import type { RootState } from './state';
 import { BUILT_IN_FRAMEWORKS, BUILT_IN_TAGS } from '../content/frameworks';
 import type { Filed } from '../domain/collections';
 import { toDay, type Day } from '../domain/dates';
 import type { Bundle } from '../domain/export/bundle';
 import { bundleEverything, type AllRecords } from '../domain/export/everything';
 import { summarise } from '../domain/summary';
-import { createIndex, selectAll } from './selectors';
-import type { RootState } from './state';
 
 const BY_CHILD = (['observations', 'evaluations', 'plans', 'creations', 'dailyRecords'] as const).map(
   (collection) => ({

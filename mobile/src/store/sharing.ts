@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { selectChildren, selectProfile } from './people';
+import { selectBuckets, selectRecord } from './selectors';
+import type { RootState } from './state';
+import { selectTagsById } from './tags';
 import { bucketOf } from '../domain/collections';
 import type { Known } from '../domain/privacy/cleared';
 import { familiesOf } from '../domain/privacy/families';
 import { isLive } from '../domain/stored';
 import type { PageContext } from '../pages/job';
-import { selectChildren, selectProfile } from './people';
-import { selectBuckets, selectRecord } from './selectors';
-import type { RootState } from './state';
-import { selectTagsById } from './tags';
 
 /** What the privacy gate goes by. */
 export const selectKnown = createSelector(

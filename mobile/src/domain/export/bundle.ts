@@ -5,9 +5,7 @@ export const PORTFOLIO_LIMIT = 500e6;
 
 /** A file that is made only when its turn comes, knowing which photos turned out to be missing. */
 export type BundleFile<Pages> = { path: string } & (
-  | { photo: Photo }
-  | { text: (missingIds: string[]) => string }
-  | { pages: (missingIds: string[]) => Pages }
+  { photo: Photo } | { text: (missingIds: string[]) => string } | { pages: (missingIds: string[]) => Pages }
 );
 
 /** What goes into a ZIP. */
@@ -22,5 +20,7 @@ export type Bundle<Pages = never> = {
 };
 
 export function formatBytes(bytes: number): string {
-  return bytes >= 1e9 ? `${(bytes / 1e9).toFixed(1)} GB` : `${Math.max(0.1, bytes / 1e6).toFixed(bytes < 1e7 ? 1 : 0)} MB`;
+  return bytes >= 1e9
+    ? `${(bytes / 1e9).toFixed(1)} GB`
+    : `${Math.max(0.1, bytes / 1e6).toFixed(bytes < 1e7 ? 1 : 0)} MB`;
 }

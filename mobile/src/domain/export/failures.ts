@@ -4,5 +4,7 @@ export const TOO_LARGE = 'That would be over 500 MB. Narrow the date range, and 
 /** A system's error message in her words. */
 export function explainFailure(reason: string): string {
   if (/ENOSPC|no space|enough space|out of space|quota/i.test(reason)) return DISK_FULL;
-  return reason === TOO_LARGE ? reason : `That didn’t work, and nothing was shared. Please try again. (${reason})`;
+  return reason === TOO_LARGE
+    ? reason
+    : `That didn’t work, and nothing was shared. Please try again. (${reason})`;
 }

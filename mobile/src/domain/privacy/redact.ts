@@ -1,10 +1,10 @@
 import type { Filed } from '../collections';
+import type { Viewer } from './viewer';
 import type { Child } from '../records/child';
 import type { Creation } from '../records/creation';
 import type { DailyRecord } from '../records/dailyRecord';
 import type { Plan } from '../records/plan';
 import type { Week } from '../records/week';
-import type { Viewer } from './viewer';
 
 function ifSeen(photoId: string | undefined, viewer: Viewer): string | undefined {
   return photoId && viewer.seesPhoto(photoId) ? photoId : undefined;

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { MarkPhotoSheet } from './MarkPhotoSheet';
 import { Icon } from '../../components/Icon';
 import { PhotoView } from '../../components/PhotoView';
 import { Inline, Stack } from '../../components/Stack';
@@ -14,7 +15,6 @@ import { assetsOf, type Page } from '../../pages/page';
 import { selectChildren, selectProfile } from '../../store/people';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { makeStyles } from '../../theme/usePalette';
-import { MarkPhotoSheet } from './MarkPhotoSheet';
 
 /** What the privacy gate held back, and why. */
 export function LeftOut({ reasons }: { reasons: string[] }): ReactNode {

@@ -1,5 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { LeftOut, WhoIsMarked } from './Checks';
+import { Failure } from './Failure';
+import { Questions } from './Questions';
+import { CHANNELS, useCompose, type Channel, type Delivery } from './useCompose';
+import type { Gate } from './useGate';
+import { usePicture } from './usePicture';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -8,12 +14,6 @@ import { Inline } from '../../components/Stack';
 import { toggled } from '../../domain/lists';
 import type { Contact } from '../../domain/records/child';
 import { joinWords } from '../../domain/text';
-import { LeftOut, WhoIsMarked } from './Checks';
-import { Failure } from './Failure';
-import { Questions } from './Questions';
-import { CHANNELS, useCompose, type Channel, type Delivery } from './useCompose';
-import type { Gate } from './useGate';
-import { usePicture } from './usePicture';
 import { useServices, useSession } from '../../hooks/useSession';
 import type { OutFile } from '../../services/outputs';
 

@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ExportBar, type ExportRun } from './export/ExportBar';
+import { ExporterContext, type Exporter } from './export/useExporter';
 import { useServices, useSession } from '../../hooks/useSession';
 import type { OutFile } from '../../services/outputs';
 import { writeBundle } from '../../services/zip/writeBundle';
-import { ExportBar, type ExportRun } from './export/ExportBar';
-import { ExporterContext, type Exporter } from './export/useExporter';
 
 /** Runs one export at a time, and shows it under whichever screen she has gone on to. */
 export function ExportProvider({ children }: { children: ReactNode }): ReactNode {

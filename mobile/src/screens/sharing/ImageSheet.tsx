@@ -1,5 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { LeftOut, WhoIsMarked } from './Checks';
+import { Failure } from './Failure';
+import { Questions } from './Questions';
+import type { Gate } from './useGate';
+import { usePicture } from './usePicture';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
@@ -7,11 +12,6 @@ import type { Audience } from '../../domain/privacy/cleared';
 import { useServices } from '../../hooks/useSession';
 import { useTask } from '../../hooks/useTask';
 import type { ShareJob } from '../../pages/job';
-import { LeftOut, WhoIsMarked } from './Checks';
-import { Failure } from './Failure';
-import { Questions } from './Questions';
-import type { Gate } from './useGate';
-import { usePicture } from './usePicture';
 
 const SOCIAL_WARNING =
   'Anyone can see, copy and keep what you post. Only first names are used, and only children whose families have agreed. Check the image for other faces, name labels and anything that shows where you live.';

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MarkPhotoSheet } from './MarkPhotoSheet';
+import type { Gate } from './useGate';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -15,8 +17,6 @@ import { countOf } from '../../domain/text';
 import { useSave } from '../../hooks/useSave';
 import { RADIUS } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
-import { MarkPhotoSheet } from './MarkPhotoSheet';
-import type { Gate } from './useGate';
 
 const AT_A_TIME = 3;
 const SEEN = { display: 'by other families and on your wall', social: 'on social media' };

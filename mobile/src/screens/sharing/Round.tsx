@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
+import { DeliveryStep, type StepProps } from './DeliveryStep';
+import type { Delivery } from './useCompose';
 import { Chip } from '../../components/Chip';
 import { Inline, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { DeliveryStep, type StepProps } from './DeliveryStep';
-import type { Delivery } from './useCompose';
 
 type Props = StepProps & { deliveries: Delivery[]; onFinished: () => void };
 

@@ -1,5 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { ImageSheet } from './ImageSheet';
+import { Round } from './Round';
+import { CHANNELS, type Channel } from './useCompose';
+import type { Gate } from './useGate';
+import type { Reader } from './useReaders';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Grid } from '../../components/Stack';
@@ -8,11 +13,6 @@ import type { Audience } from '../../domain/privacy/cleared';
 import { summarise } from '../../domain/summary';
 import { useGo } from '../../hooks/useGo';
 import type { ShareJob } from '../../pages/job';
-import { ImageSheet } from './ImageSheet';
-import { Round } from './Round';
-import { CHANNELS, type Channel } from './useCompose';
-import type { Gate } from './useGate';
-import type { Reader } from './useReaders';
 
 const SOCIAL: Audience = { kind: 'social' };
 

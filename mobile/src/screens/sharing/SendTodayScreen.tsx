@@ -1,5 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { Round } from './Round';
+import { useGate, useRecordsState } from './useGate';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { addresseesOf } from '../../domain/privacy/families';
@@ -10,8 +12,6 @@ import { dayJob } from '../../pages/records/jobs';
 import { selectRecord } from '../../store/selectors';
 import { selectFamilies } from '../../store/sharing';
 import { LOOKS } from '../../theme/looks';
-import { Round } from './Round';
-import { useGate, useRecordsState } from './useGate';
 
 export function SendTodayScreen(): ReactNode {
   const go = useGo();

@@ -1,13 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { jobFor } from './jobFor';
+import { ShareView } from './ShareView';
+import { useRecordsState } from './useGate';
 import { Gone } from '../../components/Gone';
 import type { Filed } from '../../domain/collections';
 import { blankWeek } from '../../domain/records/week';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRecord } from '../../store/selectors';
-import { jobFor } from './jobFor';
-import { ShareView } from './ShareView';
-import { useRecordsState } from './useGate';
 
 export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
   const { collection, id } = route.params;

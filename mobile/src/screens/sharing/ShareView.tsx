@@ -1,6 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
+import { LeftOut, WhoIsMarked } from './Checks';
+import { Failure } from './Failure';
+import { Paper } from './Paper';
+import { Questions } from './Questions';
+import { SendActions } from './SendActions';
+import { useGate } from './useGate';
+import { useReaders } from './useReaders';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ScreenFrame } from '../../components/Screen';
@@ -13,13 +20,6 @@ import { useWide } from '../../hooks/useWide';
 import { accountOf } from '../../pages/copy';
 import type { ShareJob } from '../../pages/job';
 import { SPACE } from '../../theme/tokens';
-import { LeftOut, WhoIsMarked } from './Checks';
-import { Failure } from './Failure';
-import { Paper } from './Paper';
-import { Questions } from './Questions';
-import { SendActions } from './SendActions';
-import { useGate } from './useGate';
-import { useReaders } from './useReaders';
 
 /** A whole screen: a job's final pages, what was left out of them, and every way to send them. */
 export function ShareView({ job }: { job: ShareJob }): ReactNode {

@@ -1,9 +1,9 @@
-import type { SharingRoutes } from '../../navigation/routes/sharing';
-import type { ScreenTable } from '../../navigation/screenTable';
 import { ExportEverythingScreen } from './export/ExportEverythingScreen';
 import { PortfolioScreen } from './export/PortfolioScreen';
 import { SendTodayScreen } from './SendTodayScreen';
 import { ShareScreen } from './ShareScreen';
+import type { SharingRoutes } from '../../navigation/routes/sharing';
+import type { ScreenTable } from '../../navigation/screenTable';
 
 export const SHARING_SCREENS: ScreenTable<SharingRoutes> = {
   Share: { title: 'Share', screen: () => ShareScreen },

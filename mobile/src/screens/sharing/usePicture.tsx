@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { View } from 'react-native';
 
+import { Paper } from './Paper';
 import { useServices, useSession } from '../../hooks/useSession';
 import { assetsOf, type Page } from '../../pages/page';
 import type { OutFile } from '../../services/outputs';
-import { Paper } from './Paper';
 
 type Picture = {
   /** It must be on screen, since a phone makes the image from it. */

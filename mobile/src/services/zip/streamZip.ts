@@ -29,7 +29,10 @@ function lazyStream(read: ZipEntry['read'], fail: (error: unknown) => void): Nod
 }
 
 /** Writes a ZIP with one file in memory at a time. Photos and PDFs are already compressed, so it only stores. */
-export async function streamZip(entries: ZipEntry[], write: (bytes: Uint8Array) => Promise<void>): Promise<void> {
+export async function streamZip(
+  entries: ZipEntry[],
+  write: (bytes: Uint8Array) => Promise<void>,
+): Promise<void> {
   const unwritten: Uint8Array[] = [];
   async function flush(): Promise<void> {
     for (const bytes of unwritten.splice(0)) await write(bytes);
@@ -39,7 +42,12 @@ export async function streamZip(entries: ZipEntry[], write: (bytes: Uint8Array) 
 
   await new Promise<void>((resolve, reject) => {
     const zip = new JSZip();
-    for (const { path, read } of entries) zip.file(path, lazyStream(() => flush().then(read), reject), { date });
+    for (const { path, read } of entries)
+      zip.file(
+        path,
+        lazyStream(() => flush().then(read), reject),
+        { date },
+      );
     zip
       .generateInternalStream({ type: 'uint8array', compression: 'STORE' })
       .on('data', (bytes) => unwritten.push(bytes))

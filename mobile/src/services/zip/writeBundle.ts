@@ -55,7 +55,8 @@ export async function writeBundle(bundle: Bundle<Page[]>, tools: Tools): Promise
   try {
     await streamZip(
       files.map((file, index) => ({ path: file.path, read: () => read(file, index) })),
-      (chunk) => ((bytes += chunk.length) > limit ? Promise.reject(new Error(TOO_LARGE)) : writer.write(chunk)),
+      (chunk) =>
+        (bytes += chunk.length) > limit ? Promise.reject(new Error(TOO_LARGE)) : writer.write(chunk),
     );
     await pause();
     return { file: await writer.finish(), count: files.length, bytes, missing: [...missing.values()] };

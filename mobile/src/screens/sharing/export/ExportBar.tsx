@@ -18,9 +18,18 @@ import { makeStyles } from '../../../theme/usePalette';
 import { Failure } from '../Failure';
 
 type Finished = { title: string; written: Written; offerNow: boolean };
-export type ExportRun = Finished | { title: string; done: number; total: number } | { title: string; failure: string };
+export type ExportRun =
+  Finished | { title: string; done: number; total: number } | { title: string; failure: string };
 
-function Line({ title, detail, children }: { title: string; detail?: string; children: ReactNode }): ReactNode {
+function Line({
+  title,
+  detail,
+  children,
+}: {
+  title: string;
+  detail?: string;
+  children: ReactNode;
+}): ReactNode {
   return (
     <Inline>
       <Stack gap="none" grow>
@@ -84,11 +93,18 @@ export function ExportBar({ run, onCancel, onDismiss }: Props): ReactNode {
       <Stack gap="xs" style={styles.content}>
         {'done' in run && (
           <>
-            <Line title={`${run.title} is being made`} detail={`${run.done} of ${countOf(run.total, 'file')} · keep Fairywren open`}>
+            <Line
+              title={`${run.title} is being made`}
+              detail={`${run.done} of ${countOf(run.total, 'file')} · keep Fairywren open`}
+            >
               <Button label="Cancel" name="Cancel export" variant="plain" small onPress={onCancel} />
             </Line>
             <View style={styles.track}>
-              <ProgressBar aria-label="Export progress" animatedValue={run.done / run.total} progress={run.done / run.total} />
+              <ProgressBar
+                aria-label="Export progress"
+                animatedValue={run.done / run.total}
+
+              />
             </View>
           </>
         )}

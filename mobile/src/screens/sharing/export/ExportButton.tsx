@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useExporter } from './useExporter';
 import { Button } from '../../../components/Button';
 import type { Bundle } from '../../../domain/export/bundle';
 import type { Page } from '../../../pages/page';
-import { useExporter } from './useExporter';
 
 /** It is off while there is no bundle, or another export is being made. */
 export function ExportButton({ bundle }: { bundle?: Bundle<Page[]> }): ReactNode {

@@ -74,7 +74,9 @@ export function PortfolioScreen({ route: { params } }: ScreenProps<'Portfolio'>)
       const job = omitted.includes(filed.collection) ? undefined : jobFor(state, filed);
       return job ? { ...job, date: filed.date } : [];
     });
-    return child && family && jobs.length > 0 ? { child, from, to, jobs, audience: audienceOf(family) } : undefined;
+    return child && family && jobs.length > 0
+      ? { child, from, to, jobs, audience: audienceOf(family) }
+      : undefined;
   }, [state, child, from, to, inRange, omitted]);
   const [portfolio, isCurrent] = usePortfolio(order, gate);
   const isTooLarge = portfolio !== undefined && portfolio.estimatedBytes > PORTFOLIO_LIMIT;
@@ -86,13 +88,22 @@ export function PortfolioScreen({ route: { params } }: ScreenProps<'Portfolio'>)
         {params.childId ? (
           <ChildByline childId={params.childId} detail="A portfolio for the family to keep" />
         ) : (
-          <ChildChooser label="Whose portfolio?" single options={children} value={child ? [child.id] : []} onChange={([id]) => setChildId(id)} />
+          <ChildChooser
+            label="Whose portfolio?"
+            single
+            options={children}
+            value={child ? [child.id] : []}
+            onChange={([id]) => setChildId(id)}
+          />
         )}
         {child && <RangeField value={{ from, to }} whole={whole} onChange={setRange} />}
         {kinds.length > 0 && (
           <MultiChoiceField
             label="Include"
-            options={kinds.map((kind) => ({ value: kind, label: countOf(counts[kind] ?? 0, COLLECTIONS[kind].noun) }))}
+            options={kinds.map((kind) => ({
+              value: kind,
+              label: countOf(counts[kind] ?? 0, COLLECTIONS[kind].noun),
+            }))}
             value={kinds.filter((kind) => !omitted.includes(kind))}
             onChange={(included) => setOmitted(xor(kinds, included))}
           />
@@ -102,7 +113,11 @@ export function PortfolioScreen({ route: { params } }: ScreenProps<'Portfolio'>)
         <EmptyState
           look={{ icon: 'folder-open', hue: 'grey' }}
           title="Nothing to export"
-          text={kinds.length > 0 ? 'Choose at least one kind of record.' : `${child.firstName} has no records between these dates.`}
+          text={
+            kinds.length > 0
+              ? 'Choose at least one kind of record.'
+              : `${child.firstName} has no records between these dates.`
+          }
           action={
             all.length > 0
               ? { label: 'Include everything', onPress: () => [setRange(undefined), setOmitted([])] }
@@ -110,7 +125,9 @@ export function PortfolioScreen({ route: { params } }: ScreenProps<'Portfolio'>)
           }
         />
       )}
-      {portfolio && <Notice kind={isTooLarge ? 'error' : 'info'} text={isTooLarge ? TOO_LARGE : describe(portfolio)} />}
+      {portfolio && (
+        <Notice kind={isTooLarge ? 'error' : 'info'} text={isTooLarge ? TOO_LARGE : describe(portfolio)} />
+      )}
       <Questions questions={portfolio?.questions ?? []} gate={gate} />
       <LeftOut reasons={portfolio?.leftOut ?? []} />
     </Screen>
