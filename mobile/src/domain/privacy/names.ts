@@ -3,7 +3,7 @@ import upperFirst from 'lodash/upperFirst';
 
 import { fold } from '../text';
 import { readWords, type Named, type Reading, type Word } from './nameIndex';
-import { ARTICLES, GRAMMAR, HOUSEHOLDS, OBJECTS, RELATIVES, TITLES } from './words';
+import { ARTICLES, GRAMMAR, HOUSEHOLDS, OBJECTS, PREPOSITIONS, RELATIVES, TITLES } from './words';
 
 export type { Named } from './nameIndex';
 
@@ -11,21 +11,28 @@ export type NameRules = {
   children: readonly Named[];
   /** Of the children who share a first name, those whom it most likely means. */
   likeliest: (namesakes: Named[]) => Named[];
-  /** `certain` is false while the word may not be their name at all. */
-  showsFirstName: (child: Named, certain: boolean) => boolean;
+  showsFirstName: (child: Named) => boolean;
   showsSurname: (child: Named) => boolean;
   /** Settles a word that may or may not be a name. */
   isName: (word: string, passage: string) => boolean;
+  onHidden?: (child: Named) => void;
   onSurnameRemoved?: () => void;
 };
 
 type Edit = { start: number; end: number; put: string };
-/** A word in its text. `near` gives a neighbour in the same phrase. */
-type Spot = { text: string; word: Word; near: (offset: number) => Word | undefined; confirm: () => boolean };
+/** A word in its text. `before` and `after` are in the same phrase; `next` need not be. */
+type Spot = {
+  text: string;
+  word: Word;
+  before?: Word;
+  after?: Word;
+  next?: Word;
+  confirm: (word: Word) => boolean;
+};
 
 const A_FRIEND = 'a friend';
 const SENTENCE_START = /(?:^|[.!?\n]|[:,]\s*["“‘'])[\s"“”‘'(•*-]*$/;
-const SAME_PHRASE = /^(?:[\s_\-‐-–]*|\.|\s*\()$/;
+const SAME_PHRASE = /^(?:[\s_\-‐-–]*|\.)$/;
 
 function readingsOf(word: Word | undefined, ...kinds: Reading['as'][]): Reading[] {
   return word?.readings.filter((reading) => kinds.includes(reading.as)) ?? [];
@@ -35,138 +42,142 @@ function isSurnameOf(word: Word | undefined, child: Named): boolean {
   return readingsOf(word, 'surname').some((reading) => reading.child === child);
 }
 
+function isEveryday(word: Word): boolean {
+  return word.readings.every((reading) => reading.everyday);
+}
+
 function looksEveryday(word: Word): boolean {
-  return !word.capital && word.readings.every((reading) => reading.everyday);
+  return !word.capital && isEveryday(word);
+}
+
+function isPlural(word: Word): boolean {
+  return word.readings.length > 0 && word.readings.every((reading) => reading.plural);
 }
 
 function startsSentence(text: string, at: number): boolean {
   return SENTENCE_START.test(text.slice(Math.max(0, at - 12), at));
 }
 
-/** The surname or initial that follows a first name, perhaps after a middle name, and whose it is. */
-function surnameAfter(spot: Spot, namesakes: Named[]): { last: Word; owners: Named[] } | undefined {
-  const [next, afterNext] = [spot.near(1), spot.near(2)];
-  if (!next) return undefined;
-  const isInitial = next.capital && /^[b-hj-z]$/.test(next.key);
-  const isMiddle = next.capital || next.readings.length > 0;
-  return [
-    ...(afterNext &&
-    isMiddle &&
-    !(spot.word.capital && looksEveryday(afterNext)) &&
-    afterNext.key !== next.key
-      ? [{ last: afterNext, owners: namesakes.filter((child) => isSurnameOf(afterNext, child)) }]
-      : []),
-    { last: next, owners: namesakes.filter((child) => isSurnameOf(next, child)) },
-    { last: next, owners: namesakes.filter((child) => isInitial && fold(child.lastName)[0] === next.key) },
-  ].find(({ owners }) => owners.length > 0);
+/** Whether the word is the child's surname, or its initial. */
+function completes(word: Word | undefined, child: Named): boolean {
+  const isInitial = word?.capital && /^[b-hj-z]$/.test(word.key) && fold(child.lastName).startsWith(word.key);
+  return isInitial || isSurnameOf(word, child);
 }
 
 /** For a first name with no surname beside it: "Rose" is a name, "a rose" is not, "it rose" is unclear. */
-function firstNameOdds({ word, near }: Spot): 'name' | 'word' | 'unclear' {
+function firstNameOdds({ word, before, after }: Spot): 'name' | 'word' | 'unclear' {
   if (!readingsOf(word, 'first', 'joined').every((reading) => reading.everyday)) return 'name';
-  const before = near(-1)?.key ?? '';
-  if (!word.capital) return GRAMMAR.has(word.key) || ARTICLES.has(before) ? 'word' : 'unclear';
-  const asVerb = !before && OBJECTS.has(near(1)?.key ?? '');
-  return asVerb || before === 'in' || ARTICLES.has(before) || word.readings[0]?.plural ? 'unclear' : 'name';
+  const afterArticle = ARTICLES.has(before?.key ?? '');
+  const isGrammar = GRAMMAR.has(word.key) && after && before && !PREPOSITIONS.has(before.key);
+  if (!word.capital) return isGrammar || afterArticle ? 'word' : 'unclear';
+  const asVerb = !before && OBJECTS.has(after?.key ?? '');
+  return asVerb || afterArticle || before?.key === 'in' || isPlural(word) ? 'unclear' : 'name';
 }
 
-function editFirstName(spot: Spot, rules: NameRules, spotOf: (word: Word) => Spot): Edit | undefined {
-  const { text, word } = spot;
+function editFirstName(spot: Spot, rules: NameRules): Edit | undefined {
+  const { text, word, after, confirm } = spot;
   const readings = readingsOf(word, 'first', 'joined');
   const namesakes = uniq(readings.map(({ child }) => child));
-  if (namesakes.length === 0) return undefined;
-  const full = surnameAfter(spot, namesakes);
-  const odds = full ? 'name' : firstNameOdds(spot);
-  if (odds === 'word') return undefined;
+  const inFull = namesakes.filter((child) => completes(after, child));
+  const surname = inFull.length > 0 ? after : undefined;
+  const odds = surname ? 'name' : firstNameOdds(spot);
+  if (namesakes.length === 0 || odds === 'word') return undefined;
 
-  const meant = full?.owners ?? rules.likeliest(namesakes);
-  const hidden = meant.filter((child) => !rules.showsFirstName(child, false));
-  const isClear = odds === 'name' && hidden.length === meant.length;
-  const hides = hidden.length > 0 && (isClear || spot.confirm());
-  if (hides) hidden.forEach((child) => rules.showsFirstName(child, true));
-  const { start } = word;
-  if (!hides && meant.every(rules.showsSurname)) {
-    return { start, end: (full?.last ?? word).end, put: text.slice(start, (full?.last ?? word).end) };
-  }
+  const meant = surname ? inFull : rules.likeliest(namesakes);
+  const hidden = meant.filter((child) => !rules.showsFirstName(child));
+  const hides = hidden.length > 0 && ((odds === 'name' && hidden.length === meant.length) || confirm(word));
+  const [{ start }, { end }] = [word, surname ?? word];
+  if (hides) hidden.forEach((child) => rules.onHidden?.(child));
+  else if (meant.every(rules.showsSurname)) return { start, end, put: text.slice(start, end) };
 
+  const isJoined = readings.every((reading) => reading.as === 'joined');
   // In "gave Mia green paint", the colour only happens to follow the name.
-  const inDoubt = full && word.capital && looksEveryday(full.last);
-  const last = full && (!inDoubt || spotOf(full.last).confirm()) ? full.last : word;
-  const joined = readings.every((reading) => reading.as === 'joined');
-  if (!hides && (joined || last !== word)) rules.onSurnameRemoved?.();
-  const firstName = joined ? meant[0]?.firstName : text.slice(start, word.end);
-  const possessive = (hides || joined || last !== word) && last.readings[0]?.plural ? '’s' : '';
-  const bracketed = text.slice(word.end, last.start).includes('(') && text[last.end] === ')';
-  return { start, end: last.end + Number(bracketed), put: `${hides ? A_FRIEND : firstName}${possessive}` };
+  const drops = surname && (!(word.capital && looksEveryday(surname)) || confirm(surname));
+  if (!hides && (isJoined || drops)) rules.onSurnameRemoved?.();
+  const firstName = isJoined ? meant[0]?.firstName : text.slice(start, word.end);
+  const possessive = (drops ? isPlural(surname) : (hides || isJoined) && isPlural(word)) ? '’s' : '';
+  const rest = drops ? '' : text.slice(word.end, end);
+  return { start, end, put: `${hides ? A_FRIEND : firstName}${possessive}${rest}` };
 }
 
 /** A surname that the words around it give away: "Mrs Green", "Sarah Green", "the Greens". */
-function evidentSurname({ text, word, near }: Spot, following: Word | undefined): Edit | undefined {
+function evidentSurname({ text, word, before, after, next, confirm }: Spot): Edit | undefined {
   const { start, end } = word;
-  const [before, after] = [near(-1), near(1)];
-  const isBeside = (other: Word | undefined): boolean =>
+  const belongsTo = (other: Word | undefined): boolean =>
     readingsOf(other, 'first', 'adult').some(({ child }) => isSurnameOf(word, child));
   const title = /\b(?:mrs?|ms|mx|dr)\.\s+$/i.exec(text.slice(Math.max(0, start - 8), start));
+  const afterThe = before?.key === 'the';
 
   if (title) return { start: start - title[0].length, end, put: 'a family member' };
   if (before && TITLES.has(before.key)) return { start: before.start, end, put: 'a family member' };
-  if (after && HOUSEHOLDS.has(after.key)) return { start, end: after.start, put: before ? '' : 'the ' };
-  if (before?.key === 'the' && word.readings[0]?.plural && !looksEveryday(word)) {
+  if (
+    after &&
+    HOUSEHOLDS.has(after.key) &&
+    (afterThe || !isEveryday(word) || (word.capital && confirm(word)))
+  ) {
+    return { start, end: after.start, put: '' };
+  }
+  if (afterThe && isPlural(word) && !looksEveryday(word)) {
     const owning = /^['’](?!\p{L})/u.test(text.slice(end, end + 2));
     return { start, end: end + Number(owning), put: owning ? 'family’s' : 'family' };
   }
-  if (readingsOf(word, 'first').length > 0 && !isBeside(before)) return undefined;
-  const afterPerson = before && (RELATIVES.has(before.key) || (before.capital && before.readings.length > 0));
-  if (before && (isBeside(before) || (afterPerson && !looksEveryday(word)))) {
-    return { start: before.end, end, put: '' };
-  }
+  if (before && belongsTo(before)) return { start: before.end, end, put: '' };
+
   // The family name comes first in many languages, and in a roll: "Green, Mia".
-  const leads = following && isBeside(following) && /^,?[^\S\n]*$/.test(text.slice(end, following.start));
-  return leads && !(following.capital && looksEveryday(word))
-    ? { start, end: following.start, put: '' }
-    : undefined;
+  if (!next || !belongsTo(next) || readingsOf(word, 'first').length > 0) return undefined;
+  const leads = /^,?[^\S\n]*$/.test(text.slice(end, next.start)) && !(next.capital && looksEveryday(word));
+  return leads && (!GRAMMAR.has(word.key) || confirm(word)) ? { start, end: next.start, put: '' } : undefined;
 }
 
-function loneSurname({ text, word, near, confirm }: Spot): Edit | undefined {
+/** Any other surname is hers to decide, unless it is plainly the everyday word. */
+function loneSurname({ text, word, before, after, confirm }: Spot): Edit | undefined {
   const owning = /^['’]s\b/.test(text.slice(word.end, word.end + 3)) && !GRAMMAR.has(word.key);
-  if ((looksEveryday(word) && !owning) || !confirm()) return undefined;
-  const before = near(-1);
-  return before?.capital && !startsSentence(text, before.start)
+  if ((looksEveryday(word) && !owning) || !confirm(word)) return undefined;
+  if (after && ARTICLES.has(before?.key ?? '')) return { start: word.start, end: after.start, put: '' };
+  const afterName =
+    before?.capital &&
+    (before.readings.length > 0 || RELATIVES.has(before.key) || !startsSentence(text, before.start));
+  return afterName
     ? { start: before.end, end: word.end, put: '' }
     : { start: word.start, end: word.end, put: A_FRIEND };
+}
+
+function editOf(spot: Spot, rules: NameRules): Edit | undefined {
+  const owners = readingsOf(spot.word, 'surname');
+  const mustGo = owners.length > 0 && !owners.some(({ child }) => rules.showsSurname(child));
+  const evident = mustGo ? evidentSurname(spot) : undefined;
+  const asFirstName = evident ? undefined : editFirstName(spot, rules);
+  if (asFirstName || !mustGo) return asFirstName;
+  const edit = evident ?? loneSurname(spot);
+  if (edit) rules.onSurnameRemoved?.();
+  return edit;
 }
 
 /** The text with "a friend" for each child who may not be named, and without the surnames that must go. */
 export function withNamesCleared(text: string, rules: NameRules): string {
   const words = readWords(text, rules.children);
+  const joins = (first?: Word, second?: Word): boolean =>
+    SAME_PHRASE.test(text.slice(first?.end, second?.start));
 
-  function spotOf(word: Word): Spot {
+  function confirm(word: Word): boolean {
     const at = words.indexOf(word);
-    const near = (offset: number): Word | undefined => {
-      const run = words.slice(Math.max(0, Math.min(at, at + offset)), Math.max(at, at + offset) + 1);
-      const gaps = run.slice(1).map((each, index) => text.slice(run[index]?.end, each.start));
-      return gaps.every((gap) => SAME_PHRASE.test(gap)) ? words[at + offset] : undefined;
-    };
     const said = text.slice(word.start, word.end);
-    const passage = `${text.slice(words[at - 4]?.start, word.start)}[${said}]${text.slice(word.end, words[at + 4]?.end)}`;
-    return { text, word, near, confirm: () => rules.isName(said, passage) };
-  }
-
-  function editOf(word: Word, following: Word | undefined): Edit | undefined {
-    const spot = spotOf(word);
-    const owners = readingsOf(word, 'surname');
-    const mustGo = owners.length > 0 && !owners.some(({ child }) => rules.showsSurname(child));
-    const evident = mustGo ? evidentSurname(spot, following) : undefined;
-    const asFirstName = evident ? undefined : editFirstName(spot, rules, spotOf);
-    if (asFirstName || !mustGo) return asFirstName;
-    const edit = evident ?? loneSurname(spot);
-    if (edit) rules.onSurnameRemoved?.();
-    return edit;
+    const [lead, tail] = [
+      text.slice(words[at - 4]?.start, word.start),
+      text.slice(word.end, words[at + 4]?.end),
+    ];
+    return rules.isName(said, `${lead}[${said}]${tail}`);
   }
 
   let [result, done] = ['', 0];
   words.forEach((word, at) => {
-    const edit = word.start >= done && word.readings.length > 0 && editOf(word, words[at + 1]);
+    if (word.start < done || word.readings.length === 0) return;
+    const [previous, next] = [words[at - 1], words[at + 1]];
+    const [before, after] = [
+      joins(previous, word) ? previous : undefined,
+      joins(word, next) ? next : undefined,
+    ];
+    const edit = editOf({ text, word, before, after, next, confirm }, rules);
     if (!edit) return;
     result += text.slice(done, Math.max(done, edit.start));
     const isOurs = !text.startsWith(edit.put, edit.start);

@@ -35,7 +35,8 @@ function redactPlan(plan: Plan, viewer: Viewer): Plan {
     reasons: plan.reasons.flatMap((reason) => {
       if (owns(reason.childId)) return reason;
       if (reason.kind === 'suggestion') return { ...reason, childId: undefined };
-      return reason.kind === 'interest' && reason.childId && named(reason.childId) ? reason : [];
+      const isPlay = reason.kind === 'interest' || reason.kind === 'observation';
+      return isPlay && reason.childId && named(reason.childId) ? reason : [];
     }),
     participants: plan.participants
       .map(({ childId, note }) => ({

@@ -23,7 +23,7 @@ export type Viewer = {
 };
 
 const HEALTH =
-  /allerg|anaphyla|epi.?pen|asthma|puffer|eczema|intoleran|c(?:o|)eliac|diabet|epilep|seizure|medicat|medicine|antibiotic|panadol|nurofen|fever|vomit|diarrh|\brash\b|diagnos|autis|adhd|therap|ndis|toilet.train|napp(?:y|ies)|(?:egg|dairy|nut|gluten|wheat|soy).free/i;
+  /allerg|anaphyla|epi.?pen|asthma|puffer|eczema|intoleran|co?eliac|diabet|epilep|seizure|medicat|medicine|antibiotic|panadol|nurofen|fever|vomit|diarrh|\brash\b|diagnos|autis|adhd|therap|ndis|toilet.train|napp(?:y|ies)|(?:egg|dairy|nut|gluten|wheat|soy).free/i;
 const SENTENCE = /[^.!?\n]+[.!?]*["”’]? */g;
 const PLACES = { display: 'other families and displays', social: 'social media' };
 
@@ -81,10 +81,14 @@ export function viewerFor(audience: Audience, known: Known, linkedIds: string[])
   function withoutHealth(sentence: string): string {
     const others = new Set<string>();
     if (HEALTH.test(sentence)) {
-      const showsFirstName = ({ id, firstName }: Named): boolean =>
-        owns(id) || Boolean(others.add(firstName));
-      const rules = { likeliest, showsFirstName, showsSurname: () => true, isName: () => false };
-      withNamesCleared(sentence, { ...rules, children: known.children });
+      withNamesCleared(sentence, {
+        children: known.children,
+        likeliest,
+        showsFirstName: ({ id }) => owns(id),
+        showsSurname: () => true,
+        isName: () => true,
+        onHidden: ({ firstName }) => others.add(firstName),
+      });
     }
     const names = joinWords([...others]);
     if (!names || !removes('health', names, sentence.trim())) return sentence;
@@ -96,7 +100,8 @@ export function viewerFor(audience: Audience, known: Known, linkedIds: string[])
     withNamesCleared(text.replace(SENTENCE, withoutHealth).trim(), {
       children: known.children,
       likeliest,
-      showsFirstName: ({ id }, certain) => (ownOnly ? owns(id) : (certain ? sees : maySee)(id)),
+      showsFirstName: ({ id }) => (ownOnly ? owns(id) : maySee(id)),
+      onHidden: ({ id }) => ownOnly || sees(id),
       showsSurname: ({ id }) => owns(id),
       isName: (word, passage) => removes('name', word, passage),
       onSurnameRemoved: () =>

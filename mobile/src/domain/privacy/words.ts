@@ -9,7 +9,7 @@ export const RELATIVES = wordSet(`
   nonna nonno oma opa yiayia aunt aunty auntie uncle cousin baby`);
 
 /** What follows a surname that stands for a whole household. */
-export const HOUSEHOLDS = wordSet('family families household twins siblings sisters brothers kids children');
+export const HOUSEHOLDS = wordSet('family household twins siblings');
 
 /** Parts of a longer name that identify nobody alone. */
 export const PARTICLES = wordSet('and the van von der den del della dos das bin binti ibn abu mac san');
@@ -17,11 +17,16 @@ export const PARTICLES = wordSet('and the van von der den del della dos das bin 
 /** A name never follows one of these. */
 export const ARTICLES = wordSet('a an the some each every my your his our their its');
 
+/** A name often follows one of these. */
+export const PREPOSITIONS = wordSet('with for from at beside behind');
+
 /** After "Will", "May" or "Mark" these suggest a verb. */
 export const OBJECTS = wordSet('i you he she it we they the there this that your');
 
 /** Names that are such common words that, in lower case, they are never worth a question. */
-export const GRAMMAR = wordSet('will may an do he so to no go can my her him you than the on in or oh us');
+export const GRAMMAR = wordSet(
+  'will may an do he so to no go can my her him you than the on in or oh us has was this its his does',
+);
 
 /** Given names and surnames that are also everyday words. One that is missing costs only a question. */
 export const EVERYDAY = wordSet(`

@@ -100,11 +100,7 @@ export function ExportBar({ run, onCancel, onDismiss }: Props): ReactNode {
               <Button label="Cancel" name="Cancel export" variant="plain" small onPress={onCancel} />
             </Line>
             <View style={styles.track}>
-              <ProgressBar
-                aria-label="Export progress"
-                animatedValue={run.done / run.total}
-
-              />
+              <ProgressBar aria-label="Export progress" animatedValue={run.done / run.total} />
             </View>
           </>
         )}
