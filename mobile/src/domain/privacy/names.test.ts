@@ -1,7 +1,7 @@
 import type { Audience, Known } from './cleared';
 import { clear } from './gate';
 import { withoutName } from './names';
-import { child, contact, MIA, NO } from '../../../../test/sharing/service';
+import { child, MIA, NO } from '../../../../test/sharing/service';
 import { blankPlan } from '../records/plan';
 
 const REFUSED = { consents: { display: NO, social: NO } };

@@ -125,8 +125,9 @@ function evidentSurname({ text, word, before, after, next, confirm }: Spot): Edi
 
   // The family name comes first in many languages, and in a roll: "Green, Mia".
   if (!next || !belongsTo(next) || readingsOf(word, 'first').length > 0) return undefined;
-  const leads = /^,?[^\S\n]*$/.test(text.slice(end, next.start)) && !(next.capital && looksEveryday(word));
-  return leads && (!GRAMMAR.has(word.key) || confirm(word)) ? { start, end: next.start, put: '' } : undefined;
+  const leads = /^,?[^\S\n]*$/.test(text.slice(end, next.start));
+  const inDoubt = GRAMMAR.has(word.key) || (next.capital && looksEveryday(word));
+  return leads && (!inDoubt || confirm(word)) ? { start, end: next.start, put: '' } : undefined;
 }
 
 /** Any other surname is hers to decide, unless it is plainly the everyday word. */

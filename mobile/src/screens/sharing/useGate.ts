@@ -3,11 +3,9 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { keyOf, type Audience, type Known, type Question } from '../../domain/privacy/cleared';
 import { useAppSelector } from '../../hooks/useRecords';
-import { useSession } from '../../hooks/useSession';
 import { copyFor, type Copy } from '../../pages/copy';
 import type { ShareJob } from '../../pages/job';
 import { selectKnown, selectPageContext } from '../../store/sharing';
-import type { RootState } from '../../store/state';
 
 export type Gate = {
   known: Known;
@@ -19,13 +17,6 @@ export type Gate = {
   /** Whether any of the questions must be answered or skipped before anything leaves. */
   waitsOn: (questions: Question[]) => boolean;
 };
-
-/** The state, taken afresh only when a record changes. A job memoised on it is not laid out needlessly. */
-export function useRecordsState(): RootState {
-  const { store } = useSession();
-  const records = useAppSelector((state) => state.records);
-  return useMemo(() => ({ ...store.getState(), records }), [store, records]);
-}
 
 /** The privacy gate, with what she has decided while this screen has been open. */
 export function useGate(): Gate {
