@@ -1,7 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { useRecordsState } from '../../hooks/useRecords';
 import { Round } from './Round';
-import { useGate, useRecordsState } from './useGate';
+import { useGate } from './useGate';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { addresseesOf } from '../../domain/privacy/families';

@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { useRecordsState } from '../../hooks/useRecords';
 import { jobFor } from './jobFor';
 import { ShareView } from './ShareView';
-import { useRecordsState } from './useGate';
 import { Gone } from '../../components/Gone';
 import type { Filed } from '../../domain/collections';
 import { blankWeek } from '../../domain/records/week';

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { useRecordsState } from '../../../hooks/useRecords';
 import { RowGroup } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
@@ -10,7 +11,6 @@ import { countOf } from '../../../domain/text';
 import { useGo } from '../../../hooks/useGo';
 import { everythingIn } from '../../../store/exports';
 import { LOOKS } from '../../../theme/looks';
-import { useRecordsState } from '../useGate';
 import { ExportButton } from './ExportButton';
 
 export function ExportEverythingScreen(): ReactNode {
