@@ -5,7 +5,8 @@ import { TOPIC_NAMES } from '../topicNames';
 import { INTEREST_WORDS } from './interests';
 import { GOAL_WORDS, OUTCOME_WORDS, SCHEMA_WORDS } from './learning';
 
-const DECOYS = `water bottle, drink of water, drink water, sip of water, glass of water, car seat, car park, in the car,
+const DECOYS = `water bottle, drink of water, drink water, sip of water, glass of water, car seat, car park, asleep in the car,
+  in the garden, into the garden, back garden, front garden,
   school bus, off the bus, build confidence, build on, build up, build relationship, build friendship, build trust,
   build skills, build vocabulary, build strength, draw attention, drop off, drop him off, a drop of,
   spill drop, personal space, quiet space, play space, more space, own space to, space to, space for, make space,

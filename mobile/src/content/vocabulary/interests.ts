@@ -14,7 +14,7 @@ export const INTEREST_WORDS: Record<keyof typeof INTEREST_TOPICS, string> = {
     worm/earthworm/worm farm, ant, spider/daddy long legs/cobweb/huntsman, beetle/ladybird/ladybug/lady beetle,
     caterpillar/butterfly/moth/cocoon/chrysalis, bee, cicada, grasshopper, dragonfly, centipede/millipede,
     stick insect/praying mantis, grub`,
-  gardening: `gardening/gardener/veggie patch/vegie patch/veggie garden/vegetable garden/garden bed,
+  gardening: `garden/gardener/veggie patch/vegie patch/veggie garden/vegetable garden/garden bed,
     plant/seedling/sprout, seed, flower/petal/rose/daisy/lily/poppy/sunflower/jasmine/lavender/blossom,
     herb/mint/basil/parsley/rosemary, watering/watering can, compost/mulch/potting mix, weed,
     harvest/pick … tomatoes/pick … beans/pick … peas/pick … strawberries/pick … lemons/pull up carrot, trowel`,
@@ -43,11 +43,11 @@ export const INTEREST_WORDS: Record<keyof typeof INTEREST_TOPICS, string> = {
     wind/windy/breeze/kite, cloud, puddle, snow/frost`,
   light: `light and colour, light/torch/torchlight/light table/light box, shadow, rainbow/prism,
     colours/color/colour mixing/mix colours/cellophane, mirror/reflection`,
-  cooking: `cook/bake/chef/recipe/ingredient, knead/bread dough/damper/make bread, pikelet/pancake,
+  cooking: `cook/bake/chef/recipe/ingredient/new foods, knead/bread dough/damper/make bread, pikelet/pancake,
     make … bikkies/make … bickies/make … biccies/make … biscuits/make … cookies/decorate … bikkies/
     decorate … biscuits/ice bikkies/bikkie dough,
     cake/cupcake/muffin/scone, soup, make … pizza, chop/grate/whisk, fruit salad, smoothie`,
-  music: `music/musical, sing/song/nursery rhyme/hum/lullaby/twinkle twinkle,
+  music: `music/musical, sing/song/nursery rhyme/hum/lullaby/twinkle twinkle/wiggles,
     dance/ballet/boogie/bop/disco, drum/rhythm/beat, instrument/shaker/maraca/tambourine/xylophone/bells/rattle,
     guitar/ukulele/piano/keyboard`,
   art: `art/craft/artwork, draw/drawn/texta/crayon/pencil/chalk/scribble/sketch/marker/colouring/

@@ -22,12 +22,13 @@ export const GOAL_WORDS: Record<keyof typeof GOAL_TOPICS, string> = {
   settling: `settling in/settle/unsettled/separation/separate from/drop off/dropoff/say goodbye/wave goodbye/goodbyes/
     cling/clingy/miss mum/miss dad/mum left/dad left/comforter/comfort toy/feel secure`,
   turnTaking: `taking turns/turn taking/take it in turns/wait turn/wait for turn/have turn/had turn/your turn/
-    ask for turn/share/snatch/social skills/play with others`,
+    ask for turn/share/snatch/social skills/play with others/make friends/friendship`,
   feelings: `big feelings/feelings/emotion/self regulation/regulate/tantrum/tanty/
     throw tantrum/chuck tanty/meltdown/frustrated/angry/anger/
     calm down/calm self/calmed/deep breath/overwhelmed/upset/biting/hitting/cope with losing`,
   talking: `talking/speech/language/vocabulary/new word/first word/two word/three word/use words/more words/sentence/
-    babble/words together/copy sound/key word sign/communicate/conversation`,
+    babble/words together/copy sound/key word sign/communicate/conversation/
+    talk to other/talk to friends`,
   selfHelp: `self help/self care/independence/by self/did it self, pour/jug,
     dress self/get dressed/dressing/put on shoes/put shoes on/shoes on/put on hat/put on socks/put on jumper/
     put on jacket/zip/do up buttons/shoelace, feed self/self feeding/use spoon/use fork/cutlery/serve self/spread,
@@ -35,10 +36,10 @@ export const GOAL_WORDS: Record<keyof typeof GOAL_TOPICS, string> = {
   school: `starting school/big school/school readiness/ready for school/transition to school/start prep/start kindy/
     start kinder/start preschool/ready for kindy/ready for prep/kindy next year/going to kindy/going to kinder/school next year/orientation/
     school uniform/school visit/kindy visit, write name/name writing/letters in name/letters of name, lunchbox/lunch box`,
-  hands: `fine motor/hand eye, pincer/grasp/grip/reach for, scissors/snip/cutting,
+  hands: `fine motor/hand eye/pencil grip, pincer/grasp/grip/reach for, scissors/snip/cutting,
     thread/bead, tongs/tweezers/peg`,
-  moving: `gross motor/coordination, crawl/tummy time/roll over/sit up/sit unsupported,
-    pull self up/pull up to stand/pull to stand/cruise/first steps/learn to walk/stand alone/take steps/toddle,
+  moving: `gross motor/coordination, crawl/tummy time/roll over/sit up/sit unsupported/
+    pull self up/pull up to stand/pull to stand/cruise/first steps/learn to walk/walk unaided/stand alone/take steps/toddle,
     balance, hop/jump, catch ball/catching`,
 };
 
@@ -75,7 +76,7 @@ export const OUTCOME_WORDS: Record<string, string> = {
   'eylf-4.4': `loose parts, natural material, look it up, show … how,
     teach, collect, gather`,
   'eylf-5.1': `tell me, tell us, explain, describe, chat, conversation, babble, new word, first word, point at, point to,
-    signed, listen, talk about, ask me, sentence`,
+    key word sign, listen, talk about, ask me, sentence`,
   'eylf-5.2': 'book, story, read, rhyme, sing, song, turn page, retell, comic',
   'eylf-5.3':
     'draw, paint, pretend, role play, dress up, act out, collage, clay, make up, design, dance, perform',

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { CLOSE_ENOUGH, closeness } from './library';
+import { closeness } from './library';
 import { canSuggest, ideaOf, weigh, type Idea, type Setting } from './rank';
 import type { Subject } from './subject';
 
@@ -9,7 +9,7 @@ export function ideasAbout(subject: Subject, setting: Setting, childIds: readonl
   const invited = setting.attendees.filter(({ id }) => childIds.length === 0 || childIds.includes(id));
   const matches = setting.candidates.flatMap((candidate) => {
     const fit = closeness(subject, candidate);
-    return fit < CLOSE_ENOUGH ? [] : { ...weigh(candidate, setting, invited), fit };
+    return fit === 0 ? [] : { ...weigh(candidate, setting, invited), fit };
   });
   return sortBy(matches.filter(canSuggest), [({ fit }) => -fit, ({ merit }) => -merit]).map((match) =>
     ideaOf(match, setting),

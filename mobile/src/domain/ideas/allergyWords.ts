@@ -44,7 +44,7 @@ const UNLISTED: Record<string, AllergyWords> = {
     called: 'sting, insect',
     foundIn: 'bee, wasp, beehive, flower, petal, blossom, clover',
   },
-  'ant bites': { called: 'insect, jack jumper', foundIn: 'ant, minibeast, bug hunt, log' },
+  'ant bites': { called: 'insect, jack jumper', foundIn: 'ant, minibeast, bug hunt' },
   pollen: { called: 'hay fever, hayfever', foundIn: 'pollen, flower, petal, blossom, wattle, hay' },
   grass: { foundIn: 'grass, lawn, hay' },
 };

@@ -14,9 +14,10 @@ const CUES: Record<Cue, string> = {
     hadnt, cant, cannot, couldnt, no longer, unable, instead of, rather than, hardly`,
   dislike: `hate, dislike, refuse, avoid, ignore, decline, reluctant, unwilling, uninterested, disinterested,
     bored, sick of, tired of, lost interest, gone off, went off, grown out of, away from, used to love,
-    used to like, steer clear, allergic, unsure of, unsure about, wary, hesitant`,
+    used to like, steer clear, allergic, unsure of, unsure about, wary, hesitant, nothing to do with,
+    push … away`,
   fear: `scared, afraid, frightened, fright, terrified, petrified, fear, phobia, nervous, anxious, worried, upset,
-    distressed, startled, spooked, freaked, panicked, cried, sobbed, in tears, into tears, flinched, cowered,
+    distressed, startled, spooked, freaked, panicked, cried, sobbed, screamed, in tears, into tears, flinched, cowered,
     cover ears, stung, bitten, nightmare`,
   verdict: 'scary, yucky, yuck, gross, boring, too loud, too much',
   keenIfNot: `stop, wait, get enough, resist, believe, mind, only, take eyes, put down, leave, give up, tire,
@@ -26,7 +27,7 @@ const CUES: Record<Cue, string> = {
 
 const findCues = phraseFinder(
   Object.entries(CUES).flatMap(([cue, words]) => listed(words).map((word) => [word, cue as Cue] as const)),
-  ['no,', ...listed('oh no, no time, no trouble, no problem, no worries, no one, cried out, not long')],
+  ['no,', ...listed('oh no, no time, no trouble, no problem, no worries, no one, cried out, not long, screamed with')],
 );
 
 /** How many words may stand between "not" and what it turns round, as in "not at all scared". */

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
-import { CLOSE_ENOUGH, closeness } from './library';
-import { bestFirst, canSuggest, ideaOf, weighAll, type Idea, type Setting } from './rank';
+import { closeness } from './library';
+import { canSuggest, ideaOf, varied, weighAll, type Idea, type Setting } from './rank';
 import type { Reader } from './reader';
 import type { Candidate } from './situation';
 import { subjectOf } from './subject';
@@ -48,7 +48,7 @@ function searchFor(query: string, read: Reader): (candidate: Candidate) => numbe
     const fit = closeness(subject, candidate);
     const inWords = holdsAll(candidate.searchWords());
     const inTitle = inWords && holdsAll(wordsOf(candidate.experience.title));
-    return (fit >= CLOSE_ENOUGH ? fit : 0) + (inWords ? CLOSE_ENOUGH : 0) + (inTitle ? 1 : 0);
+    return fit + (inWords ? 0.3 : 0) + (inTitle ? 1 : 0);
   };
 }
 
@@ -79,7 +79,7 @@ export function browse(setting: Setting, { query, shelf, filters }: Browsing, re
       pulls: option.pulls.filter(({ lead }) => !childId || lead.reason.childId === childId),
     }));
 
-  return sortBy(bestFirst(options), [
+  return sortBy(varied(options), [
     (option) => !canSuggest(option),
     ({ experience }) => -(relevance.get(experience) ?? 0),
   ]).map((option) => ideaOf(option, setting));

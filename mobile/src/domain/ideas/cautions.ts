@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import once from 'lodash/once';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
@@ -61,8 +62,13 @@ function linesOf({ title, materials, steps, variations }: Experience): string[] 
   return [...materials, ...steps, ...Object.values(variations), title].filter(Boolean);
 }
 
-export function exposureOf(experience: Experience): Exposure {
-  return exposureIn(linesOf(experience), experience);
+/** The library declares its listed allergens and small parts, and tests hold it to that. Her own may not. */
+export function exposureOf(experience: Experience, own: boolean): Exposure {
+  const inWords = once(() => exposureIn(linesOf(experience), experience));
+  if (own) return inWords();
+  const sourceOf = (trigger: string): string | undefined =>
+    trigger in ALLERGEN_NAMES ? undefined : inWords().sourceOf(trigger);
+  return { ...exposureIn([], experience), sourceOf };
 }
 
 function names(attendees: Attendee[]): string {
@@ -116,7 +122,7 @@ export function ageCautions(experience: Experience, invited: Attendee[]): Cautio
 /** An empty list means that nothing was noticed, which is no promise. */
 export function experienceCautions(experience: Experience, present: readonly Child[], day: Day): Caution[] {
   const attendees = attendeesOf(present, day);
-  return [...cautionsFor(exposureOf(experience), attendees), ...ageCautions(experience, attendees)];
+  return [...cautionsFor(exposureOf(experience, true), attendees), ...ageCautions(experience, attendees)];
 }
 
 /** Reads the plan's own words, as well as what the experience it was made from declares. */

@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 
 import { weekdayOf, type Day } from '../dates';
-import { bestFirst, ideaOf, pullOf, weighForSlot, type Idea, type Setting, type Weighed } from './rank';
+import { bestFirst, ideaOf, scoreOf, weighForSlot, type Idea, type Setting, type Weighed } from './rank';
 import { isAfterSchool } from './slots';
 import { WEIGHTS } from './weights';
 import type { Plan } from '../records/plan';
@@ -75,7 +75,7 @@ export function fillWeek(days: Setting[], plans: readonly Plan[]): Proposal[] {
     const pairings = places
       .filter((place) => !chosen.has(place))
       .flatMap((place) => reweigh(place.options).map((option) => ({ place, option })));
-    const best = maxBy(pairings, ({ option }) => option.merit + pullOf(option.pulls));
+    const best = maxBy(pairings, ({ option }) => scoreOf(option));
     if (!best) break;
     const idea = ideaOf(best.option, best.place.setting);
     chosen.set(best.place, idea);

@@ -6,9 +6,9 @@ import { distinctName } from '../children';
 import { daysBetween, type Day } from '../dates';
 import { currentFocuses } from './focuses';
 import type { FollowUp } from './followUps';
-import { CLOSE_ENOUGH, closeness, type Listing } from './library';
+import { closeness, type Listing } from './library';
 import { sentenceFor, type Cause } from './sentences';
-import type { Candidate, Lead } from './situation';
+import type { Lead, Pull } from './situation';
 import type { Subject } from './subject';
 import { DAYS, WEIGHTS } from './weights';
 import type { Child } from '../records/child';
@@ -68,11 +68,11 @@ export function leadsOf(
   return [...focuses, ...open];
 }
 
-export function pullsOn(listing: Listing, leads: Lead[]): Candidate['pulls'] {
-  const pulls: Candidate['pulls'] = [];
+export function pullsOn(listing: Listing, leads: Lead[]): Pull[] {
+  const pulls: Pull[] = [];
   for (const lead of leads) {
     const fit = closeness(lead.subject, listing);
-    if (fit >= CLOSE_ENOUGH) pulls.push({ lead, strength: lead.weight * fit });
+    if (fit > 0) pulls.push({ lead, strength: lead.weight * fit });
   }
   return sortBy(pulls, [({ strength }) => -strength, ({ lead }) => lead.reason.sourceId]);
 }

@@ -3,53 +3,53 @@ import union from 'lodash/union';
 
 import { exposureOf, type Exposure } from './cautions';
 import type { Reader } from './reader';
-import { isNamedIn, subjectOf, type Subject } from './subject';
+import { isNamedIn, keywordsOf, subjectOf, type Subject } from './subject';
 import { wordsOf, type Word } from './words';
 import type { Experience } from '../records/experience';
 
-/** An experience, read once for everything that ranking asks of it. */
+/** An experience as ranking sees it. Its longer texts are read only if they are asked for, and then once. */
 export type Listing = {
   experience: Experience;
   own: boolean;
-  subject: Subject;
+  topicIds: string[];
+  keywords: string[];
   exposure: Exposure;
+  mainThings: () => string[];
+  allThings: () => string[];
   searchWords: () => Word[];
 };
 
 export function listingOf(experience: Experience, own: boolean, read: Reader): Listing {
-  const { title, summary, intention, topicIds } = experience;
-  const subject = subjectOf([title, summary, intention].join('\n'), read);
+  const { title, summary, intention, materials, steps, variations, topicIds } = experience;
+  const gist = once(() => subjectOf([title, summary, intention].join('\n'), read));
+  const detail = once(() => subjectOf([...materials, ...steps, ...Object.values(variations)].join('\n'), read));
   return {
     experience,
     own,
     // She labels no topics on her own experiences, so theirs are read from their words.
-    subject: {
-      ...subject,
-      topicIds: own
-        ? union(subject.topicIds, topicIds, subjectOf(experience.steps.join('\n'), read).topicIds)
-        : topicIds,
-    },
-    exposure: exposureOf(experience),
-    searchWords: once(() => wordsOf([title, summary, intention, ...experience.materials].join(' '))),
+    topicIds: own ? union(gist().topicIds, topicIds, detail().topicIds) : topicIds,
+    keywords: keywordsOf(own ? `${title}\n${summary}` : title),
+    exposure: exposureOf(experience, own),
+    mainThings: () => gist().things,
+    allThings: () => detail().things,
+    searchWords: once(() => wordsOf([title, summary, intention, ...materials].join(' '))),
   };
 }
 
-const CLOSENESS = { sameThing: 1, mainTopic: 0.8, sideTopic: 0.35, neighbour: 0.6, passing: 0.5 };
+const CLOSENESS = { aboutIt: 1, mainTopic: 0.8, usesIt: 0.6, neighbour: 0.4, sideTopic: 0.35 };
 
 /** From 0 to 1: how closely an experience follows a subject. */
-export function closeness(wanted: Subject, { subject }: Listing): number {
-  const shared = subject.topicIds.find((id) => wanted.topicIds.includes(id));
-  if (!shared) return wanted.topicIds.length === 0 && isNamedIn(wanted, subject) ? CLOSENESS.sameThing : 0;
-  const emphasis = subject.topicIds.includes(wanted.topicIds[0] ?? '') ? 1 : CLOSENESS.passing;
-  if (isNamedIn(wanted, subject)) return emphasis * CLOSENESS.sameThing;
-  const fit = shared === subject.topicIds[0] ? CLOSENESS.mainTopic : CLOSENESS.sideTopic;
-  // Ants are only the neighbours of an interest in snails.
-  return emphasis * fit * (wanted.wholeTopicIds.includes(shared) ? 1 : CLOSENESS.neighbour);
+export function closeness(wanted: Subject, { topicIds, keywords, mainThings, allThings }: Listing): number {
+  if (wanted.topicIds.length === 0) return isNamedIn(wanted, { keywords, things: [] }) ? CLOSENESS.aboutIt : 0;
+  if (!topicIds.some((id) => wanted.topicIds.includes(id))) return 0;
+  const [mainTopic = ''] = topicIds;
+  if (isNamedIn(wanted, { keywords, things: mainThings() })) return CLOSENESS.aboutIt;
+  if (wanted.wholeTopicIds.includes(mainTopic)) return CLOSENESS.mainTopic;
+  if (wanted.things.some((thing) => allThings().includes(thing))) return CLOSENESS.usesIt;
+  if (wanted.openTopicIds.includes(mainTopic)) return CLOSENESS.neighbour;
+  return topicIds.some((id) => wanted.wholeTopicIds.includes(id)) ? CLOSENESS.sideTopic : 0;
 }
 
-/** Anything less close is no honest reason for an experience. */
-export const CLOSE_ENOUGH = 0.3;
-
-export function matchesFor(subject: Subject, library: readonly Listing[]): Listing[] {
-  return library.filter((listing) => closeness(subject, listing) >= CLOSE_ENOUGH);
+export function hasMatch(subject: Subject, library: readonly Listing[]): boolean {
+  return library.some((listing) => closeness(subject, listing) > 0);
 }

@@ -51,17 +51,19 @@ export function phraseFinder<T>(
   const byFirstStem = new Map(Object.entries(groupBy(entries, ({ parts }) => parts[0]?.stem)));
 
   return (words) => {
-    const kept = words.flatMap((word, place) => (FILLERS.has(word.plain) ? [] : { ...word, place }));
+    const kept = words.filter(({ plain }) => !FILLERS.has(plain));
+    const found: Found<T>[] = [];
     let next = 0;
-    return kept.flatMap(({ stem, place: first }, at) => {
-      const candidates = byFirstStem.get(stem);
-      if (at < next || !candidates) return [];
+    kept.forEach((word, at) => {
+      const candidates = byFirstStem.get(word.stem);
+      if (at < next || !candidates) return;
       const ends = candidates.map(({ parts }) => endOf(parts, kept, at));
       next = Math.max(at + 1, ...ends);
-      const meanings = new Set(
-        candidates.flatMap((entry, index) => (ends[index] === next ? entry.meanings : [])),
-      );
-      return [...meanings].map((meaning) => ({ meaning, first, last: kept[next - 1]?.place ?? first }));
+      const meanings = candidates.flatMap((entry, index) => (ends[index] === next ? entry.meanings : []));
+      for (const meaning of new Set(meanings)) {
+        found.push({ meaning, first: words.indexOf(word, at), last: words.indexOf(kept[next - 1] ?? word, at) });
+      }
     });
+    return found;
   };
 }

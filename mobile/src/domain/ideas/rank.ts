@@ -12,8 +12,7 @@ import type { Tag } from '../records/tag';
 import { joinWords } from '../text';
 import { ageCautions, attendeesOf, cautionsFor, suits, type Attendee, type Caution } from './cautions';
 import { isOverlooked, overlookedSentence } from './learners';
-import { hereSentence } from './sentences';
-import type { Candidate, Lead, Situation } from './situation';
+import type { Candidate, Lead, Pull, Situation } from './situation';
 import { invitedTo, isAfterSchool, type Slot } from './slots';
 import { DAYS, WEIGHTS } from './weights';
 
@@ -70,9 +69,11 @@ function seasonWeight({ seasons }: Experience, { season }: Setting): number {
 export function weigh(candidate: Candidate, setting: Setting, invited: Attendee[]): Weighed {
   const { experience, plannedOn } = candidate;
   const joining = invited.filter((attendee) => suits(experience, attendee));
-  const pulls = candidate.pulls.filter(
-    ({ lead: { reason } }) => !reason.childId || joining.some(({ id }) => id === reason.childId),
-  );
+  const pulls = candidate.pulls.flatMap(({ lead, strength }) => {
+    const { childId } = lead.reason;
+    if (childId && !joining.some(({ id }) => id === childId)) return [];
+    return { lead, strength: strength * (isOverlooked(setting.learners[childId ?? '']) ? WEIGHTS.overlooked : 1) };
+  });
   const cautions = [
     ...cautionsFor(candidate.exposure, setting.attendees),
     ...ageCautions(experience, invited),
@@ -82,9 +83,6 @@ export function weigh(candidate: Candidate, setting: Setting, invited: Attendee[
   const merit = sum([
     WEIGHTS.wholeGroup * share(joining),
     WEIGHTS.quietOutcome * share(joining.filter((attendee) => quietOutcome(experience, attendee, setting))),
-    pulls.some(({ lead }) => isOverlooked(setting.learners[lead.reason.childId ?? '']))
-      ? WEIGHTS.overlooked
-      : 0,
     WEIGHTS.overlooked * share(joining.filter(({ id }) => isOverlooked(setting.learners[id]))),
     seasonWeight(experience, setting),
     WEIGHTS.justPlanned * (1 - gap / DAYS.variety),
@@ -112,7 +110,7 @@ export function weighForSlot(setting: Setting, slot: Slot): Weighed[] {
     .filter(({ experience }) => allAtSchool || belongsIn(slot, experience))
     .map((candidate) => {
       const weighed = weigh(candidate, setting, invited);
-      const onTopic = candidate.subject.topicIds.slice(0, 2).some((id) => slot.topicIds.includes(id));
+      const onTopic = candidate.topicIds.slice(0, 2).some((id) => slot.topicIds.includes(id));
       const atHome = candidate.experience.slotId === slot.purpose;
       return {
         ...weighed,
@@ -123,20 +121,28 @@ export function weighForSlot(setting: Setting, slot: Slot): Weighed[] {
 }
 
 /** Each child's strongest lead counts in full, so two children's leads outweigh two of one child's. */
-export function pullOf(pulls: Candidate['pulls']): number {
+export function scoreOf({ merit, pulls }: Weighed): number {
   const counted = new Map<string | undefined, number>();
-  return sumBy(pulls, ({ lead: { reason }, strength }) => {
+  return merit + sumBy(pulls, ({ lead: { reason }, strength }) => {
     const before = counted.get(reason.childId) ?? 0;
     counted.set(reason.childId, before + 1);
     return strength * WEIGHTS.furtherLead ** before;
   });
 }
 
-export function bestFirst(options: Weighed[], bonus: (option: Weighed) => number = () => 0): Weighed[] {
-  return sortBy(options, [
-    (option) => -(option.merit + pullOf(option.pulls) + bonus(option)),
-    ({ experience }) => experience.id,
-  ]);
+export function bestFirst(options: Weighed[]): Weighed[] {
+  return sortBy(options, [(option) => -scoreOf(option), ({ experience }) => experience.id]);
+}
+
+/** Best first, but a lead counts for less each time it has been used higher up, so no child fills the list. */
+export function varied(options: Weighed[]): Weighed[] {
+  const uses = new Map<Lead, number>();
+  const spent = ({ lead, strength }: Pull): Pull => {
+    const before = uses.get(lead) ?? 0;
+    uses.set(lead, before + 1);
+    return { lead, strength: strength * WEIGHTS.listedLead ** before };
+  };
+  return bestFirst(bestFirst(options).map((option) => ({ ...option, pulls: option.pulls.map(spent) })));
 }
 
 const MOST_SENTENCES = 3;
@@ -152,11 +158,7 @@ function explain({ experience, joining }: Weighed, leads: Lead[], setting: Setti
   });
   return compact([
     ...leads.map(({ sentence }) => sentence),
-    named.length > 0 &&
-      hereSentence(
-        named.map(({ name }) => name),
-        setting.dayName,
-      ),
+    named.length > 1 && `${named.length === 2 ? 'Both' : 'All three'} are here ${setting.dayName}.`,
     overlooked,
     leads.length === 0 && (quiet ?? `Suits ${joinWords(joining.map(({ name }) => name))}.`),
     experience.seasons.includes(setting.season) && `Good in ${setting.season}.`,
@@ -190,5 +192,5 @@ export function rankIdeas(setting: Setting, slotId?: string): Idea[] {
   const slot = setting.slots.find(({ id }) => id === slotId);
   const inSlot = slot ? weighForSlot(setting, slot) : [];
   const options = inSlot.length > 0 ? inSlot : weighAll(setting).filter(canSuggest);
-  return bestFirst(options).map((option) => ideaOf(option, setting));
+  return varied(options).map((option) => ideaOf(option, setting));
 }

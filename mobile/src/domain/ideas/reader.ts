@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 import { fullName } from '../children';
 import { unwelcomeWords } from './attitude';
 import { listed, phraseFinder } from './phrases';
@@ -38,9 +40,11 @@ const RELATIONS = wordSet(
   'friend mate sister brother cousin aunty auntie baby neighbour dog cat and with to ,',
 );
 
+const partsOfName = memoize((name: string) => wordsOf(name).map(({ plain }) => plain));
+
 /** "Rose picked a rose" has one name in it, and so has "Mia Stone threw a stone". */
 function namesAmong(words: Word[], fullNames: readonly string[]): Set<Word> {
-  const parts = fullNames.map((name) => wordsOf(name).map(({ plain }) => plain));
+  const parts = fullNames.map((name) => partsOfName(name));
   const given = new Set(parts.map(([first]) => first));
   const family = new Set(parts.flatMap((name) => name.slice(1)));
   const names = new Set<Word>();

@@ -1,3 +1,4 @@
+import inRange from 'lodash/inRange';
 import lowerFirst from 'lodash/lowerFirst';
 
 import { daysBetween, formatDay, WEEKDAY_NAMES, weekdayOf, type Day } from '../dates';
@@ -62,16 +63,20 @@ function observed({ text, childName = 'A child' }: Cause, highlight: number, tim
     ({ start, end, typed }) => start >= from && end <= to && !SENTENCE_ENDS.test(typed),
   );
 
-  const [subject, verb] = words;
+  const [name] = wordsOf(childName);
+  const subject = words.findLastIndex(
+    ({ plain, typed, start }, place) =>
+      start < highlight && !/['’]s$/.test(typed) && (plain === name?.plain || (place === 0 && PRONOUNS.has(plain))),
+  );
+  const verb = subject < 0 ? undefined : words[subject + 1];
   const cut = words.findIndex(({ start, plain }) => start >= highlight && PHRASE_ENDS.has(plain));
-  const last = (cut < 0 ? words.length : cut) - 1;
-  const deed = typedBetween(text, words, { first: 1, last });
-  const isTheirs =
-    subject && (PRONOUNS.has(subject.plain) || fold(childName).split(' ')[0] === fold(subject.typed));
-  const isPlain = verb && isPastTense(verb) && last > 1 && last <= LONGEST_RETELLING && !/["“”‘(]/.test(deed);
-  return isTheirs && isPlain
-    ? `${childName} ${deed} ${time}.`
-    : `${childName}, ${time}: ${quoted(text.slice(subject?.start, to).replace(/["“”]/g, ''))}`;
+  const span = { first: subject + 1, last: (cut < 0 ? words.length : cut) - 1 };
+  const deed = typedBetween(text, words, span);
+  const isPlain = inRange(span.last - span.first, 1, LONGEST_RETELLING) && !/["“”‘(]/.test(deed);
+  if (verb && isPastTense(verb) && isPlain) return `${childName} ${deed} ${time}.`;
+
+  const who = words.some(({ plain }) => plain === name?.plain) ? '' : ` of ${childName}`;
+  return `Noted${who} ${time}: ${quoted(text.slice(words[0]?.start, to).replace(/["“”]/g, ''))}`;
 }
 
 export function sentenceFor(cause: Cause, { highlight = 1 }: Subject, today?: Day): string {
@@ -92,8 +97,3 @@ export function sentenceFor(cause: Cause, { highlight = 1 }: Subject, today?: Da
   }
 }
 
-/** "Both are here on Thursday." */
-export function hereSentence(names: string[], weekday: string): string {
-  const who = [`${names[0]} is`, 'Both are'][names.length - 1] ?? 'They are all';
-  return `${who} here ${weekday}.`;
-}

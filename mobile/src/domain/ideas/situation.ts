@@ -8,6 +8,9 @@ import type { Tag } from '../records/tag';
 /** Something worth responding to: an interest, a goal or an open follow-up. */
 export type Lead = { reason: Reason; subject: Subject; weight: number; sentence: string };
 
+/** How strongly a lead draws one experience up the list. */
+export type Pull = { lead: Lead; strength: number };
+
 export type Learner = {
   /** Days attended since they were last observed or planned for. */
   daysUnnoticed: number;
@@ -17,7 +20,7 @@ export type Learner = {
 
 /** An experience with the leads that it follows, the strongest first. */
 export type Candidate = Listing & {
-  pulls: { lead: Lead; strength: number }[];
+  pulls: Pull[];
   favourite: boolean;
   /** The days around now that it is planned for. */
   plannedOn: Day[];

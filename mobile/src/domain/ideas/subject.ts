@@ -4,6 +4,7 @@ import uniq from 'lodash/uniq';
 
 import { sift, type Mention, type Reader } from './reader';
 import { wordsOf } from './words';
+import type { Reason } from '../records/plan';
 
 /** What a text is about, in the form that texts are compared in. */
 export type Subject = {
@@ -11,10 +12,12 @@ export type Subject = {
   topicIds: string[];
   /** The topics that it names as a whole, as "bugs" does and "snails" does not. */
   wholeTopicIds: string[];
+  /** The topics whose other things are worth offering too: ants for snails, but not shoes for pouring. */
+  openTopicIds: string[];
   things: string[];
   /** The stems of its telling words, for what the vocabulary does not know. */
   keywords: string[];
-  /** Where in the text its main topic is first named. */
+  /** Where in the text a topic is first named. */
   highlight?: number;
 };
 
@@ -40,21 +43,28 @@ export function byEmphasis(mentions: Mention[]): string[] {
 
 type Options = {
   names?: readonly string[];
-  /** As a goal, "pouring" is self-help. As an interest, it is water play. */
-  readAs?: 'interest' | 'goal';
+  /** "Pouring" is self-help as a goal and water play as an interest. An observation has one main topic. */
+  readAs?: Reason['kind'];
 };
 
+function preferred(topics: Mention[], readAs: Options['readAs']): Mention[] {
+  const [main] = byEmphasis(topics);
+  const kept = topics.filter(({ id, kind }) => {
+    if (readAs === 'observation') return id === main;
+    return readAs === 'goal' ? kind === 'goal' : readAs === 'interest' && kind !== 'goal';
+  });
+  return kept.length > 0 ? kept : topics;
+}
+
 export function subjectOf(text: string, read: Reader, { names, readAs }: Options = {}): Subject {
-  const topics = read(text, names).filter(({ kind }) => kind !== 'outcome');
-  const preferred = topics.filter(({ kind }) => readAs && (kind === 'goal') === (readAs === 'goal'));
-  const mentions = preferred.length > 0 ? preferred : topics;
-  const topicIds = byEmphasis(mentions);
+  const mentions = preferred(read(text, names).filter(({ kind }) => kind !== 'outcome'), readAs);
   return {
-    topicIds,
-    highlight: mentions.find(({ id }) => id === topicIds[0])?.end,
-    wholeTopicIds: uniq(mentions.flatMap(({ id, thing }) => (thing ? [] : id))),
+    topicIds: byEmphasis(mentions),
+    wholeTopicIds: byEmphasis(mentions.filter(({ kind, thing }) => kind === 'schema' || !thing)),
+    openTopicIds: byEmphasis(mentions.filter(({ kind }) => kind === 'interest')),
     things: uniq(mentions.flatMap(({ thing }) => thing ?? [])),
     keywords: keywordsOf(text, names),
+    highlight: mentions[0]?.end,
   };
 }
 

@@ -3,6 +3,8 @@ export const WEIGHTS = {
   lead: { observation: 5, evaluation: 4, suggestion: 4, interest: 4, goal: 3.5 },
   /** Each further lead of the same child counts this much of the one before. */
   furtherLead: 0.3,
+  /** What is left of a lead each time it has been used higher up a list. */
+  listedLead: 0.6,
   overlooked: 1.5,
   quietOutcome: 0.6,
   wholeGroup: 3,

@@ -1,4 +1,3 @@
-import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import { stem } from 'porter2';
 
@@ -25,7 +24,7 @@ const IRREGULAR_PAST = wordPairs(`built>build drew>draw threw>throw took>take ma
 const OWN_STEMS = wordPairs(`leaves>leaf mice>mouse geese>goose teeth>tooth feet>foot buses>bus
   herself>self himself>self themself>self themselves>self myself>self training>training trained>training
   animated>animated animatedly>animated watered>watering watering>watering lightly>lightly hugely>hugely
-  positive>positive naturally>naturally shopping>shopping starting>start parked>parked parking>parked`);
+  positive>positive naturally>naturally shopping>shopping gardening>gardening parked>parked parking>parked`);
 
 const readWord = memoize((typed: string): Pick<Word, 'plain' | 'stem'> => {
   const plain = fold(typed).replace(/'s$/, '').replace("'", '');

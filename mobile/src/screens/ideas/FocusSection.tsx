@@ -24,7 +24,7 @@ import { countOf } from '../../domain/text';
 import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
-import { selectMatchCount } from '../../store/ideas/library';
+import { selectHasMatch } from '../../store/ideas/library';
 
 function FocusRow({ child, focus }: { child: Child; focus: KindedFocus }): ReactNode {
   const { id, kind, label, source, since, restingSince } = focus;
@@ -32,7 +32,7 @@ function FocusRow({ child, focus }: { child: Child; focus: KindedFocus }): React
   const save = useSave();
   const [menuOpen, setMenuOpen] = useState(false);
   const [starting, setStarting] = useState(false);
-  const hasMatch = useAppSelector((state) => selectMatchCount(state, focus) > 0);
+  const hasMatch = useAppSelector((state) => selectHasMatch(state, focus));
   const start = { from: { kind, id, childId: child.id } };
   const change = (record: Child, outcome: string): Promise<boolean> =>
     save([{ collection: 'children', record }], { message: `${upperFirst(kind)} ${outcome}`, undo: true });

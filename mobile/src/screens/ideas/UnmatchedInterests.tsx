@@ -9,7 +9,7 @@ import { currentFocuses } from '../../domain/ideas/focuses';
 import type { Setting } from '../../domain/ideas/rank';
 import { countOf } from '../../domain/text';
 import { useAppSelector, useRecords } from '../../hooks/useRecords';
-import { selectMatchCount } from '../../store/ideas/library';
+import { selectHasMatch } from '../../store/ideas/library';
 
 type Props = { setting: Setting; childId?: string; onChoose: (unmatched: Unmatched) => void };
 
@@ -21,7 +21,7 @@ export function UnmatchedInterests({ setting, childId, onChoose }: Props): React
     (state) =>
       children.flatMap((child) =>
         currentFocuses(child)
-          .filter((focus) => focus.kind === 'interest' && selectMatchCount(state, focus) === 0)
+          .filter((focus) => focus.kind === 'interest' && !selectHasMatch(state, focus))
           .map((focus) => ({ ...focus, child })),
       ),
     isEqual,

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import { EXPERIENCES } from '../../content/experiences';
 import { mentionsIn } from '../../content/vocabulary';
 import type { KindedFocus } from '../../domain/ideas/focuses';
-import { listingOf, matchesFor } from '../../domain/ideas/library';
+import { hasMatch, listingOf } from '../../domain/ideas/library';
 import type { Experience } from '../../domain/records/experience';
 import { selectAll, selectRecord } from '../selectors';
 import type { RootState } from '../state';
@@ -15,7 +15,7 @@ export function selectExperience(state: RootState, id: string | undefined): Expe
   return selectRecord(state, 'experiences', id) ?? EXPERIENCES.find((experience) => experience.id === id);
 }
 
-const matches = weakMapMemoize(matchesFor);
+const matches = weakMapMemoize(hasMatch);
 const listing = weakMapMemoize((experience: Experience) =>
   listingOf(experience, !EXPERIENCES.includes(experience), mentionsIn),
 );
@@ -24,10 +24,10 @@ export const selectLibrary = createSelector([(state: RootState) => selectAll(sta
   [...sortBy(own, 'id'), ...EXPERIENCES].map((experience) => listing(experience)),
 );
 
-/** How many experiences follow an interest or goal. */
-export function selectMatchCount(
+/** Whether any experience follows an interest or goal. */
+export function selectHasMatch(
   state: RootState,
   { kind, label }: Pick<KindedFocus, 'kind' | 'label'>,
-): number {
-  return matches(subjectOfCause(selectNames(state), kind, label), selectLibrary(state)).length;
+): boolean {
+  return matches(subjectOfCause(selectNames(state), kind, label), selectLibrary(state));
 }

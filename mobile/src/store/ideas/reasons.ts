@@ -15,7 +15,7 @@ export const selectNames = createSelector([selectChildren], namesOf);
 
 /** Each text is read once, until the children change. */
 export const subjectOfCause = weakMapMemoize((names: string[], kind: Reason['kind'], text: string) =>
-  subjectOf(text, mentionsIn, { names, readAs: kind === 'interest' || kind === 'goal' ? kind : undefined }),
+  subjectOf(text, mentionsIn, { names, readAs: kind }),
 );
 
 const selectWeeksSuggesting = createIndex('weeks', ({ suggestions }) => suggestions.map(({ id }) => id));
