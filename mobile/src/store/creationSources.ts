@@ -17,13 +17,13 @@ import {
 import { daysBetween, shiftDay, today, type Day } from '../domain/dates';
 import { selectExperience } from './ideas/library';
 import { selectActiveChildren, selectObservationsOf, selectPlansFrom } from './people';
+import { selectObservationsDuring } from './planning';
 import { createIndex, newestFirst, selectAll, selectRecord } from './selectors';
 import type { RootState } from './state';
 import type { CreationKind } from '../domain/records/creation';
 import type { Observation } from '../domain/records/observation';
 
 const selectObservationsOn = createIndex('observations', ({ date }) => [date]);
-const selectObservationsDuring = createIndex('observations', ({ planId }) => [planId]);
 const selectDaysWithPhotos = createIndex('dailyRecords', ({ childId, date, entries }) =>
   entries.some(({ photoIds }) => photoIds.length > 0) ? [childId, date] : [],
 );

@@ -9,9 +9,8 @@ import { Touchable } from '../../../components/Touchable';
 import type { CreationSource } from '../../../domain/creations/material';
 import { CREATION_KINDS } from '../../../domain/records/creation';
 import { useGo } from '../../../hooks/useGo';
-import { useAppSelector } from '../../../hooks/useRecords';
 import { useSave } from '../../../hooks/useSave';
-import { useSession } from '../../../hooks/useSession';
+import { useRecordsState } from '../../../hooks/useRecords';
 import type { ScreenProps } from '../../../navigation/routes';
 import { TEMPLATES } from '../../../pages/creations/catalogue';
 import { selectSample } from '../../../store/creations';
@@ -27,8 +26,8 @@ type ChoiceProps = { id: string; name: string; description: string; from?: Creat
 
 function TemplateChoice({ id, name, description, from, width }: ChoiceProps): ReactNode {
   const go = useGo();
-  const { store } = useSession();
-  const sample = useMemo(() => selectSample(store.getState(), id, from), [store, id, from]);
+  const state = useRecordsState();
+  const sample = useMemo(() => selectSample(state, id, from), [state, id, from]);
   return (
     <Touchable onPress={() => go.replace('CreationEditor', { templateId: id, from })}>
       <Stack gap="s">
@@ -46,14 +45,14 @@ function TemplateChoice({ id, name, description, from, width }: ChoiceProps): Re
 
 export function NewCreationScreen({ route: { params } }: ScreenProps<'NewCreation'>): ReactNode {
   const save = useSave();
-  const { store } = useSession();
+  const state = useRecordsState();
   const { columns, width } = useThumbnailGrid(230);
   const [kind, setKind] = useState(params.kind ?? 'story');
   // Until she chooses, each kind starts from what it is usually made of.
   const [chosen, setChosen] = useState<{ from?: CreationSource } | undefined>(params.from && params);
-  const likely = useMemo(() => selectLikelySource(store.getState(), kind), [store, kind]);
+  const likely = useMemo(() => selectLikelySource(state, kind), [state, kind]);
   const from = chosen ? chosen.from : likely;
-  const own = useAppSelector((state) => selectAll(state, 'templates'));
+  const own = selectAll(state, 'templates');
 
   return (
     <Screen wide>

@@ -13,7 +13,7 @@ import {
 } from '../../../domain/creations/material';
 import { formatDay, formatPeriod, shiftDay, today } from '../../../domain/dates';
 import { countOf } from '../../../domain/text';
-import { useSession } from '../../../hooks/useSession';
+import { useRecordsState } from '../../../hooks/useRecords';
 import { selectSnapshotsBetween } from '../../../store/creationSources';
 import { SnapshotGrid } from '../SnapshotGrid';
 import type { SourceSheetProps } from './sourceSheet';
@@ -29,8 +29,8 @@ export function PeriodPhotosSheet({ source, onPick, onClose }: SourceSheetProps)
   );
   const { from, to } = period;
   const span = from === to ? 'day' : 'week';
-  const { store } = useSession();
-  const snapshots = selectSnapshotsBetween(store.getState(), from, to);
+  const state = useRecordsState();
+  const snapshots = selectSnapshotsBetween(state, from, to);
   const ids = period.ids ?? suggestedSnapshots(snapshots).map(({ photoId }) => photoId);
   const latest = snapshots.at(-1)?.date ?? from;
 
