@@ -1,6 +1,6 @@
-import type { TemplateId } from '../../mobile/src/pages/creations/catalogue';
 import { block, CHILDREN, photoBlock, type CreationDraft } from './fixtures';
 import { SAMPLE_STORIES } from './sampleStories';
+import type { TemplateId } from '../../mobile/src/pages/creations/catalogue';
 
 const childIds = CHILDREN.map((child) => child.id);
 
@@ -39,8 +39,8 @@ export const SAMPLES: Record<TemplateId, CreationDraft> = {
     title: 'How to plant a seed',
     themeId: 'wattle',
     blocks: [
-      block('steps', 'Dig a little hole\nTuck the seed in\nGive it a drink\nWatch it grow'),
-      photoBlock({ sandpit: '', leaves: '', pouring: '', garden: '' }),
+      block('steps', 'Dig it in\nGive it a drink\nCheck for snails\nWatch it grow'),
+      photoBlock({ digger: '', pouring: '', snail: '', garden: '' }),
     ],
   },
   'poster-agreements': {
@@ -59,10 +59,10 @@ export const SAMPLES: Record<TemplateId, CreationDraft> = {
       photoBlock({
         tower: 'So tall!',
         snail: 'A garden visitor',
-        painting: 'Rainbow hands',
-        cooking: 'Banana bites',
+        painting: 'Rainbows',
+        mudKitchen: 'Mud pies',
       }),
-      photoBlock({ sandpit: 'Digging the river', football: 'Goal!', books: 'One more story' }),
+      photoBlock({ digger: 'Digging the river', football: 'Goal!', story: 'One more story' }),
       block('text', 'Five days of mud, paint and big ideas.'),
     ],
   },
@@ -75,7 +75,7 @@ export const SAMPLES: Record<TemplateId, CreationDraft> = {
         'text',
         'Arjun found silver trails on the path, but no snails. We spent three weeks finding out why.',
       ),
-      photoBlock({ snail: 'Found one!', garden: 'Under the pots', books: 'Looking it up' }),
+      photoBlock({ snail: 'Found one!', garden: 'Following the trail', story: 'Looking it up' }),
       block('voice', 'They hide so they don’t get crispy.', 'arjun'),
       block(
         'learning',
@@ -127,17 +127,17 @@ export const LONG_STORY = {
     photoBlock({
       tower: 'So tall!',
       snail: 'A garden visitor',
-      painting: 'Rainbow hands',
-      cooking: 'Banana bites',
-      garden: 'First shoots',
+      painting: 'Rainbows',
+      mudKitchen: 'Mud pies',
+      garden: 'Our sunflowers',
     }),
     block('text', `${NARRATIVE}\n`.repeat(5).slice(0, 5000)),
     photoBlock({
-      sandpit: 'Digging the river',
+      digger: 'Digging the river',
       football: 'Goal!',
-      books: 'One more story',
+      story: 'One more story',
       pouring: 'Right to the top',
-      leaves: 'Our collection',
+      birds: 'A wren!',
     }),
   ],
 } satisfies CreationDraft;

@@ -6,7 +6,7 @@ export const SAMPLE_STORIES = {
     childIds: ['mia'],
     tagIds: ['eylf-4.1', 'eylf-4.2'],
     blocks: [
-      photoBlock({ tower: 'Taller than the table at last', blocks: 'Sorting the big blocks first' }),
+      photoBlock({ tower: 'Taller than the table at last', bridge: 'Then a bridge for Teddy, with Arjun' }),
       block(
         'text',
         'Mia set out to build a tower taller than the kitchen table. It fell twice. The third time she sat back, looked at it for a while, and swapped the small blocks at the bottom for the widest ones she could find. She tested each new level with one finger before letting go.',
@@ -34,7 +34,7 @@ export const SAMPLE_STORIES = {
         'text',
         'This morning you carried the little jug to the water table with both hands. You tipped it slowly, watched the water climb, and stopped just before the top. Then you looked up at me with the biggest smile and filled a cup for everyone.',
       ),
-      photoBlock({ pouring: 'Slowly, slowly', puddles: 'The spills were fun too' }),
+      photoBlock({ pouring: 'Slowly, slowly', mudKitchen: 'Tea for Mia, too' }),
       block(
         'learning',
         'You are learning to steady your hands and to judge when enough is enough. Best of all, you kept going after every spill.',
@@ -47,25 +47,25 @@ export const SAMPLE_STORIES = {
     themeId: 'wattle',
     childIds: ['arjun'],
     blocks: [
-      photoBlock({ snail: '' }),
+      photoBlock({ magnifier: '' }),
       block(
         'text',
-        'Arjun lay on his tummy for ten whole minutes, whispering so that the snail would feel safe enough to come out. It did.',
+        'Arjun sat perfectly still for ten whole minutes, whispering so that the snail would feel safe enough to come out. It did.',
       ),
     ],
   },
   'story-sequence': {
-    title: 'From seed to snack',
+    title: 'Who ate our sunflowers?',
     childIds: ['mia', 'arjun'],
     blocks: [
-      block('text', 'It began with a question at lunch: where do snow peas come from?'),
+      block('text', 'It began with a hole in a leaf, and two detectives.'),
       photoBlock({
-        garden: 'We tucked each seed into the soil.',
-        pouring: 'Every morning, one jug each.',
-        snail: 'Somebody else liked the leaves!',
-        cooking: 'Crunch! Our own snow peas.',
+        garden: 'A silver trail led into the garden bed.',
+        digger: 'Nobody was hiding in the sandpit.',
+        story: 'Our book said to try somewhere damp.',
+        snail: 'Found you!',
       }),
-      block('learning', 'Mia and Arjun cared for a living thing for nine weeks and noticed every change.'),
+      block('learning', 'Mia and Arjun followed clues, ruled out a guess and used a book to find out more.'),
     ],
   },
   'story-group': {
@@ -74,7 +74,7 @@ export const SAMPLE_STORIES = {
     childIds: ['mia', 'arjun', 'isla', 'noah'],
     tagIds: ['eylf-4.2', 'eylf-3.2'],
     blocks: [
-      photoBlock({ sandpit: '', pouring: '', puddles: '' }),
+      photoBlock({ pouring: '', digger: '', bridge: '' }),
       block(
         'text',
         'Last night’s rain left a puddle in the sandpit, and by morning tea it had become a river with a dam, a bridge and a ferry. Everyone found a job to do.',
@@ -107,7 +107,7 @@ export const SAMPLE_STORIES = {
     themeId: 'plain',
     tagIds: ['eylf-4.1', 'eylf-3.2'],
     blocks: [
-      photoBlock({ painting: '' }),
+      photoBlock({ painting: '', garden: '' }),
       block('text', 'Every leaf and twig makes a different mark, so there is no wrong way to paint.'),
       block('list', 'Fallen leaves and grasses\nWooden pegs\nWashable paint\nBig sheets of paper'),
       block(
@@ -118,15 +118,15 @@ export const SAMPLE_STORIES = {
     ],
   },
   'experience-did-and-learned': {
-    title: 'Puddle scientists',
+    title: 'Mud kitchen scientists',
     themeId: 'coast',
     childIds: ['mia', 'arjun', 'isla'],
     tagIds: ['eylf-4.2'],
     blocks: [
-      photoBlock({ puddles: '', pouring: '', leaves: '' }),
+      photoBlock({ mudKitchen: '', pouring: '', digger: '' }),
       block(
         'text',
-        'We pulled on our gumboots and drew a chalk line around the biggest puddle. After lunch we went back to check, and it had shrunk!',
+        'We mixed sloppy mud pies and left them in the sun. After lunch we went back to check, and they had gone hard!',
       ),
       block('voice', 'The sun drank it.', 'arjun'),
       block(
@@ -137,15 +137,15 @@ export const SAMPLE_STORIES = {
     ],
   },
   'experience-recipe': {
-    title: 'Banana oat bites',
+    title: 'Giant bubbles',
     themeId: 'wattle',
     blocks: [
-      block('text', 'No egg, no added sugar, and the children can do all the mashing.'),
-      photoBlock({ cooking: '' }),
-      block('list', '2 ripe bananas\n1 cup of rolled oats\n1 grated apple\nA pinch of cinnamon'),
+      block('text', 'Mia’s biggest one floated right over the fence. Can you beat it?'),
+      photoBlock({ bubbles: '' }),
+      block('list', '3 cups of water\n½ cup of dish soap\n1 spoon of sugar\nA pipe cleaner'),
       block(
         'steps',
-        'Mash the bananas with a fork.\nStir in everything else.\nRoll into balls and squash them on to a tray.\nA grown-up bakes them at 180 °C for 15 minutes.',
+        'Stir the sugar and soap slowly into the water.\nLet it rest while you have lunch.\nBend the pipe cleaner into a loop.\nGo outside with a grown-up. Dip, lift and blow.',
       ),
     ],
   },

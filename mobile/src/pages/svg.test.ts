@@ -1,8 +1,8 @@
-import { clearedCreation, CONTEXT } from '../../../test/pages/fixtures';
-import { RECIPIENTS } from '../../../test/pages/sampleCreations';
 import { layOutCreation } from './creations/layOutCreation';
 import { FONT_NAMES } from './page';
 import { pageSvg, printHtml } from './svg';
+import { clearedCreation, CONTEXT } from '../../../test/pages/fixtures';
+import { RECIPIENTS } from '../../../test/pages/sampleCreations';
 
 const assets = {
   fonts: Object.fromEntries(FONT_NAMES.map((name) => [name, `FILE${name}`])),

@@ -1,11 +1,11 @@
 import { memo, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { LineView, PhotoFrame, placement, ShapeLayer } from './pageLayers';
 import { useLatest } from '../../hooks/useLatest';
 import { layersOf, WHITE, type Page } from '../../pages/page';
 import { usePageFonts } from '../../services/pageFonts';
 import type { PhotoSize } from '../../services/photos';
-import { LineView, PhotoFrame, placement, ShapeLayer } from './pageLayers';
 
 type Props = {
   page: Page;

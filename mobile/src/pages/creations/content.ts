@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
+import { templateOf, type Template } from './catalogue';
 import type { Day } from '../../domain/dates';
 import type { Cleared, ShownChild } from '../../domain/privacy/cleared';
 import type { Block } from '../../domain/records/creation';
@@ -9,7 +10,6 @@ import type { Tag } from '../../domain/records/tag';
 import type { Picture } from '../flow/photo';
 import type { Letterhead } from '../page';
 import { paragraphsOf } from '../text/wrap';
-import { templateOf, type Template } from './catalogue';
 
 export type CreationContext = Letterhead & { tagOf: (tagId: string) => Tag | undefined };
 

@@ -1,3 +1,4 @@
+import type { Kit } from './kit';
 import { formatAge } from '../../domain/children';
 import { formatDay } from '../../domain/dates';
 import { joinWords } from '../../domain/text';
@@ -8,7 +9,6 @@ import { headline, paragraph, textIn, textWidth, type TextStyle } from '../flow/
 import { inset, WHITE, type Box, type Item } from '../page';
 import { centreOf, circle, rectangle, rule, shape, squareIn } from '../shapes';
 import type { Swatch } from '../themes/theme';
-import type { Kit } from './kit';
 
 /** A sheet's flows from top to bottom, spread out to fill the page. */
 export function spread(kit: Kit, flows: MaybeFlow[]): Flow {

@@ -5,14 +5,14 @@ import { column } from '../flow/stacks';
 import { headline, lineHeight, paragraph, type TextStyle } from '../flow/text';
 import { inset, type Page } from '../page';
 import { rectangle } from '../shapes';
-import { paragraphsOf, wrap } from '../text/wrap';
-import { stamp } from '../themes/art';
-import type { Theme } from '../themes/theme';
-import { THEMES } from '../themes/themes';
 import { contentOf, quoted, type Content, type CreationContext } from './content';
 import { credit } from './frames';
 import { centred, kitFor, type Kit } from './kit';
 import { photos, wreathed } from './pictures';
+import { paragraphsOf, wrap } from '../text/wrap';
+import { stamp } from '../themes/art';
+import type { Theme } from '../themes/theme';
+import { THEMES } from '../themes/themes';
 import { sheetsFor } from './templates/layouts';
 
 /** Four by five, the tallest shape that feeds show whole. On a phone it appears at about 0.7 of this size. */

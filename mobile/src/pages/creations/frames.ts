@@ -73,7 +73,7 @@ export function contentBox(name: FrameName, paper: Size): Box {
 
 /** White paper with the panel cut out of it, which trims the art that runs off the panel's edge. */
 function mat(paper: Size, panel: Box, radius: number): Shape {
-  const outside = `M${-panel.x} ${-panel.y}v${paper.height}h${paper.width}v${-paper.height}Z`;
+  const outside = `M-50 -50V${paper.height}H${paper.width}V-50Z`;
   return shape(outside + roundedPath(panel, radius), { fill: WHITE }, panel.x, panel.y);
 }
 

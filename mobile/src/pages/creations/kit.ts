@@ -1,10 +1,10 @@
 import mapValues from 'lodash/mapValues';
 
+import type { Content } from './content';
+import type { FrameName } from './frames';
 import type { Flow } from '../flow/flow';
 import { MIN_BODY_SIZE, type TextStyle } from '../flow/text';
 import type { Ornaments, Swatch, Theme } from '../themes/theme';
-import type { Content } from './content';
-import type { FrameName } from './frames';
 
 type Styles = Record<'title' | 'heading' | 'label' | 'body' | 'caption' | 'hand', TextStyle>;
 

@@ -1,5 +1,8 @@
 import uniq from 'lodash/uniq';
 
+import { contentOf, withHints, type Content, type CreationContext } from './content';
+import { contentBox, followingFrame, framed } from './frames';
+import { kitFor, type Sheet } from './kit';
 import type { Cleared } from '../../domain/privacy/cleared';
 import type { Creation } from '../../domain/records/creation';
 import { paginate, type Piece } from '../flow/flow';
@@ -7,9 +10,6 @@ import { isTooSmall } from '../flow/photo';
 import { A4, layersOf, type Page } from '../page';
 import type { Theme } from '../themes/theme';
 import { THEMES } from '../themes/themes';
-import { contentOf, withHints, type Content, type CreationContext } from './content';
-import { contentBox, followingFrame, framed } from './frames';
-import { kitFor, type Sheet } from './kit';
 import { sheetsFor } from './templates/layouts';
 
 /** Coarse enough that the preview holds still while she types. */

@@ -1,8 +1,10 @@
 import sumBy from 'lodash/sumBy';
 
+import type { Person, Shot } from './content';
+import type { Kit } from './kit';
 import { decorated, tappable, together } from '../flow/boxes';
 import { drawing, type Flow } from '../flow/flow';
-import { frameAspect, gallery, MAX_CROP } from '../flow/gallery';
+import { frameAspect, gallery, SIDE_CROP, TOP_CROP } from '../flow/gallery';
 import { photoIn, type Picture } from '../flow/photo';
 import { column, grid, narrowed, row } from '../flow/stacks';
 import { headline, paragraph, textIn } from '../flow/text';
@@ -11,8 +13,6 @@ import { centreOf, circle, rectangle, roundedPath, shape, squareIn, tilted } fro
 import { graphemesOf } from '../text/measure';
 import { stamp, type Art } from '../themes/art';
 import { swatchAt } from '../themes/theme';
-import type { Person, Shot } from './content';
-import type { Kit } from './kit';
 
 export const ROUND = 1000;
 
@@ -50,19 +50,12 @@ export function captioned(kit: Kit, shot: Shot | undefined, picture: Flow): Flow
   return tappable(shot.part, 'photos', together(column([picture, caption], 5)));
 }
 
-/** One photo, as wide as it can be at that height without losing much of itself. */
-export function soloPhoto(
-  kit: Kit,
-  picture: Picture | undefined,
-  tallest: number,
-  overlay?: (box: Box) => Item[],
-): Flow {
-  const aspect = picture ? frameAspect(picture) : 1;
+/** A frame of about the given shape, as large as the width and `tallest` allow. */
+export function shapedFrame(aspect: number, tallest: number, draw: (box: Box) => Item[]): Flow {
   return (width) => {
     const height = Math.min(tallest, width / aspect);
-    const used = Math.min(width, height * aspect * 1.4);
-    const draw = (box: Box): Item[] => [...pictureIn(kit, box, picture), ...(overlay?.(box) ?? [])];
-    return narrowed(drawing(height, draw, (MAX_CROP * used) / aspect - height), used)(width);
+    const used = Math.min(width, height * aspect * TOP_CROP);
+    return narrowed(drawing(height, draw, (SIDE_CROP * used) / aspect - height), used)(width);
   };
 }
 
@@ -146,7 +139,10 @@ export function snapshot(kit: Kit, shot: Shot, index: number, height: number): F
     align: 'center',
     balanced: true,
   });
-  const print = column([drawing(height, (box) => pictureIn(kit, box, shot, 1), height * 0.15), caption], 4);
+  const print = column(
+    [drawing(height, (box) => pictureIn(kit, box, shot, 1), height * (SIDE_CROP - 1)), caption],
+    4,
+  );
   const taped = decorated(print, [11, 8, shot.caption ? 8 : 16], (room, content) => {
     const box = inset(room, 0, 3);
     const tape = { x: box.x + box.width / 2 - 22, y: box.y - 5, width: 44, height: 15 };
@@ -176,11 +172,11 @@ export function snapshotRow(kit: Kit, entries: (Shot | Flow)[], tallest: number,
   return (width) => {
     const shares = sumBy(entries, shareOf);
     const borders = entries.length * 30 - 14;
-    const height = Math.min(tallest, (1.1 * (width - borders)) / shares);
+    const height = Math.min(tallest, (width - borders) / shares);
     const cells = entries.map((entry, index) => ({
       flow: typeof entry === 'function' ? entry : snapshot(kit, entry, firstIndex + index, height),
       share: shareOf(entry) + 16 / height,
     }));
-    return narrowed(row(cells, 14), shares * height * 1.2 + borders)(width);
+    return narrowed(row(cells, 14), shares * height * TOP_CROP + borders)(width);
   };
 }

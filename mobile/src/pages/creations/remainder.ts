@@ -1,9 +1,9 @@
-import type { Flow } from '../flow/flow';
 import type { Section } from './content';
 import { cornerTitle, spread } from './elements';
 import type { Kit, Sheet } from './kit';
 import { flourish } from './pictures';
 import { sectionFlows } from './sections';
+import type { Flow } from '../flow/flow';
 
 /** Whatever has no place on a chart or on cut-outs follows them on a page of its own. */
 export function withRemainder(sheets: Sheet[], rest: Section[]): Sheet[] {

@@ -1,6 +1,10 @@
 import inRange from 'lodash/inRange';
 import truncate from 'lodash/truncate';
 
+import { itemsOf, quoted, type Role, type Section } from './content';
+import { badge } from './elements';
+import type { Kit } from './kit';
+import { photos, portrait } from './pictures';
 import { tagText } from '../../domain/tags';
 import { backed, card, headed, leading, padded, tappable, together } from '../flow/boxes';
 import { drawing, type Flow } from '../flow/flow';
@@ -11,10 +15,6 @@ import { WHITE, type Box, type Item } from '../page';
 import { centreOf, circle, rule, shape } from '../shapes';
 import { isRightToLeft } from '../text/wrap';
 import { swatchAt, type Swatch } from '../themes/theme';
-import { itemsOf, quoted, type Role, type Section } from './content';
-import { badge } from './elements';
-import type { Kit } from './kit';
-import { photos, portrait } from './pictures';
 
 /** How a template wants its sections to differ from the usual. */
 export type Look = {

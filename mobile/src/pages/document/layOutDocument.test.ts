@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
+import { layOutDocument, type DocumentPart } from './layOutDocument';
 import { anyPhotoId, sizeFromId, typedName, typedText } from '../../../../test/pages/arbitraries';
 import { CONTEXT } from '../../../../test/pages/fixtures';
 import { faultsOf, lostFrom, textOf } from '../../../../test/pages/inspect';
-import { layOutDocument, type DocumentPart } from './layOutDocument';
 
 const layOut = (...parts: DocumentPart[]) =>
   layOutDocument({ title: 'Report', parts }, CONTEXT).map((page) => textOf([page]));

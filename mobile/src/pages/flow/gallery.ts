@@ -23,8 +23,10 @@ type Arrangement = { height: number; areas: number[]; build: (unit: number, give
 
 const GAP = 8;
 const CAPTION_GAP = 4;
-/** How far a frame's height may differ from its photo's, which is how much gets cropped. */
-export const MAX_CROP = 1.25;
+/** How much taller than its photo a frame may be. More would cut off children who stand at the sides. */
+export const SIDE_CROP = 1.14;
+/** How much wider. There is usually more sky and floor to spare. */
+export const TOP_CROP = 1.25;
 /** Fits a landscape page. */
 const MAX_HEIGHT = 400;
 
@@ -116,11 +118,11 @@ function arranged(pictures: Picture[], style: GalleryStyle): Flow {
       return misfit + 0.35 * unevenness;
     });
     if (!best) return NOTHING;
-    const used = Math.min(width, (style.height * MAX_CROP) / best.height);
-    const squeeze = Math.min(MAX_CROP, style.height / (best.height * used));
+    const used = Math.min(width, (style.height * TOP_CROP) / best.height);
+    const squeeze = Math.min(SIDE_CROP, style.height / (best.height * used));
     // A gallery just short of the margins looks like a mistake, so it is cropped a little more to reach them.
     const flush = used > width * 0.85 ? width : used;
-    return narrowed(best.build(used * squeeze, MAX_CROP / squeeze - 1), flush)(width);
+    return narrowed(best.build(used * squeeze, SIDE_CROP / squeeze - 1), flush)(width);
   };
 }
 

@@ -1,10 +1,10 @@
 import { ALIGNMENT, type Box, type FontName, type Item, type Paint, type TextLine } from '../page';
 import { rule } from '../shapes';
-import { measure } from '../text/measure';
-import { isRightToLeft, paragraphsOf, widestWord, wrap, type Run } from '../text/wrap';
 import { card, middle, together } from './boxes';
 import { drawIn, type Flow, type Piece } from './flow';
 import { stack, wrapped } from './stacks';
+import { measure } from '../text/measure';
+import { isRightToLeft, paragraphsOf, widestWord, wrap, type Run } from '../text/wrap';
 
 export type TextStyle = {
   font: FontName;

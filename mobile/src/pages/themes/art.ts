@@ -1,7 +1,8 @@
+import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
 
-import type { Paint, Shape } from '../page';
+import type { Box, Paint, Shape } from '../page';
 import { turned } from '../shapes';
 
 /** Paths here use only M, L, Q, C and Z, so every pair of numbers in one is a point that can be moved. */
@@ -17,14 +18,31 @@ export function stroked(path: string, stroke: string, strokeWidth: number): Art 
   return [{ path, stroke, strokeWidth }];
 }
 
+function withPoints(path: string, move: (x: number, y: number) => number[]): string {
+  return path.replace(/(-?\d[\d.e-]*) (-?\d[\d.e-]*)/g, (_pair, x: string, y: string) =>
+    move(Number(x), Number(y))
+      .map((value) => Math.round(value * 10) / 10)
+      .join(' '),
+  );
+}
+
+/** Squashes whatever lies outside the box on to its edge. */
+export function confined(art: Art, box: Box): Art {
+  const move = (x: number, y: number): number[] => [
+    clamp(x, box.x, box.x + box.width),
+    clamp(y, box.y, box.y + box.height),
+  ];
+  return art.map((part) => ({ ...part, path: withPoints(part.path, move) }));
+}
+
 /** Mirrors left to right, scales, turns clockwise and then moves. */
 export function placed(art: Art, { x = 0, y = 0, turn = 0, scale = 1, mirror }: Spot): Art {
   return art.map((part) => ({
     ...part,
     strokeWidth: part.strokeWidth && Math.max(0.5, Math.round(part.strokeWidth * scale * 4) / 4),
-    path: part.path.replace(/(-?\d[\d.e-]*) (-?\d[\d.e-]*)/g, (_pair, across: string, down: string) => {
-      const [dx, dy] = turned(Number(across) * (mirror ? -scale : scale), Number(down) * scale, turn);
-      return `${(x + dx).toFixed(1)} ${(y + dy).toFixed(1)}`;
+    path: withPoints(part.path, (across, down) => {
+      const [dx, dy] = turned(across * (mirror ? -scale : scale), down * scale, turn);
+      return [x + dx, y + dy];
     }),
   }));
 }

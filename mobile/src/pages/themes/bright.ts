@@ -1,8 +1,5 @@
-import memoize from 'lodash/memoize';
-import once from 'lodash/once';
-
 import { filled, mirrored, oval, placed, repeated, ring, star, stroked, wobble, type Art } from './art';
-import { swatchAt, type Ornaments, type Theme } from './theme';
+import { onDemand, swatchAt, type Ornaments, type Theme } from './theme';
 
 const swatches: Theme['swatches'] = [
   { soft: '#ECE6FF', bright: '#9A80F7', deep: '#5536D0' },
@@ -80,7 +77,7 @@ function ornaments(): Ornaments {
         [-40, 116],
       ]),
     ],
-    garland: memoize((width) => {
+    garland: (width) => {
       const swags = Math.round(width / 260);
       const span = width / swags;
       return [
@@ -92,8 +89,8 @@ function ornaments(): Ornaments {
           confetto(index + 2, span * Math.floor(index / 2) + (index % 2 ? 18 : -16), 58 + 5 * wobble(index)),
         ),
       ];
-    }),
-    ground: memoize((width) => [
+    },
+    ground: (width) => [
       ...repeated(24, (index) =>
         filled(oval(((index + 0.5) * width) / 24, 2, width / 48, 10), colour(index)),
       ),
@@ -108,7 +105,7 @@ function ornaments(): Ornaments {
         ]),
         width,
       ),
-    ]),
+    ],
     sprig: [
       ...mirrored([...confetto(3, 30, 0), ...confetto(5, 48, -3), ...confetto(4, 61, 2)]),
       ...softStar(14, colour(2)),
@@ -134,5 +131,5 @@ export const bright: Theme = {
   swatches,
   fonts: { display: 'Grandstander_700Bold', body: 'Nunito_400Regular', strong: 'Nunito_700Bold' },
   radius: 14,
-  ornaments: once(ornaments),
+  ornaments: onDemand(ornaments),
 };

@@ -1,5 +1,3 @@
-import memoize from 'lodash/memoize';
-import once from 'lodash/once';
 import range from 'lodash/range';
 
 import {
@@ -15,7 +13,7 @@ import {
   wobble,
   type Art,
 } from './art';
-import type { Ornaments, Theme } from './theme';
+import { onDemand, type Ornaments, type Theme } from './theme';
 
 const SAND = '#F6E9CD';
 const SHALLOWS = '#D3EEF0';
@@ -106,7 +104,7 @@ function ornaments(): Ornaments {
       ...placed(scallop(), { x: -50, y: 76, turn: 24, scale: 0.85 }),
       ...placed(WHELK, { x: -16, y: 100, turn: -50, scale: 0.62 }),
     ],
-    garland: memoize((width) => [
+    garland: (width) => [
       ...shore(width),
       ...[starfish(), scallop(), WHELK, starfish(), scallop(), WHELK, starfish()].flatMap((find, index) =>
         placed(find, {
@@ -116,8 +114,8 @@ function ornaments(): Ornaments {
           scale: 0.68,
         }),
       ),
-    ]),
-    ground: memoize((width) => [
+    ],
+    ground: (width) => [
       ...swell(width, 46, 22, '#E4F4F5'),
       ...mirrored(
         [
@@ -127,7 +125,7 @@ function ornaments(): Ornaments {
         width,
       ),
       ...swell(width, 12, 0, SEA),
-    ]),
+    ],
     sprig: [
       ...mirrored(stroked('M24 1Q29 -5 34 1Q39 7 44 1Q49 -5 54 1Q59 7 64 1', DEEP, 1.75)),
       ...placed(scallop(), { scale: 0.72 }),
@@ -157,5 +155,5 @@ export const coast: Theme = {
   ],
   fonts: { display: 'Quicksand_700Bold', body: 'Nunito_400Regular', strong: 'Quicksand_700Bold' },
   radius: 16,
-  ornaments: once(ornaments),
+  ornaments: onDemand(ornaments),
 };

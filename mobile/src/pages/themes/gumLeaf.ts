@@ -1,5 +1,3 @@
-import memoize from 'lodash/memoize';
-import once from 'lodash/once';
 
 import {
   filled,
@@ -15,7 +13,7 @@ import {
   wobble,
   type Art,
 } from './art';
-import type { Ornaments, Theme } from './theme';
+import { onDemand, type Ornaments, type Theme } from './theme';
 import { WREN } from './wren';
 
 const GREENS = ['#A9C0AE', '#7C9F8A', '#557C69', '#9DB088'] as const;
@@ -92,7 +90,7 @@ function ornaments(): Ornaments {
       ...placed(blossom(), { x: -22, y: 30, turn: 195, scale: 0.95 }),
       ...placed(blossom(), { x: -18, y: 18, turn: 262, scale: 0.8 }),
     ],
-    garland: memoize((width) => [
+    garland: ((width) => [
       ...mirrored(
         [
           ...placed(branch(width * 0.27, -22, Math.round(width / 58), 0.52, 2), { x: -10, y: 6, turn: 13 }),
@@ -110,7 +108,7 @@ function ornaments(): Ornaments {
       ),
       ...placed(blossom(), { x: width / 2, y: 18, turn: 180 }),
     ]),
-    ground: memoize((width) =>
+    ground: ((width) =>
       mirrored(
         [
           ...placed(branch(56, 10, 5, 0.46, 2), { x: -6, y: -2, turn: -22 }),
@@ -149,5 +147,5 @@ export const gumLeaf: Theme = {
   ],
   fonts: { display: 'Fraunces_600SemiBold', body: 'Nunito_400Regular', strong: 'Nunito_700Bold' },
   radius: 10,
-  ornaments: once(ornaments),
+  ornaments: onDemand(ornaments),
 };

@@ -1,9 +1,6 @@
-import memoize from 'lodash/memoize';
-import once from 'lodash/once';
-
 import { WHITE, type Item } from '../page';
 import { filled, mirrored, oval, placed, repeated, ring, stem, stroked, type Art } from './art';
-import type { Ornaments, Theme } from './theme';
+import { onDemand, type Ornaments, type Theme } from './theme';
 
 const INK = '#222222';
 const PENCIL = '#777777';
@@ -37,7 +34,7 @@ function ornaments(): Ornaments {
       ...placed(flower(), { x: -32, y: 32, scale: 1.1 }),
       ...placed(flower(), { x: -70, y: 66, scale: 0.65 }),
     ],
-    garland: memoize((width) => [
+    garland: (width) => [
       ...mirrored(
         [
           ...placed(vine(width * 0.3, 6), { x: width / 2 + 54, y: 36 }),
@@ -46,8 +43,8 @@ function ornaments(): Ornaments {
         width,
       ),
       ...placed(flower(), { x: width / 2, y: 37 }),
-    ]),
-    ground: memoize((width) => mirrored(placed(vine(54, 8), { y: -4, turn: -28 }), width)),
+    ],
+    ground: (width) => mirrored(placed(vine(54, 8), { y: -4, turn: -28 }), width),
     sprig: [...mirrored(placed(vine(52, 0), { x: 12, scale: 0.7 })), ...placed(flower(), { scale: 0.65 })],
     wreath: [...ring(8, 101, () => vine(56, 17)), ...ring(4, 101, () => placed(flower(), { scale: 0.8 }))],
     emblem: [
@@ -80,5 +77,5 @@ export const inkSaver: Theme = {
   fonts: { display: 'Lora_400Regular', body: 'Nunito_400Regular', strong: 'Lora_400Regular' },
   radius: 8,
   finish: outline,
-  ornaments: once(ornaments),
+  ornaments: onDemand(ornaments),
 };

@@ -1,8 +1,5 @@
-import memoize from 'lodash/memoize';
-import once from 'lodash/once';
-
 import { filled, mirrored, oval, placed, repeated, ring, stroked, type Art } from './art';
-import type { Ornaments, Theme } from './theme';
+import { onDemand, type Ornaments, type Theme } from './theme';
 
 const NAVY = '#26385C';
 const CLAY = '#D6B98F';
@@ -36,14 +33,14 @@ function ornaments(): Ornaments {
       ...tile(14, -2, 1),
       ...tile(21, -1, 2),
     ],
-    garland: memoize((width) => {
+    garland: (width) => {
       const count = Math.round(width / 44);
       return placed(
         repeated(count, (index) => tile(index, index, 0)),
         { scale: width / count / TILE },
       );
-    }),
-    ground: memoize((width) => filled(`M0 0L0 -4L${width} -4L${width} 0Z`, NAVY)),
+    },
+    ground: (width) => filled(`M0 0L0 -4L${width} -4L${width} 0Z`, NAVY),
     sprig: [
       ...mirrored([...stroked('M26 0L64 0', NAVY, 0.75), ...filled(oval(14, 0, 2.5), CLAY)]),
       ...filled(oval(0, 0, 4.5), NAVY),
@@ -70,5 +67,5 @@ export const plain: Theme = {
   swatches: [slate, stone, { ...slate, bright: '#CBD4E4' }, { ...stone, bright: '#E8D8BE' }],
   fonts: { display: 'Inter_700Bold', body: 'Inter_400Regular', strong: 'Inter_700Bold' },
   radius: 2,
-  ornaments: once(ornaments),
+  ornaments: onDemand(ornaments),
 };

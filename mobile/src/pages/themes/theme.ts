@@ -1,5 +1,8 @@
-import type { FontName, Item } from '../page';
-import type { Art } from './art';
+import memoize from 'lodash/memoize';
+import once from 'lodash/once';
+
+import { inset, type Box, type FontName, type Item } from '../page';
+import { confined, type Art } from './art';
 
 /** One hue: `soft` lies behind text, `bright` is for ornament only, and `deep` is for text or lies behind white. */
 export type Swatch = { soft: string; bright: string; deep: string };
@@ -30,11 +33,27 @@ export type Theme = {
   radius: number;
   /** A last pass over everything drawn in this theme. */
   finish?: (items: Item[]) => Item[];
-  /** Drawn on first use, so that unused themes cost nothing. */
   ornaments: () => Ornaments;
 };
 
 /** The swatches in turn, for things that come in a series. */
 export function swatchAt({ swatches }: Pick<Theme, 'swatches'>, index: number): Swatch {
   return swatches[index % swatches.length] ?? swatches[0];
+}
+
+/** How far art may run off the panel. Any that reached the paper's edge would print a hairline there. */
+const BLEED = 26;
+
+/** Ornaments that are drawn once, on first use, so that unused themes cost nothing. */
+export function onDemand(draw: () => Ornaments): () => Ornaments {
+  return once(() => {
+    const { corner, garland, ground, ...rest } = draw();
+    const band = (width: number, y: number): Box => inset({ y, width, height: 100 }, -BLEED);
+    return {
+      ...rest,
+      corner: confined(corner, inset({ x: -200, width: 200, height: 200 }, -BLEED)),
+      garland: memoize((width) => confined(garland(width), band(width, 0))),
+      ground: memoize((width) => confined(ground(width), band(width, -100))),
+    };
+  });
 }

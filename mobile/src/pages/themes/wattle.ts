@@ -1,12 +1,11 @@
-import memoize from 'lodash/memoize';
-import once from 'lodash/once';
+import range from 'lodash/range';
 
 import {
   filled,
   merged,
   mirrored,
-  oval,
   placed,
+  polar,
   repeated,
   ring,
   stem,
@@ -14,16 +13,18 @@ import {
   wobble,
   type Art,
 } from './art';
-import type { Ornaments, Theme } from './theme';
+import { onDemand, type Ornaments, type Theme } from './theme';
 import { WREN } from './wren';
 
 const GOLDS = ['#E9A90F', '#F7C524', '#FCDC5C'] as const;
 const TWIG = '#7C7A3A';
 
-/** A ball of blossom. The dotted outline is its fuzz. */
+const FUZZY_BALL = `M${polar(10, 0)}${range(10)
+  .map((tuft) => `Q${polar(13.5, tuft * 36 + 18)} ${polar(10, tuft * 36 + 36)}`)
+  .join('')}Z`;
+
 function puff(index: number, x: number, radius: number): Art {
-  const gold = GOLDS[index % 3] ?? GOLDS[0];
-  return [{ path: oval(x, 0, radius), fill: gold, stroke: gold, strokeWidth: 1.5, dash: '0.1 2.1' }];
+  return placed(filled(FUZZY_BALL, GOLDS[index % 3] ?? GOLDS[0]), { x, scale: radius / 10 });
 }
 
 /** A stalk of blossoms that grow smaller towards its tip. */
@@ -74,17 +75,17 @@ function ornaments(): Ornaments {
       ...placed(bough(112), { x: -6, y: -8, turn: 94 }),
       ...placed(spray(118, 10), { x: 2, y: -2, turn: -36, mirror: true }),
     ],
-    garland: memoize((width) => {
+    garland: (width) => {
       const count = Math.round(width / 170);
       const boughs = repeated(count, (index) =>
         placed(bough(112 - 6 * index), { x: (index * (width / 2 - 96)) / (count - 1) - 8, y: -2, turn: 12 }),
       );
       return mirrored([...placed(bough(84), { x: -2, y: -4, turn: 58 }), ...boughs], width);
-    }),
-    ground: memoize((width) => [
+    },
+    ground: (width) => [
       ...filled(`M0 0L0 -7L${width} -7L${width} 0Z`, '#F9D95B'),
       ...mirrored(placed(bough(110), { x: -6, y: -4, turn: -13, scale: 0.85 }), width),
-    ]),
+    ],
     sprig: [...mirrored(posy), ...puff(1, 0, 6)],
     wreath: [
       ...ring(10, 96, (index) => placed(frond(62, 12, index % 2 ? '#A7B77A' : '#71873F'), { turn: -9 })),
@@ -108,5 +109,5 @@ export const wattle: Theme = {
   ],
   fonts: { display: 'Calistoga_400Regular', body: 'Lora_400Regular', strong: 'Nunito_700Bold' },
   radius: 6,
-  ornaments: once(ornaments),
+  ornaments: onDemand(ornaments),
 };

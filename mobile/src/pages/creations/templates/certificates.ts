@@ -1,4 +1,4 @@
-import { backed, middle, padded, tappable, together } from '../../flow/boxes';
+import { backed, card, middle, padded, tappable, together } from '../../flow/boxes';
 import { drawing, space, type Flow } from '../../flow/flow';
 import type { Picture } from '../../flow/photo';
 import { column, narrowed, row } from '../../flow/stacks';
@@ -72,15 +72,11 @@ function batch(frame: FrameName, design: (kit: Kit, award: Award) => Flow): Layo
 
 function achievement(kit: Kit, { picture, name, citation, theirs }: Award): Flow {
   const medal = drawing(kit.grow(64, 104), (box) => artIn(box, rosette(kit.theme), 60));
-  const size = kit.grow(70, 128);
+  const size = kit.grow(64, 124);
+  const cameo = drawing(size, (box) => pictureIn(kit, box, picture, ROUND));
   return spread(kit, [
     picture
-      ? theirs(
-          narrowed(
-            drawing(size, (box) => pictureIn(kit, box, picture, ROUND)),
-            size,
-          ),
-        )
+      ? theirs(narrowed(card(cameo, 5, { stroke: kit.main.bright, strokeWidth: 2 }, ROUND), size + 10))
       : sprig(kit, 50),
     padded(title(kit, kit.grow(28, 40), 1.3), [0, 14]),
     column([eyebrow(kit, 'Proudly presented to'), name(kit.grow(40, 68))], 2),
@@ -101,7 +97,7 @@ function endOfYear(kit: Kit, { picture, name, citation, theirs }: Award): Flow {
 }
 
 function offToSchool(kit: Kit, { picture, name, citation, theirs }: Award): Flow {
-  const doorway = theirs(drawing(260, (box) => pictureIn(kit, box, picture, ROUND, kit.theme.radius), 130));
+  const doorway = theirs(drawing(260, (box) => pictureIn(kit, box, picture, ROUND, kit.theme.radius), 90));
   const words = spread(kit, [
     column([title(kit, kit.grow(30, 48), 1.6), sprig(kit, kit.grow(24, 38))], 2),
     column([eyebrow(kit, 'Congratulations to'), name(kit.grow(38, 62))], 2),
@@ -110,7 +106,7 @@ function offToSchool(kit: Kit, { picture, name, citation, theirs }: Award): Flow
   ]);
   return column(
     [
-      row([{ flow: doorway, width: 250 }, words], 30),
+      row([{ flow: middle(doorway), width: 276 }, words], 30),
       drawing(kit.grow(48, 64), (box) => pencils(box, kit.theme)),
     ],
     14,

@@ -23,7 +23,7 @@ import {
   portrait,
   ROUND,
   snapshotRow,
-  soloPhoto,
+  shapedFrame,
   sprig,
 } from '../pictures';
 import { airmail, postage } from '../props';
@@ -79,15 +79,13 @@ function moment(plain: Kit): Flow {
   const kit = centred(plain);
   const [shot, rest] = takeShot(kit.sections);
   const aspect = shot ? frameAspect(shot) : 0.9;
-  const height = kit.grow(220, Math.min(500, 500 / aspect));
-  const hero = drawing(
-    height,
-    (box) => pictureIn(kit, box, shot, aspect > 1 ? kit.theme.radius : ROUND, kit.theme.radius),
-    50,
+  const { radius } = kit.theme;
+  const hero = shapedFrame(aspect, kit.grow(220, 500), (box) =>
+    pictureIn(kit, box, shot, aspect < 1 ? ROUND : radius, radius),
   );
   const isBrief = rest.every((section) => section.text.length < 420);
   return spread(kit, [
-    narrowed(captioned(kit, shot, hero), height * aspect * 1.25),
+    captioned(kit, shot, hero),
     leading(column([sprig(kit, kit.grow(30, 44)), title(kit), byline(kit)], 5)),
     ...sectionFlows(
       isBrief ? kit : plain,
@@ -109,7 +107,9 @@ function path(kit: Kit, shots: Shot[], firstIndex: number): Flow {
     const style = { ...kit.text.hand, size: kit.size * 1.5, colour: swatch.deep, balanced: true };
     const words = paragraph(shot.caption ?? '', { ...style, align: index % 2 ? 'right' : 'left' });
     const cells = [
-      soloPhoto(kit, shot, height / Math.min(1, frameAspect(shot)) ** 1.3),
+      shapedFrame(frameAspect(shot), frameAspect(shot) < 1 ? height * 1.45 : height, (box) =>
+        pictureIn(kit, box, shot),
+      ),
       { flow: middle(drawing(30, (box) => badge(kit, box, index + 1, swatch))), width: 30 },
       padded(middle(words), [overlap + 4, 0]),
     ];
@@ -178,27 +178,19 @@ function inMyWords(kit: Kit): Flow {
     14,
   );
   const look = {
-    titles: { next: 'What I want to try next' },
+    titles: { next: 'My next challenge' },
     draw: {
       voice: (section: Section) => speech(kit, section, swatchAt(kit.theme, others.indexOf(section) + 1)),
     },
   };
+  const picture = pictures
+    ? sectionColumn(kit, [pictures], { photoHeight: kit.grow(200, 370) })
+    : shapedFrame(1, kit.grow(110, 330), (box) => pictureIn(kit, box));
+  const isWide = pictures?.shots.every((shot) => frameAspect(shot) > 1);
   const talk = column(sectionFlows(kit, interview, look), kit.size * 0.8, { loose: 14, middle: true });
   return spread(kit, [
     leading(card(masthead, [18, 22], { fill: kit.main.deep }, kit.theme.radius)),
-    beside(
-      [
-        {
-          flow: middle(
-            pictures
-              ? sectionColumn(kit, [pictures], { photoHeight: kit.grow(200, 370) })
-              : soloPhoto(kit, undefined, kit.grow(110, 330)),
-          ),
-        },
-        { flow: talk },
-      ],
-      16,
-    ),
+    beside([{ flow: middle(picture), share: isWide ? 1.6 : 1 }, { flow: talk }], 16),
     ...sectionFlows(kit, rest, look),
     tagLine(kit),
   ]);
@@ -210,5 +202,5 @@ export const STORIES = {
   'story-moment': { frame: 'quiet', largestText: 17, compose: moment },
   'story-sequence': { frame: 'corner', largestText: 18, compose: sequence },
   'story-group': { frame: 'garland', largestText: 16, compose: group },
-  'story-in-my-words': { frame: 'quiet', largestText: 17, compose: inMyWords },
+  'story-in-my-words': { frame: 'quiet', largestText: 16, compose: inMyWords },
 } satisfies Record<string, Sheet>;
