@@ -4,17 +4,16 @@ import type { EditorControls } from './useEditor';
 import { useLatest } from './useLatest';
 import { useAppSelector } from './useRecords';
 import { useServices, useSession } from './useSession';
+import type { PhotoMarks } from '../domain/records/photo';
 import { countOf } from '../domain/text';
 import type { PhotoSource } from '../services/photos';
 import { photoErrandSet } from '../store/device';
 import { importPhotos } from '../store/importPhotos';
 
-export type PhotoImportOptions = {
+export type PhotoImportOptions = PhotoMarks & {
   editor: Pick<EditorControls, 'draftKey' | 'stepOut'>;
   /** Tells apart two places for photos in one form. */
   place?: string;
-  /** Who new photos start marked with; null leaves them unmarked. */
-  childIds: string[] | null;
   /** How many more photos fit. */
   room: number;
   onAdd: (photoIds: string[]) => void;
@@ -28,7 +27,7 @@ const DENIED: Trouble = {
   denied: true,
 };
 
-export function usePhotoImport({ editor, place = '', childIds, room, onAdd }: PhotoImportOptions): {
+export function usePhotoImport({ editor, place = '', room, onAdd, ...marks }: PhotoImportOptions): {
   pick: (source: PhotoSource) => Promise<void>;
   busy: boolean;
   trouble?: Trouble;
@@ -50,13 +49,13 @@ export function usePhotoImport({ editor, place = '', childIds, room, onAdd }: Ph
   }, [recoveredIds, store, add]);
 
   async function fetchFrom(source: PhotoSource): Promise<Trouble | undefined> {
-    store.dispatch(photoErrandSet({ target, childIds }));
+    store.dispatch(photoErrandSet({ target, marks }));
     await flush();
     const uris = await photoPicker.pick(source, room);
     if (uris === 'denied') return DENIED;
 
     setBusy(true);
-    const photoIds = await store.dispatch(importPhotos(uris, childIds, { encodePhoto, photoFiles }));
+    const photoIds = await store.dispatch(importPhotos(uris, marks, { encodePhoto, photoFiles }));
     if (photoIds.length > 0) add.current(photoIds);
     const lost = uris.length - photoIds.length;
     if (lost === 0) return undefined;

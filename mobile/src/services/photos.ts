@@ -11,8 +11,8 @@ export type PhotoPicker = {
 
 export type EncodedPhoto = { width: number; height: number; uris: Record<PhotoSize, string> };
 
-/** Makes upright JPEGs with no metadata, as temporary files. */
-export type PhotoEncoder = (uri: string) => Promise<EncodedPhoto>;
+/** Makes upright JPEGs, or small PNGs, with no metadata, as temporary files. */
+export type PhotoEncoder = (uri: string, png?: boolean) => Promise<EncodedPhoto>;
 
 /** One account's photos on this device. Reads give null for a photo that is not here. */
 export type PhotoFiles = {

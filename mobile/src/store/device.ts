@@ -3,9 +3,10 @@ import difference from 'lodash/difference';
 import union from 'lodash/union';
 
 import { newId } from '../domain/ids';
+import type { PhotoMarks } from '../domain/records/photo';
 
 /** Android may end the app behind the camera or album; this says where the photos were going. */
-export type PhotoErrand = { target: string; childIds: string[] | null; recoveredIds?: string[] };
+export type PhotoErrand = { target: string; marks: PhotoMarks; recoveredIds?: string[] };
 
 type DeviceState = {
   /** New whenever this account's storage is, so a wiped phone never passes for its former self. */

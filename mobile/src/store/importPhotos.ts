@@ -3,6 +3,7 @@ import { photoErrandSet } from './device';
 import type { AppThunk } from './state';
 import { today } from '../domain/dates';
 import { newId } from '../domain/ids';
+import type { PhotoMarks } from '../domain/records/photo';
 import type { PhotoEncoder, PhotoFiles, PhotoPicker } from '../services/photos';
 
 type PhotoTools = { encodePhoto: PhotoEncoder; photoFiles: PhotoFiles };
@@ -10,7 +11,7 @@ type PhotoTools = { encodePhoto: PhotoEncoder; photoFiles: PhotoFiles };
 /** Re-encodes picked files one at a time, to spare memory, and gives the ids of those that were kept. */
 export function importPhotos(
   uris: string[],
-  childIds: string[] | null,
+  marks: PhotoMarks,
   { encodePhoto, photoFiles }: PhotoTools,
 ): AppThunk<Promise<string[]>> {
   return async (dispatch) => {
@@ -18,10 +19,10 @@ export function importPhotos(
     for (const uri of uris) {
       const id = newId();
       try {
-        const { width, height, uris: encoded } = await encodePhoto(uri);
+        const { width, height, uris: encoded } = await encodePhoto(uri, marks.png);
         const bytes = await photoFiles.keep(id, 'full', encoded.full);
         await photoFiles.keep(id, 'thumbnail', encoded.thumbnail);
-        const record = { id, width, height, bytes, date: today(), childIds };
+        const record = { id, width, height, bytes, date: today(), ...marks };
         dispatch(commit([{ collection: 'photos', record }], { evenIfReadOnly: true }));
         photoIds.push(id);
       } catch {
@@ -38,7 +39,7 @@ export function recoverPhotos(picker: PhotoPicker, tools: PhotoTools): AppThunk<
   return async (dispatch, getState) => {
     const errand = getState().device.photoErrand;
     if (!errand || errand.recoveredIds) return;
-    const recoveredIds = await dispatch(importPhotos(await picker.recover(), errand.childIds, tools));
+    const recoveredIds = await dispatch(importPhotos(await picker.recover(), errand.marks, tools));
     dispatch(photoErrandSet(recoveredIds.length > 0 ? { ...errand, recoveredIds } : null));
   };
 }

@@ -12,13 +12,14 @@ import { Touchable } from '../Touchable';
 import { Field, type InputProps } from './Field';
 import { PhotoAdder } from './PhotoAdder';
 
-type Props = InputProps<string[]> & Pick<PhotoImportOptions, 'editor' | 'childIds'> & { most?: number };
+type Props = InputProps<string[]> & Pick<PhotoImportOptions, 'editor' | 'childIds' | 'png'> & { most?: number };
 
 export function PhotoField({
   value,
   onChange,
   editor,
   childIds,
+  png,
   most = MAX_PHOTOS,
   ...labelled
 }: Props): ReactNode {
@@ -31,7 +32,7 @@ export function PhotoField({
     >
       <PhotoAdder
         editor={editor}
-        childIds={childIds}
+        childIds={childIds} png={png}
         room={room}
         onAdd={(photoIds) => onChange([...value, ...photoIds])}
       >

@@ -27,7 +27,7 @@ export function ChildCard({ child }: { child: Stored<'children'> }): ReactNode {
         {health ? <Notice kind="warning" text={health} /> : null}
       </Stack>
       <Row
-        title="Interests, goals and learning"
+        title="Interests and learning"
         subtitle={current.map((focus) => focus.label).join(' · ') || 'None noted yet'}
         look={{ icon: 'sparkles', hue: 'violet' }}
         onPress={() => go.to('Learning', { childId: child.id })}

@@ -111,7 +111,7 @@ function ObservationForm({
         />
         <Grid columns={2}>
           <DateField label="Date" max={today()} {...field('date')} />
-          <TextField label="Setting" placeholder="Back garden" {...field('setting')} />
+          <TextField label="Setting" placeholder="Where?" {...field('setting')} />
         </Grid>
       </Card>
     </EditorScreen>

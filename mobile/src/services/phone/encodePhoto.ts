@@ -3,11 +3,13 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 import type { EncodedPhoto } from '../photos';
 
 const FULL_PIXELS = 1600;
+const PNG_PIXELS = 600;
 const THUMBNAIL_PIXELS = 400;
 const JPEG = { format: SaveFormat.JPEG, compress: 0.75 };
 
 /** Writes bare, upright pixels, so the place where the photo was taken (her home) is left behind. */
-export async function encodePhoto(uri: string): Promise<EncodedPhoto> {
+export async function encodePhoto(uri: string, png = false): Promise<EncodedPhoto> {
+  const format = png ? { format: SaveFormat.PNG } : JPEG;
   const held: { release: () => void }[] = [];
 
   async function render(source: string | ImageRef, longestSide = Infinity): Promise<ImageRef> {
@@ -23,9 +25,9 @@ export async function encodePhoto(uri: string): Promise<EncodedPhoto> {
 
   try {
     // The size is read after decoding, since a sideways photo's file has width and height swapped.
-    const fullImage = await render(await render(uri), FULL_PIXELS);
-    const full = await fullImage.saveAsync(JPEG);
-    const thumbnail = await (await render(fullImage, THUMBNAIL_PIXELS)).saveAsync(JPEG);
+    const fullImage = await render(await render(uri), png ? PNG_PIXELS : FULL_PIXELS);
+    const full = await fullImage.saveAsync(format);
+    const thumbnail = await (await render(fullImage, THUMBNAIL_PIXELS)).saveAsync(format);
     return { width: full.width, height: full.height, uris: { full: full.uri, thumbnail: thumbnail.uri } };
   } finally {
     held.forEach((shared) => shared.release());

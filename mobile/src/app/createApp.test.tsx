@@ -1,0 +1,77 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+
+import { phoneStorage } from '../../../test/support/phoneStorage';
+import { findButton, renderApp, signedInPhone } from '../../../test/support/renderApp';
+import { blankChild } from '../domain/records/child';
+
+jest.mock('expo-image-picker');
+jest.mock('expo-linking');
+
+const MIA = { collection: 'children', record: { ...blankChild(), firstName: 'Mia', dob: '2022-06-01' } };
+
+const photoServices = {
+  encodePhoto: async (uri) => ({ width: 1600, height: 1200, uris: { full: uri, thumbnail: uri } }),
+  photoFilesOf: () => ({ keep: async () => 1000, discard: jest.fn(), uri: async (id) => `file:///${id}.jpg` }),
+};
+
+const press = async (name) => fireEvent.press(await findButton(name));
+
+async function reachForTheCamera(narrative) {
+  await press('Observe Mia');
+  fireEvent.changeText(await screen.findByLabelText('What happened'), narrative);
+  await press('Add photo');
+  await press('Camera');
+}
+
+test('acceptance 11: a denied camera is explained with a link to Settings, and the record still saves', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  const storage = await signedInPhone([MIA]);
+  renderApp({ storage });
+
+  await reachForTheCamera('Mia built a tower.');
+  expect(await screen.findByText(/isn’t allowed to use the camera/)).toBeVisible();
+  await press('Open Settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+
+  await press('Save');
+  await screen.findByText('Observation saved');
+  expect([...storage.rows].find(([key]) => key.includes('/observations/'))[1]).toMatch(/built a tower.*"final"/);
+});
+
+test('when the app is killed behind the camera, the words and the photo are there on return', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  const storage = await signedInPhone([MIA]);
+  const afterKill = phoneStorage();
+  ImagePicker.launchCameraAsync.mockImplementation(() => afterKill.multiSet([...storage.rows]).then(() => new Promise(() => undefined)));
+  renderApp({ storage, ...photoServices });
+  await reachForTheCamera('Mia is about to');
+  await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
+  screen.unmount();
+
+  ImagePicker.getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///camera.jpg' }] });
+  renderApp({ storage: afterKill, ...photoServices });
+  await press('Continue');
+  expect(await screen.findByLabelText('What happened')).toHaveDisplayValue('Mia is about to');
+  expect(await findButton('Photo 1')).toBeVisible();
+});
+
+test('a failed read offers Retry, and a failed write says so', async () => {
+  const storage = await signedInPhone([MIA]);
+  storage.faults.reads = 1;
+  renderApp({ storage });
+  await press('Retry');
+  await press('Observe Mia');
+
+  storage.faults.writes = Infinity;
+  fireEvent.changeText(await screen.findByLabelText('What happened'), 'Mia built a tower.');
+  await press('Save');
+  await screen.findByText(/aren’t saved on this device/);
+  expect(screen.queryByText('Observation saved')).toBeNull();
+
+  storage.faults.writes = 0;
+  await press('Retry');
+  await waitFor(() => expect(screen.queryByText(/aren’t saved on this device/)).toBeNull());
+});
