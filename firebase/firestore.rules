@@ -200,12 +200,14 @@ service cloud.firestore {
     }
 
     function photosShape(record) {
-      return holdsOnly(record, ['width', 'height', 'bytes', 'date', 'childIds', 'mediaKey'])
+      return holdsOnly(record, ['width', 'height', 'bytes', 'date', 'childIds', 'png',
+          'mediaKey'])
         && record.width is int
         && record.height is int
         && record.bytes is int
         && isDay(record.date)
         && (isList(record.childIds, 100) || record.childIds == null)
+        && (!('png' in record) || record.png is bool)
         && (!('mediaKey' in record) || isText(record.mediaKey, 2000));
     }
 

@@ -5,9 +5,9 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import once from 'lodash/once';
 import tap from 'lodash/tap';
 
+import { EMULATOR_PORTS, PROJECT_ID } from './addresses';
 import { connectFirebase, type FirebaseConnection } from '../../mobile/src/services/firebase/connection';
 import { phonePersistence } from '../../mobile/src/services/firebase/phonePersistence';
-import { EMULATOR_PORTS, PROJECT_ID } from './addresses';
 
 /** The emulators run on the machine that serves the app. */
 export function connectEmulators(inBrowser: boolean): FirebaseConnection {

@@ -15,7 +15,9 @@ const DEV_ONLY = /^[./]*(dev|test)\/|\.test\.tsx?$/;
 
 await script(async () => {
   for (const [bundle, pattern] of Object.entries(SOURCE_MAPS)) {
-    const sources = globSync(pattern).flatMap((map): string[] => JSON.parse(readFileSync(map, 'utf8')).sources);
+    const sources = globSync(pattern).flatMap(
+      (map): string[] => JSON.parse(readFileSync(map, 'utf8')).sources,
+    );
     if (sources.length === 0) throw new Refusal(`The ${bundle} bundle has no source map. Run npm run build.`);
     const strays = sources.filter((source) => DEV_ONLY.test(source));
     if (strays.length > 0) throw new Refusal(`The ${bundle} bundle holds ${strays.join(', ')}.`);

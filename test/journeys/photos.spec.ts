@@ -5,7 +5,16 @@ import { expect, test } from '../support/journey';
 import { addChild, openPhotoSources } from '../support/records';
 
 /** Where the stored pixels hold the corner that is top left once upright, by EXIF orientation. */
-const RED_CORNERS = [[0, 0], [1, 0], [1, 1], [0, 1], [0, 0], [0, 1], [1, 1], [1, 0]];
+const RED_CORNERS = [
+  [0, 0],
+  [1, 0],
+  [1, 1],
+  [0, 1],
+  [0, 0],
+  [0, 1],
+  [1, 1],
+  [1, 0],
+];
 
 /** An EXIF segment with an orientation and a southern GPS latitude. */
 function exif(orientation: number) {
@@ -27,7 +36,11 @@ async function cameraPhoto(page: Page, corner: number[], orientation: number) {
     [...corner, ...(orientation > 4 ? [90, 1800] : [1800, 90])],
   );
   const jpeg = Buffer.from(base64, 'base64');
-  return { name: `${orientation}.jpg`, mimeType: 'image/jpeg', buffer: Buffer.concat([jpeg.subarray(0, 2), exif(orientation), jpeg.subarray(2)]) };
+  return {
+    name: `${orientation}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: Buffer.concat([jpeg.subarray(0, 2), exif(orientation), jpeg.subarray(2)]),
+  };
 }
 
 function storedPhotos(page: Page) {
@@ -40,21 +53,32 @@ function storedPhotos(page: Page) {
         const bitmap = await createImageBitmap(blob);
         const pen = new OffscreenCanvas(1, 1).getContext('2d');
         pen.drawImage(bitmap, 0, 0);
-        return { size: `${bitmap.width}x${bitmap.height}`, upright: pen.getImageData(0, 0, 1, 1).data[0] > 200, metadata: (await blob.text()).includes('Exif') };
+        return {
+          size: `${bitmap.width}x${bitmap.height}`,
+          upright: pen.getImageData(0, 0, 1, 1).data[0] > 200,
+          metadata: (await blob.text()).includes('Exif'),
+        };
       }),
     );
   });
 }
 
-test('photos in all eight orientations are stored upright with no metadata, and a damaged one is named', async ({ emptyPage: page }) => {
+test('photos in all eight orientations are stored upright with no metadata, and a damaged one is named', async ({
+  emptyPage: page,
+}) => {
   const photos = await Promise.all(RED_CORNERS.map((corner, index) => cameraPhoto(page, corner, index + 1)));
   await addChild(page);
   await tap(page, 'Observe Mia');
   await openPhotoSources(page);
   const [album] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Photo album')]);
-  await album.setFiles([...photos, { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no') }]);
+  await album.setFiles([
+    ...photos,
+    { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no') },
+  ]);
 
   await expect(button(page, 'Photo 8')).toBeVisible();
   await expect(shown(page, /^1 photo couldn’t be added/)).toBeVisible();
-  expect(await storedPhotos(page)).toEqual(photos.flatMap(() => ['1600x80', '400x20'].map((size) => ({ size, upright: true, metadata: false }))));
+  expect(await storedPhotos(page)).toEqual(
+    photos.flatMap(() => ['1600x80', '400x20'].map((size) => ({ size, upright: true, metadata: false }))),
+  );
 });

@@ -25,7 +25,11 @@ test('the gallery and starting a creation', async ({ demoPage: page }) => {
     await openTab(page, kind);
     await lookAt(page, `creation-templates-${kind.toLowerCase()}`);
   }
-  for (const [name, source] of Object.entries({ observations: /^Observations/, plan: /^A plan/, photos: /^Photos/ })) {
+  for (const [name, source] of Object.entries({
+    observations: /^Observations/,
+    plan: /^A plan/,
+    photos: /^Photos/,
+  })) {
     await tap(page, 'Change what it starts from');
     await tap(page, source);
     await lookAt(page, `creation-from-${name}`);

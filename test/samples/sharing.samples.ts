@@ -48,7 +48,10 @@ test('exporting', async ({ demoPage: page }) => {
   await tap(page, 'Dismiss export');
   await lookAt(page, 'portfolio-empty');
   await goBack(page);
-  await button(page, /Mia/).filter({ has: page.getByRole('img') }).first().click();
+  await button(page, /Mia/)
+    .filter({ has: page.getByRole('img') })
+    .first()
+    .click();
   await tap(page, 'Share');
   await lookAt(page, 'share-observation');
   await tap(page, 'Social');

@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { phoneStorage } from './phoneStorage';
+import { silentServer } from './silentServer';
 import { createApp } from '../../mobile/src';
 import type { Change } from '../../mobile/src/domain/collections';
 import { phoneServices } from '../../mobile/src/services/phone/deviceServices';
@@ -10,15 +11,24 @@ import { entitlementHeard } from '../../mobile/src/store/access';
 import { commit } from '../../mobile/src/store/commit';
 import { openStore } from '../../mobile/src/store/openStore';
 import { writePreferences } from '../../mobile/src/store/preferences';
-import { silentServer } from './silentServer';
 
 export const ACCOUNT = { uid: 'tess', email: 'tess@example.test' };
 
 /** A phone on which a subscribed educator is signed in, with these records. */
-export async function signedInPhone<T extends KeyValueStorage>(records: Change[], storage: T = phoneStorage() as never) {
+export async function signedInPhone<T extends KeyValueStorage>(
+  records: Change[],
+  storage: T = phoneStorage() as never,
+) {
   await writePreferences(storage, { theme: 'system', deviceRuleSeen: true, account: ACCOUNT });
   const { store, close } = await openStore(storage, ACCOUNT.uid);
-  store.dispatch(entitlementHeard({ status: 'active', expiresAt: Date.UTC(2099, 0), productId: '', originalTransactionId: '' }));
+  store.dispatch(
+    entitlementHeard({
+      status: 'active',
+      expiresAt: Date.UTC(2099, 0),
+      productId: '',
+      originalTransactionId: '',
+    }),
+  );
   store.dispatch(commit(records));
   await close();
   return storage;

@@ -13,7 +13,11 @@ const MIA = { collection: 'children', record: { ...blankChild(), firstName: 'Mia
 
 const photoServices = {
   encodePhoto: async (uri) => ({ width: 1600, height: 1200, uris: { full: uri, thumbnail: uri } }),
-  photoFilesOf: () => ({ keep: async () => 1000, discard: jest.fn(), uri: async (id) => `file:///${id}.jpg` }),
+  photoFilesOf: () => ({
+    keep: async () => 1000,
+    discard: jest.fn(),
+    uri: async (id) => `file:///${id}.jpg`,
+  }),
 };
 
 const press = async (name) => fireEvent.press(await findButton(name));
@@ -38,20 +42,27 @@ test('acceptance 11: a denied camera is explained with a link to Settings, and t
 
   await press('Save');
   await screen.findByText('Observation saved');
-  expect([...storage.rows].find(([key]) => key.includes('/observations/'))[1]).toMatch(/built a tower.*"final"/);
+  expect([...storage.rows].find(([key]) => key.includes('/observations/'))[1]).toMatch(
+    /built a tower.*"final"/,
+  );
 });
 
 test('when the app is killed behind the camera, the words and the photo are there on return', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   const storage = await signedInPhone([MIA]);
   const afterKill = phoneStorage();
-  ImagePicker.launchCameraAsync.mockImplementation(() => afterKill.multiSet([...storage.rows]).then(() => new Promise(() => undefined)));
+  ImagePicker.launchCameraAsync.mockImplementation(() =>
+    afterKill.multiSet([...storage.rows]).then(() => new Promise(() => undefined)),
+  );
   renderApp({ storage, ...photoServices });
   await reachForTheCamera('Mia is about to');
   await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
   screen.unmount();
 
-  ImagePicker.getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///camera.jpg' }] });
+  ImagePicker.getPendingResultAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///camera.jpg' }],
+  });
   renderApp({ storage: afterKill, ...photoServices });
   await press('Continue');
   expect(await screen.findByLabelText('What happened')).toHaveDisplayValue('Mia is about to');

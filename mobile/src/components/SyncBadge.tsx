@@ -1,6 +1,10 @@
 import { COLLECTION_NAMES } from '@fairywren/common';
 import type { ReactNode } from 'react';
 
+import { Pill } from './Chip';
+import { Icon } from './Icon';
+import { Inline } from './Stack';
+import { Text } from './Text';
 import type { Filed } from '../domain/collections';
 import type { Stored } from '../domain/stored';
 import { summarise } from '../domain/summary';
@@ -8,10 +12,6 @@ import { useAppSelector, useRecords } from '../hooks/useRecords';
 import { useServices, useSession } from '../hooks/useSession';
 import { selectEntry } from '../store/selectors';
 import { isStuck } from '../sync/retries';
-import { Pill } from './Chip';
-import { Icon } from './Icon';
-import { Inline } from './Stack';
-import { Text } from './Text';
 
 /** Whether the server has a record. It says "Synced" alone only when the record's photos are uploaded too. */
 export function SyncBadge({ record }: { record: Stored }): ReactNode {

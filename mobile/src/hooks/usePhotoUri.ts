@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import type { PhotoSize } from '../services/photos';
-import { selectRecord } from '../store/selectors';
 import { useAppSelector } from './useRecords';
 import { useSession } from './useSession';
+import type { PhotoSize } from '../services/photos';
+import { selectRecord } from '../store/selectors';
 
 /** A photo's address: undefined while it loads, and null when it cannot be had on this device. */
 export function usePhotoUri(photoId: string, size: PhotoSize): string | null | undefined {

@@ -2,14 +2,14 @@ import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
 import { daysBetween, formatDay, mondayOf, shiftDay, type Day } from '../domain/dates';
-import { wasDropped } from '../domain/planning/board';
-import type { Week } from '../domain/records/week';
-import type { Pack } from '../pages/planning/coordinatorPack';
 import { selectCoverage, selectCycles } from './ideas/learning';
 import { selectChildren, selectPlansFrom } from './people';
 import { selectPlansOfWeek, selectWeek } from './planning';
 import { selectAll } from './selectors';
 import type { RootState } from './state';
+import { wasDropped } from '../domain/planning/board';
+import type { Week } from '../domain/records/week';
+import type { Pack } from '../pages/planning/coordinatorPack';
 
 function weeksBetween(state: RootState, start: Day, end: Day): Week[] {
   const first = mondayOf(start);

@@ -1,9 +1,9 @@
 import { COLLECTION_NAMES, FORMAT_VERSION, type CollectionName } from '@fairywren/common';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { isLive, type Entry } from '../domain/stored';
 import type { Bucket, FiledEntry, Records } from './records';
 import type { RootState } from './state';
+import { isLive, type Entry } from '../domain/stored';
 
 /** Makes a selector across every collection, which looks through a month again only when it changes. */
 function entriesWhere(test: (entry: Entry) => boolean): (state: RootState) => FiledEntry[] {

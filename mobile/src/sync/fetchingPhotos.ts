@@ -16,10 +16,10 @@ export function fetchingPhotos(
   let lastFetch = Promise.resolve();
 
   async function bringBack(photoId: string, size: PhotoSize): Promise<void> {
-    const mediaKey = keyOf(photoId);
+    const { mediaKey, png } = selectRecord(store.getState(), 'photos', photoId) ?? {};
     const offline = store.getState().syncActivity.online === false;
     if (!mediaStore || !mediaKey || offline || (await files.uri(photoId, size))) return;
-    const { uris } = await encodePhoto(await mediaStore.get(mediaKey));
+    const { uris } = await encodePhoto(await mediaStore.get(mediaKey), png);
     for (const each of PHOTO_SIZES) await files.keep(photoId, each, uris[each]);
     if (!keyOf(photoId)) await files.remove(photoId);
   }

@@ -1,5 +1,6 @@
 import { addListener } from '@reduxjs/toolkit';
 
+import { MINUTE } from './retries';
 import type { Entry } from '../domain/stored';
 import type { PhotoFiles } from '../services/photos';
 import type { Services } from '../services/services';
@@ -7,7 +8,6 @@ import type { OpenStore } from '../store/openStore';
 import { entriesPut, type FiledEntry } from '../store/records';
 import { selectEntry } from '../store/selectors';
 import type { AppStore, RootState } from '../store/state';
-import { MINUTE } from './retries';
 
 /** What sync works with: an open account, and the services outside. */
 export type SyncContext = Pick<OpenStore, 'store' | 'flush'> &

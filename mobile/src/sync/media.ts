@@ -1,17 +1,17 @@
+import difference from 'lodash/difference';
 import min from 'lodash/min';
 import omit from 'lodash/omit';
 import union from 'lodash/union';
-import difference from 'lodash/difference';
 
+import type { Job, SyncContext } from './jobs';
+import { afterFailure, waitOf } from './retries';
+import type { Stored } from '../domain/stored';
 import type { MediaStore } from '../services/mediaStore';
 import { commit } from '../store/commit';
 import { createIndex, selectRecord } from '../store/selectors';
 import type { AppThunk, RootState } from '../store/state';
 import { selectConnected } from '../store/syncActivity';
 import { progressChanged } from '../store/syncProgress';
-import type { Stored } from '../domain/stored';
-import type { Job, SyncContext } from './jobs';
-import { afterFailure, waitOf } from './retries';
 
 const selectByUpload = createIndex('photos', ({ mediaKey }) => (mediaKey ? [] : ['pending']));
 

@@ -1,13 +1,13 @@
 import differenceWith from 'lodash/differenceWith';
+import get from 'lodash/get';
 import isEqual from 'lodash/isEqual';
 import isObject from 'lodash/isObject';
 import omit from 'lodash/omit';
-import get from 'lodash/get';
 
+import { onEntriesPut, stopAll, type Stop } from './jobs';
 import { contentOf, isLive, type Stored } from '../domain/stored';
 import { entriesPut } from '../store/records';
 import type { AppStore } from '../store/state';
-import { onEntriesPut, stopAll, type Stop } from './jobs';
 
 /** Whether all that turned `before` into `theirs` is still there in `mine`. */
 function survives(before: unknown, theirs: unknown, mine: unknown): boolean {

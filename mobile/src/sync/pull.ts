@@ -1,6 +1,9 @@
 import { COLLECTION_NAMES, type CollectionName } from '@fairywren/common';
 import unionBy from 'lodash/unionBy';
 
+import { fromDocument } from './documents';
+import { stopAll, type Stop, type SyncContext } from './jobs';
+import { MINUTE } from './retries';
 import { follows, type Entry } from '../domain/stored';
 import type { Changes, CloudDocument } from '../services/cloud';
 import { entriesPut, type FiledEntry } from '../store/records';
@@ -8,9 +11,6 @@ import { selectEntry } from '../store/selectors';
 import type { AppThunk } from '../store/state';
 import { pullChanged, pullsRetried, selectCaughtUp, selectConnected } from '../store/syncActivity';
 import { progressChanged } from '../store/syncProgress';
-import { fromDocument } from './documents';
-import { stopAll, type Stop, type SyncContext } from './jobs';
-import { MINUTE } from './retries';
 
 /** An unsent edit gives way only to a version that follows it. Any other meets it when it is pushed. */
 function replaces(theirs: Entry, held: Entry | undefined): boolean {

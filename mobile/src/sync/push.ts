@@ -4,6 +4,10 @@ import compact from 'lodash/compact';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 
+import { fromDocument, toDocument } from './documents';
+import type { Job, SyncContext } from './jobs';
+import { receive } from './pull';
+import { afterFailure, waitOf } from './retries';
 import { reconcile } from '../domain/conflicts/reconcile';
 import { isLive, type Entry } from '../domain/stored';
 import { selectCanEdit } from '../store/access';
@@ -12,10 +16,6 @@ import { entriesPut, type FiledEntry } from '../store/records';
 import { selectEntry } from '../store/selectors';
 import type { RootState } from '../store/state';
 import { selectConnected } from '../store/syncActivity';
-import { fromDocument, toDocument } from './documents';
-import type { Job, SyncContext } from './jobs';
-import { receive } from './pull';
-import { afterFailure, waitOf } from './retries';
 
 const AT_ONCE = 10;
 

@@ -2,7 +2,6 @@ import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import isMatch from 'lodash/isMatch';
 
-import { connectionChanged, selectConnected, type Connection } from '../store/syncActivity';
 import { keepDoing, stopAll, type Stop, type SyncContext } from './jobs';
 import { removingMedia, uploading } from './media';
 import { guardOpenForms } from './openForms';
@@ -10,6 +9,7 @@ import { keepPulling } from './pull';
 import { pushing } from './push';
 import { retryNow } from './retries';
 import { clearingUp, droppingLoosePhotos, noteDepartures } from './tidy';
+import { connectionChanged, selectConnected, type Connection } from '../store/syncActivity';
 
 /** Keeps an open account in step with the server until it is stopped. */
 export function startSync(context: SyncContext): Stop {

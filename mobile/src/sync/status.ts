@@ -1,10 +1,10 @@
+import { selectSendable } from './push';
+import { isStuck } from './retries';
 import { countOf } from '../domain/text';
 import { selectQueue } from '../store/queue';
 import { selectRecord } from '../store/selectors';
 import type { RootState } from '../store/state';
 import { selectCaughtUp, selectPullFailed } from '../store/syncActivity';
-import { selectSendable } from './push';
-import { isStuck } from './retries';
 
 /** How sync stands, and the sentence that says so. */
 export type SyncStatus = {

@@ -4,6 +4,9 @@ import difference from 'lodash/difference';
 import omit from 'lodash/omit';
 import unionBy from 'lodash/unionBy';
 
+import { onEntriesPut, type Job, type Stop, type SyncContext } from './jobs';
+import { unwantMedia } from './media';
+import { waitOf } from './retries';
 import type { Change, Filed } from '../domain/collections';
 import type { Child } from '../domain/records/child';
 import type { Photo } from '../domain/records/photo';
@@ -19,9 +22,6 @@ import { createIndex, selectEntry, selectEverything, selectRecord } from '../sto
 import type { AppStore, RootState } from '../store/state';
 import { selectCaughtUp } from '../store/syncActivity';
 import { progressChanged } from '../store/syncProgress';
-import { onEntriesPut, type Job, type Stop, type SyncContext } from './jobs';
-import { unwantMedia } from './media';
-import { waitOf } from './retries';
 
 /** Clearing up after a child reads every record, so it does not follow each change. */
 const REST_MS = 2000;

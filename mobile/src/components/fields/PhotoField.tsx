@@ -12,7 +12,8 @@ import { Touchable } from '../Touchable';
 import { Field, type InputProps } from './Field';
 import { PhotoAdder } from './PhotoAdder';
 
-type Props = InputProps<string[]> & Pick<PhotoImportOptions, 'editor' | 'childIds' | 'png'> & { most?: number };
+type Props = InputProps<string[]> &
+  Pick<PhotoImportOptions, 'editor' | 'childIds' | 'png'> & { most?: number };
 
 export function PhotoField({
   value,
@@ -32,7 +33,8 @@ export function PhotoField({
     >
       <PhotoAdder
         editor={editor}
-        childIds={childIds} png={png}
+        childIds={childIds}
+        png={png}
         room={room}
         onAdd={(photoIds) => onChange([...value, ...photoIds])}
       >

@@ -1,8 +1,8 @@
 import countBy from 'lodash/countBy';
 
+import { BUILT_IN_TAGS } from './index';
 import { tagSchema } from '../../domain/records/tag';
 import { tagIdsFor, tagText } from '../../domain/tags';
-import { BUILT_IN_TAGS } from './index';
 
 const ids = BUILT_IN_TAGS.map(({ id }) => id);
 

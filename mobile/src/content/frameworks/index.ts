@@ -1,7 +1,7 @@
-import type { Framework, Tag } from '../../domain/records/tag';
 import { EYLF_TAGS } from './eylf';
 import { MTOP_TAGS } from './mtop';
 import { NQS_TAGS } from './nqs';
+import type { Framework, Tag } from '../../domain/records/tag';
 
 export const BUILT_IN_FRAMEWORKS: readonly Framework[] = [
   { id: 'eylf', name: 'Early Years Learning Framework V2.0', country: 'Australia' },

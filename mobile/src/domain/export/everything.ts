@@ -47,7 +47,10 @@ export function bundleEverything(
         path: `records/${collection}.json`,
         text: () => json(sortBy<Stored>(records[collection], 'id').map(exported)),
       })),
-      ...photos.map((photo) => ({ path: `photos/${safeName(photo.id)}.jpg`, photo })),
+      ...photos.map((photo) => ({
+        path: `photos/${safeName(photo.id)}.${photo.png ? 'png' : 'jpg'}`,
+        photo,
+      })),
     ],
   };
 }

@@ -27,7 +27,12 @@ const CUES: Record<Cue, string> = {
 
 const findCues = phraseFinder(
   Object.entries(CUES).flatMap(([cue, words]) => listed(words).map((word) => [word, cue as Cue] as const)),
-  ['no,', ...listed('oh no, no time, no trouble, no problem, no worries, no one, cried out, not long, screamed with')],
+  [
+    'no,',
+    ...listed(
+      'oh no, no time, no trouble, no problem, no worries, no one, cried out, not long, screamed with',
+    ),
+  ],
 );
 
 /** How many words may stand between "not" and what it turns round, as in "not at all scared". */

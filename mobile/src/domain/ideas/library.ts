@@ -22,7 +22,9 @@ export type Listing = {
 export function listingOf(experience: Experience, own: boolean, read: Reader): Listing {
   const { title, summary, intention, materials, steps, variations, topicIds } = experience;
   const gist = once(() => subjectOf([title, summary, intention].join('\n'), read));
-  const detail = once(() => subjectOf([...materials, ...steps, ...Object.values(variations)].join('\n'), read));
+  const detail = once(() =>
+    subjectOf([...materials, ...steps, ...Object.values(variations)].join('\n'), read),
+  );
   return {
     experience,
     own,
@@ -40,7 +42,8 @@ const CLOSENESS = { aboutIt: 1, mainTopic: 0.8, usesIt: 0.6, neighbour: 0.4, sid
 
 /** From 0 to 1: how closely an experience follows a subject. */
 export function closeness(wanted: Subject, { topicIds, keywords, mainThings, allThings }: Listing): number {
-  if (wanted.topicIds.length === 0) return isNamedIn(wanted, { keywords, things: [] }) ? CLOSENESS.aboutIt : 0;
+  if (wanted.topicIds.length === 0)
+    return isNamedIn(wanted, { keywords, things: [] }) ? CLOSENESS.aboutIt : 0;
   if (!topicIds.some((id) => wanted.topicIds.includes(id))) return 0;
   const [mainTopic = ''] = topicIds;
   if (isNamedIn(wanted, { keywords, things: mainThings() })) return CLOSENESS.aboutIt;

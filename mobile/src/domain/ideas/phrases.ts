@@ -61,7 +61,11 @@ export function phraseFinder<T>(
       next = Math.max(at + 1, ...ends);
       const meanings = candidates.flatMap((entry, index) => (ends[index] === next ? entry.meanings : []));
       for (const meaning of new Set(meanings)) {
-        found.push({ meaning, first: words.indexOf(word, at), last: words.indexOf(kept[next - 1] ?? word, at) });
+        found.push({
+          meaning,
+          first: words.indexOf(word, at),
+          last: words.indexOf(kept[next - 1] ?? word, at),
+        });
       }
     });
     return found;

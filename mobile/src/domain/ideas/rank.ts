@@ -72,7 +72,10 @@ export function weigh(candidate: Candidate, setting: Setting, invited: Attendee[
   const pulls = candidate.pulls.flatMap(({ lead, strength }) => {
     const { childId } = lead.reason;
     if (childId && !joining.some(({ id }) => id === childId)) return [];
-    return { lead, strength: strength * (isOverlooked(setting.learners[childId ?? '']) ? WEIGHTS.overlooked : 1) };
+    return {
+      lead,
+      strength: strength * (isOverlooked(setting.learners[childId ?? '']) ? WEIGHTS.overlooked : 1),
+    };
   });
   const cautions = [
     ...cautionsFor(candidate.exposure, setting.attendees),
@@ -123,11 +126,14 @@ export function weighForSlot(setting: Setting, slot: Slot): Weighed[] {
 /** Each child's strongest lead counts in full, so two children's leads outweigh two of one child's. */
 export function scoreOf({ merit, pulls }: Weighed): number {
   const counted = new Map<string | undefined, number>();
-  return merit + sumBy(pulls, ({ lead: { reason }, strength }) => {
-    const before = counted.get(reason.childId) ?? 0;
-    counted.set(reason.childId, before + 1);
-    return strength * WEIGHTS.furtherLead ** before;
-  });
+  return (
+    merit +
+    sumBy(pulls, ({ lead: { reason }, strength }) => {
+      const before = counted.get(reason.childId) ?? 0;
+      counted.set(reason.childId, before + 1);
+      return strength * WEIGHTS.furtherLead ** before;
+    })
+  );
 }
 
 export function bestFirst(options: Weighed[]): Weighed[] {

@@ -3,7 +3,7 @@ import lowerFirst from 'lodash/lowerFirst';
 
 import { daysBetween, formatDay, WEEKDAY_NAMES, weekdayOf, type Day } from '../dates';
 import type { Reason } from '../records/plan';
-import { excerpt, fold } from '../text';
+import { excerpt } from '../text';
 import type { Subject } from './subject';
 import { isPastTense, typedBetween, wordSet, wordsOf } from './words';
 
@@ -66,7 +66,9 @@ function observed({ text, childName = 'A child' }: Cause, highlight: number, tim
   const [name] = wordsOf(childName);
   const subject = words.findLastIndex(
     ({ plain, typed, start }, place) =>
-      start < highlight && !/['’]s$/.test(typed) && (plain === name?.plain || (place === 0 && PRONOUNS.has(plain))),
+      start < highlight &&
+      !/['’]s$/.test(typed) &&
+      (plain === name?.plain || (place === 0 && PRONOUNS.has(plain))),
   );
   const verb = subject < 0 ? undefined : words[subject + 1];
   const cut = words.findIndex(({ start, plain }) => start >= highlight && PHRASE_ENDS.has(plain));
@@ -96,4 +98,3 @@ export function sentenceFor(cause: Cause, { highlight = 1 }: Subject, today?: Da
       return `${childName ? `${childName}’s` : 'A'} family suggested: ${quoted(text)}`;
   }
 }
-

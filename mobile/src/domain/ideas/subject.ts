@@ -57,7 +57,10 @@ function preferred(topics: Mention[], readAs: Options['readAs']): Mention[] {
 }
 
 export function subjectOf(text: string, read: Reader, { names, readAs }: Options = {}): Subject {
-  const mentions = preferred(read(text, names).filter(({ kind }) => kind !== 'outcome'), readAs);
+  const mentions = preferred(
+    read(text, names).filter(({ kind }) => kind !== 'outcome'),
+    readAs,
+  );
   return {
     topicIds: byEmphasis(mentions),
     wholeTopicIds: byEmphasis(mentions.filter(({ kind, thing }) => kind === 'schema' || !thing)),

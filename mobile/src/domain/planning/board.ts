@@ -1,9 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
 import { weekdayOf, type Day } from '../dates';
-import type { Caution } from '../ideas/cautions';
-import type { Child } from '../records/child';
-import type { Plan } from '../records/plan';
 import {
   ANY_TIME,
   childrenOf,
@@ -14,6 +11,9 @@ import {
   type Calendar,
   type Slot,
 } from './calendar';
+import type { Caution } from '../ideas/cautions';
+import type { Child } from '../records/child';
+import type { Plan } from '../records/plan';
 
 /** A plan in its place. What depends on who attends is worked out here, so it follows the plan to any day. */
 export type Placed = {

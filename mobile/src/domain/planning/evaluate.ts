@@ -1,5 +1,5 @@
-import type { Plan } from '../records/plan';
 import type { Calendar } from './calendar';
+import type { Plan } from '../records/plan';
 
 /** Each answer to "How did it go?" writes the first sentence of the follow-up note. */
 export const VERDICTS = [

@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 
+import { cautionsFlow, numbered, tickList } from './planParts';
 import { formatDay } from '../../domain/dates';
 import type { Caution } from '../../domain/ideas/cautions';
 import { slotOf } from '../../domain/planning/calendar';
@@ -12,7 +13,6 @@ import type { PlainDocument } from '../document/layOutDocument';
 import { DOCUMENT_TEXT } from '../document/style';
 import type { PageContext } from '../job';
 import { tagsPart } from '../records/documents';
-import { cautionsFlow, numbered, tickList } from './planParts';
 
 /** These have not been through the privacy gate, so they are printed only on her own copy. */
 export type WorkingNotes = { reasons: string[]; cautions: Caution[]; experience?: Experience };

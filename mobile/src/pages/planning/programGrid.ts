@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
+import { distinctOutcomes, type Offering, type Program } from './program';
 import { formatDay, type Day } from '../../domain/dates';
 import { dayName, type Slot } from '../../domain/planning/calendar';
 import type { Tag } from '../../domain/records/tag';
@@ -11,7 +12,6 @@ import { paragraph, textIn, textWidth, type TextStyle } from '../flow/text';
 import { inset, WHITE } from '../page';
 import { rectangle, tilted } from '../shapes';
 import { swatchAt, type Swatch, type Theme } from '../themes/theme';
-import { distinctOutcomes, type Offering, type Program } from './program';
 
 /** How much is said of each experience, and how large. */
 export type Density = { scale: number; summaries: boolean; mostInPlace: number; titleLength: number };

@@ -2,6 +2,8 @@ import compact from 'lodash/compact';
 import range from 'lodash/range';
 import uniqBy from 'lodash/uniqBy';
 
+import { programOf } from './program';
+import { outcomeKey, programGrid, type Density, type GridLook } from './programGrid';
 import { formatPeriod } from '../../domain/dates';
 import { only, type Cleared } from '../../domain/privacy/cleared';
 import { joinWords } from '../../domain/text';
@@ -15,8 +17,6 @@ import { A4, CLEAR_EDGE, inset, WHITE, type Box, type Item, type Page } from '..
 import { rectangle } from '../shapes';
 import { stamp } from '../themes/art';
 import type { Theme } from '../themes/theme';
-import { programOf } from './program';
-import { outcomeKey, programGrid, type Density, type GridLook } from './programGrid';
 
 const PAPER = A4.landscape;
 const INSIDE = inset(PAPER, CLEAR_EDGE + 14, CLEAR_EDGE + 10);

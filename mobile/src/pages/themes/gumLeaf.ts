@@ -1,4 +1,3 @@
-
 import {
   filled,
   merged,
@@ -90,7 +89,7 @@ function ornaments(): Ornaments {
       ...placed(blossom(), { x: -22, y: 30, turn: 195, scale: 0.95 }),
       ...placed(blossom(), { x: -18, y: 18, turn: 262, scale: 0.8 }),
     ],
-    garland: ((width) => [
+    garland: (width) => [
       ...mirrored(
         [
           ...placed(branch(width * 0.27, -22, Math.round(width / 58), 0.52, 2), { x: -10, y: 6, turn: 13 }),
@@ -107,8 +106,8 @@ function ornaments(): Ornaments {
         width,
       ),
       ...placed(blossom(), { x: width / 2, y: 18, turn: 180 }),
-    ]),
-    ground: ((width) =>
+    ],
+    ground: (width) =>
       mirrored(
         [
           ...placed(branch(56, 10, 5, 0.46, 2), { x: -6, y: -2, turn: -22 }),
@@ -116,7 +115,6 @@ function ornaments(): Ornaments {
         ],
         width,
       ),
-    ),
     sprig: [
       ...mirrored(placed(branch(28, -2, 3, 0.36, 1), { y: 3 })),
       ...placed(blossom(), { y: 14, scale: 0.75 }),

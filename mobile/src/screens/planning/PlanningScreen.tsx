@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { useCalendar } from './useCalendar';
 import { optionsOf } from '../../components/fields/ChoiceField';
 import { Header } from '../../components/Header';
 import { Segmented } from '../../components/Segmented';
@@ -11,7 +12,6 @@ import { selectFollowUps } from '../../store/ideas/followUps';
 import { FollowUpView } from '../ideas/FollowUpView';
 import { IdeasView } from '../ideas/IdeasView';
 import { LearnersView } from '../ideas/LearnersView';
-import { useCalendar } from './useCalendar';
 import { WeekView } from './week/WeekView';
 
 const OTHER_VIEWS = { followUp: FollowUpView, ideas: IdeasView, learners: LearnersView };

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { useCalendar } from './useCalendar';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { ANY_TIME, slotOf } from '../../domain/planning/calendar';
-import { useCalendar } from './useCalendar';
 
 type Props = { value: string | undefined; onChange: (slotId: string | undefined) => void };
 

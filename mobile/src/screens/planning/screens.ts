@@ -1,5 +1,3 @@
-import type { PlanningRoutes } from '../../navigation/routes/planning';
-import type { ScreenTable } from '../../navigation/screenTable';
 import { EvaluatePlanScreen } from './plan/EvaluatePlanScreen';
 import { PlanEditorScreen } from './plan/PlanEditorScreen';
 import { PlanScreen } from './plan/PlanScreen';
@@ -8,6 +6,8 @@ import { PackPreviewScreen, WallProgramScreen, WorkingCopyScreen } from './print
 import { FillWeekScreen } from './week/FillWeekScreen';
 import { WeekLayoutScreen } from './week/WeekLayoutScreen';
 import { WeekNotesScreen } from './week/WeekNotesScreen';
+import type { PlanningRoutes } from '../../navigation/routes/planning';
+import type { ScreenTable } from '../../navigation/screenTable';
 
 export const PLANNING_SCREENS: ScreenTable<PlanningRoutes> = {
   Plan: { title: 'Plan', screen: () => PlanScreen },

@@ -38,7 +38,8 @@ export function ProfileEditorScreen(): ReactNode {
           label="Logo"
           most={1}
           editor={editor}
-          childIds={[]} png
+          childIds={[]}
+          png
           value={values.logoPhotoId ? [values.logoPhotoId] : []}
           onChange={([photoId]) => set('logoPhotoId', photoId)}
         />

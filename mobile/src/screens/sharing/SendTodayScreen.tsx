@@ -1,6 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { useRecordsState } from '../../hooks/useRecords';
 import { Round } from './Round';
 import { useGate } from './useGate';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { addresseesOf } from '../../domain/privacy/families';
 import { dailyRecordId } from '../../domain/records/dailyRecord';
 import { useGo } from '../../hooks/useGo';
+import { useRecordsState } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { dayJob } from '../../pages/records/jobs';
 import { selectRecord } from '../../store/selectors';

@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { useRecordsState } from '../../hooks/useRecords';
 import { jobFor } from './jobFor';
 import { ShareView } from './ShareView';
 import { Gone } from '../../components/Gone';
 import type { Filed } from '../../domain/collections';
 import { blankWeek } from '../../domain/records/week';
+import { useRecordsState } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRecord } from '../../store/selectors';
 

@@ -4,6 +4,7 @@ import takeWhile from 'lodash/takeWhile';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useNameOf } from './useNames';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { PhotoGallery } from '../../components/PhotoGallery';
@@ -18,7 +19,6 @@ import { countOf } from '../../domain/text';
 import { useWide } from '../../hooks/useWide';
 import { FONT, RADIUS, SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
-import { useNameOf } from './useNames';
 
 const HUES = { Later: 'violet', Earlier: 'amber' } as const;
 

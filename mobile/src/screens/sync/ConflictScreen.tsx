@@ -1,6 +1,8 @@
 import { FORMAT_VERSION } from '@fairywren/common';
 import type { ReactNode } from 'react';
 
+import { Comparison } from './Comparison';
+import { useKind } from './useNames';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,8 +26,6 @@ import { useTask } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectEntry } from '../../store/selectors';
 import { LOOKS } from '../../theme/looks';
-import { Comparison } from './Comparison';
-import { useKind } from './useNames';
 
 const TOO_BIG =
   'Together they are more than one record can hold. Shorten the record first, or keep one version.';

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { shallowEqual } from 'react-redux';
 
+import { useSyncStatus } from './useSyncStatus';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -13,7 +14,6 @@ import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
 import { selectConflictCopies, selectNewerRecords } from '../../store/queue';
 import { selectAll } from '../../store/selectors';
-import { useSyncStatus } from './useSyncStatus';
 
 function FirstSync(): ReactNode {
   const { online, pulls } = useAppSelector((state) => state.syncActivity);

@@ -1,9 +1,9 @@
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 
+import { usePhotoShortfall, useSyncStatus } from './useSyncStatus';
 import { Row } from '../../components/Row';
 import { useGo } from '../../hooks/useGo';
-import { usePhotoShortfall, useSyncStatus } from './useSyncStatus';
 
 export function SyncRow(): ReactNode {
   const go = useGo();

@@ -5,6 +5,9 @@ import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { UpdateNotice } from './SyncNotice';
+import { useKind } from './useNames';
+import { usePhotoShortfall, useSyncStatus } from './useSyncStatus';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,9 +27,6 @@ import { selectConflictCopies, selectQueue } from '../../store/queue';
 import type { FiledEntry } from '../../store/records';
 import { LOOKS } from '../../theme/looks';
 import { RADIUS, TARGET } from '../../theme/tokens';
-import { UpdateNotice } from './SyncNotice';
-import { useKind } from './useNames';
-import { usePhotoShortfall, useSyncStatus } from './useSyncStatus';
 
 function PhotosRow(): ReactNode {
   const go = useGo();

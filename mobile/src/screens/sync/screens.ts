@@ -1,7 +1,7 @@
-import type { SyncRoutes } from '../../navigation/routes/sync';
-import type { ScreenTable } from '../../navigation/screenTable';
 import { ConflictScreen } from './ConflictScreen';
 import { SyncStatusScreen } from './SyncStatusScreen';
+import type { SyncRoutes } from '../../navigation/routes/sync';
+import type { ScreenTable } from '../../navigation/screenTable';
 
 export const SYNC_SCREENS: ScreenTable<SyncRoutes> = {
   Conflict: { title: 'Two versions', screen: () => ConflictScreen },

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { SourceRow } from './SourceRow';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { Segmented } from '../../../components/Segmented';
@@ -9,8 +10,8 @@ import { Touchable } from '../../../components/Touchable';
 import type { CreationSource } from '../../../domain/creations/material';
 import { CREATION_KINDS } from '../../../domain/records/creation';
 import { useGo } from '../../../hooks/useGo';
-import { useSave } from '../../../hooks/useSave';
 import { useRecordsState } from '../../../hooks/useRecords';
+import { useSave } from '../../../hooks/useSave';
 import type { ScreenProps } from '../../../navigation/routes';
 import { TEMPLATES } from '../../../pages/creations/catalogue';
 import { selectSample } from '../../../store/creations';
@@ -18,7 +19,6 @@ import { selectLikelySource } from '../../../store/creationSources';
 import { selectAll } from '../../../store/selectors';
 import { KINDS } from '../kinds';
 import { Thumbnail, useThumbnailGrid } from '../Thumbnail';
-import { SourceRow } from './SourceRow';
 
 const KIND_OPTIONS = CREATION_KINDS.map((value) => ({ value, label: KINDS[value].name }));
 

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
+import { RepeatSheet } from './RepeatSheet';
 import { Section } from '../../../components/Section';
 import { Grid } from '../../../components/Stack';
 import { Tile } from '../../../components/Tile';
 import type { Plan } from '../../../domain/records/plan';
 import { useGo } from '../../../hooks/useGo';
 import { LOOKS } from '../../../theme/looks';
-import { RepeatSheet } from './RepeatSheet';
 
 /** The ways on from a plan that has happened. */
 export function WhatNext({ plan }: { plan: Plan }): ReactNode {

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { useRecordsState } from '../../../hooks/useRecords';
+import { ExportButton } from './ExportButton';
 import { RowGroup } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
@@ -9,9 +9,9 @@ import { Text } from '../../../components/Text';
 import { formatBytes } from '../../../domain/export/bundle';
 import { countOf } from '../../../domain/text';
 import { useGo } from '../../../hooks/useGo';
+import { useRecordsState } from '../../../hooks/useRecords';
 import { everythingIn } from '../../../store/exports';
 import { LOOKS } from '../../../theme/looks';
-import { ExportButton } from './ExportButton';
 
 export function ExportEverythingScreen(): ReactNode {
   const go = useGo();
