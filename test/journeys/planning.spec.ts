@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, field, fillIn, goBack, openTab, shown, tap, tick } from '../support/controls';
+import { button, countTaps, field, fillIn, goBack, openTab, shown, tap, tick } from '../support/controls';
 import { catchDownload, expect, pdfPageCount, test } from '../support/journey';
 
 const CHILDREN = ['Arjun', 'Isla', 'Jack', 'Max', 'Mia', 'Noah', 'Ruby'];
@@ -8,24 +8,13 @@ const CHILDREN = ['Arjun', 'Isla', 'Jack', 'Max', 'Mia', 'Noah', 'Ruby'];
 const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 
-/** How many clicks the page itself received during the steps. */
-async function tapsFor(page: Page, steps: () => Promise<unknown>) {
-  const tally = await page.evaluateHandle(() => {
-    const counted = { taps: 0 };
-    document.addEventListener('pointerdown', () => (counted.taps += 1), true);
-    return counted;
-  });
-  await steps();
-  return tally.evaluate(({ taps }) => taps);
-}
-
 test.describe('on Sunday night', () => {
   test.use({ now: '2027-03-14T20:00+11:00' });
 
   test('an empty week becomes a wall program for all seven children in 4 taps', async ({
     demoPage: page,
   }) => {
-    const taps = await tapsFor(page, async () => {
+    const taps = await countTaps(page, async () => {
       await openTab(page, 'Planning');
       await expect(shown(page, 'Next week')).toBeVisible();
       await expect(button(page, /^Plan for /)).toHaveCount(7);
@@ -97,7 +86,7 @@ test.describe('during the week', () => {
   test('an open observation becomes a saved plan in 2 taps', async ({ demoPage: page }) => {
     await tap(page, /^Arjun Rao/);
     await tap(page, /Arjun passed the roadworks/);
-    const taps = await tapsFor(page, async () => {
+    const taps = await countTaps(page, async () => {
       await tap(page, 'Plan from this');
       await expect(
         page.getByRole('radiogroup', { name: 'Matching experiences' }).getByRole('radio'),
@@ -114,7 +103,7 @@ test.describe('during the week', () => {
 
   test('a planned experience is evaluated in 4 taps, and leads on', async ({ demoPage: page }) => {
     await openTab(page, 'Planning');
-    const taps = await tapsFor(page, async () => {
+    const taps = await countTaps(page, async () => {
       await tap(page, /^Who lives under here/);
       await tap(page, 'Evaluate');
       await choose(page, 'Loved it');
@@ -148,7 +137,7 @@ test.describe('during the week', () => {
   });
 
   test('the coordinator pack is ready in 3 taps', async ({ demoPage: page }) => {
-    const taps = await tapsFor(page, async () => {
+    const taps = await countTaps(page, async () => {
       await openTab(page, 'Planning');
       await tap(page, 'Coordinator pack');
       await tap(page, 'Preview the pack');

@@ -20,3 +20,14 @@ export const shown = (within: Within, text: string | RegExp) =>
 export async function fillIn(within: Within, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values)) await field(within, label).fill(value);
 }
+
+/** How many taps the page itself received during the steps. */
+export async function countTaps(page: Page, steps: () => Promise<unknown>) {
+  const tally = await page.evaluateHandle(() => {
+    const counted = { taps: 0 };
+    document.addEventListener('pointerdown', () => (counted.taps += 1), true);
+    return counted;
+  });
+  await steps();
+  return tally.evaluate(({ taps }) => taps);
+}
