@@ -1,12 +1,12 @@
 import compact from 'lodash/compact';
-import sortBy from 'lodash/sortBy';
 
 import { formatDay } from '../../domain/dates';
+import { timelineOf } from '../../domain/day/timeline';
 import type { Cleared } from '../../domain/privacy/cleared';
 import type { PlainDocument } from '../document/layOutDocument';
 
 export function dayDocument({ record, children, photos }: Cleared<'dailyRecords'>): PlainDocument {
-  const entries = sortBy(record.entries, 'time');
+  const timeline = timelineOf(record);
   return {
     label: 'Daily record',
     title: `${children[0]?.name ?? 'A child'}’s day`,
@@ -15,13 +15,15 @@ export function dayDocument({ record, children, photos }: Cleared<'dailyRecords'
       {
         kind: 'table',
         columns: [{ title: 'Time' }, { title: 'What' }, { title: 'Details', share: 3.5 }],
-        rows: entries.map((entry) => [entry.time, entry.type, entry.detail]),
+        rows: timeline.map(({ time, title, note }) => [time, title, note]),
       },
       {
         kind: 'photos',
-        photos: compact(entries.flatMap(({ photoIds }) => photoIds.map((id) => photos[id]))).map((photo) => ({
-          photo,
-        })),
+        photos: compact(timeline.flatMap(({ moment }) => moment.photoIds.map((id) => photos[id]))).map(
+          (photo) => ({
+            photo,
+          }),
+        ),
       },
     ],
   };
