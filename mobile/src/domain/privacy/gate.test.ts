@@ -77,6 +77,22 @@ it('holds back a sentence about another child’s health until she says it is no
   expect(clear(filed, MIAS, { ...KNOWN, decisions: { [aside]: 'keep' } }).record).toEqual(filed.record);
 });
 
+it('knows whose health a sentence with no name is about', () => {
+  const told = (narrative: string, audience: Audience) =>
+    clear({ collection: 'observations', record: observation('mia', narrative) }, audience, KNOWN).record
+      .narrative;
+  expect(told('What a race! She needed her puffer after it.', SOCIAL)).toBe('What a race!');
+  expect(told('Isla came too. She is allergic to egg.', MIAS)).toBe('Isla came too.');
+  expect(told('Isla coughed. Mia fetched her puffer.', MIAS)).toBe('Isla coughed.');
+  expect(told('She needed her puffer.', MIAS)).toBe('She needed her puffer.');
+
+  const record = { ...blankPlan(), childIds: ['mia', 'isla'], experiences: ['Use nut-free dough.'] };
+  expect(clear({ collection: 'plans', record }, WALL, KNOWN)).toMatchObject({
+    record: { experiences: record.experiences },
+    questions: [],
+  });
+});
+
 it.each<[Filed, Audience]>([
   [{ collection: 'observations', record: observation('arjun', 'secret', { photoIds: ['nobody'] }) }, SOCIAL],
   [{ collection: 'observations', record: observation('isla', 'secret') }, MIAS],

@@ -19,12 +19,13 @@ function redactPlan(plan: Plan, viewer: Viewer): Plan {
   const isTheirs = about.length > 0 && about.every(owns);
   // Naming the child that a need is planned for would tell everyone the child's goal.
   const isNeed = plan.kind === 'need';
-  const read = (text: string): string => viewer.read(text, isNeed);
+  const why = 'Whose need an experience is for: goals are private.';
+  const read = (text: string): string => viewer.read(text, { namelessBecause: isNeed ? why : undefined });
   const named = (childId: string): boolean => (isNeed ? owns(childId) : sees(childId));
   return {
     ...plan,
     childIds: isNeed
-      ? keep(plan.childIds, owns, 'Whose need an experience is for: goals are private.')
+      ? keep(plan.childIds, owns, why)
       : plan.childIds.filter(sees),
     title: read(plan.title),
     experiences: plan.experiences.map(read).filter(Boolean),
@@ -62,12 +63,12 @@ function redactCreation(creation: Creation, viewer: Viewer): Creation {
     sources: [],
     recipients: theirParts(creation.recipients).map((recipient) => ({
       ...recipient,
-      awardLine: read(recipient.awardLine),
+      awardLine: read(recipient.awardLine, recipient),
       photoId: ifSeen(recipient.photoId, viewer),
     })),
     blocks: theirParts(printable, 'Other children’s own paragraphs.').map((block) => ({
       ...block,
-      text: read(block.text),
+      text: read(block.text, block),
       photos: block.photos
         .filter(({ photoId }) => viewer.seesPhoto(photoId))
         .map((photo) => ({ ...photo, caption: read(photo.caption) })),
@@ -100,7 +101,10 @@ function redactWeek(week: Week, { audience, owns, keep, read, readIf }: Viewer):
     ).map((suggestion) => ({
       ...suggestion,
       // What a family asks for is often a goal, so the wall does not say whose it is.
-      text: read(suggestion.text, true),
+      text: read(suggestion.text, {
+        childId: suggestion.childId,
+        namelessBecause: 'Names in families’ suggestions.',
+      }),
       childId: owns(suggestion.childId) ? suggestion.childId : undefined,
     })),
   };

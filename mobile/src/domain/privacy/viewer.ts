@@ -1,8 +1,18 @@
+import uniq from 'lodash/uniq';
+
 import type { Child } from '../records/child';
 import type { Photo } from '../records/photo';
 import { joinWords } from '../text';
 import type { Audience, Known, Question } from './cleared';
+import { withoutHealth } from './health';
 import { withNamesCleared, type Named } from './names';
+
+type Passage = {
+  /** The one child whom it is about, in a record about several. */
+  childId?: string;
+  /** Why no other family's child is named in it, even with consent. */
+  namelessBecause?: string;
+};
 
 /** One audience looking at one record. It keeps account of whatever it is refused. */
 export type Viewer = {
@@ -12,8 +22,7 @@ export type Viewer = {
   /** Whether it may see the child's first name and face. */
   sees: (childId: string) => boolean;
   seesPhoto: (photoId: string) => boolean;
-  /** With `ownOnly`, no other child is named, even with consent. */
-  read: (text: string, ownOnly?: boolean) => string;
+  read: (text: string, passage?: Passage) => string;
   /** The items that pass, noting why if any do not. */
   keep: <T>(items: T[], passes: (item: T) => boolean, why: string) => T[];
   /** The text if it is allowed, and otherwise nothing. */
@@ -22,9 +31,6 @@ export type Viewer = {
   questions: Question[];
 };
 
-const HEALTH =
-  /allerg|anaphyla|epi.?pen|asthma|puffer|eczema|intoleran|co?eliac|diabet|epilep|seizure|medicat|medicine|antibiotic|panadol|nurofen|fever|vomit|diarrh|\brash\b|diagnos|autis|adhd|therap|ndis|toilet.train|napp(?:y|ies)|(?:egg|dairy|nut|gluten|wheat|soy).free/i;
-const SENTENCE = /[^.!?\n]+[.!?]*["”’]? */g;
 const PLACES = { display: 'other families and displays', social: 'social media' };
 
 export function viewerFor(audience: Audience, known: Known, linkedIds: string[]): Viewer {
@@ -78,30 +84,34 @@ export function viewerFor(audience: Audience, known: Known, linkedIds: string[])
     return [linked, enrolled].find((some) => some.length > 0) ?? namesakes;
   }
 
-  function withoutHealth(sentence: string): string {
-    const others = new Set<string>();
-    if (HEALTH.test(sentence)) {
-      withNamesCleared(sentence, {
-        children: known.children,
-        likeliest,
-        showsFirstName: ({ id }) => owns(id),
-        showsSurname: () => true,
-        isName: () => true,
-        onHidden: ({ firstName }) => others.add(firstName),
-      });
-    }
-    const names = joinWords([...others]);
-    if (!names || !removes('health', names, sentence.trim())) return sentence;
-    leftOut.push(`A sentence about ${names}’s health or care.`);
-    return '';
-  }
-
-  const read: Viewer['read'] = (text, ownOnly) =>
-    withNamesCleared(text.replace(SENTENCE, withoutHealth).trim(), {
+  function namedIn(sentence: string): Named[] {
+    const named = new Set<Named>();
+    withNamesCleared(sentence, {
       children: known.children,
       likeliest,
-      showsFirstName: ({ id }) => (ownOnly ? owns(id) : maySee(id)),
-      onHidden: ({ id }) => ownOnly || sees(id),
+      showsFirstName: () => false,
+      showsSurname: () => true,
+      isName: () => true,
+      onHidden: (child) => named.add(child),
+    });
+    return [...named];
+  }
+
+  function isPrivate(sentence: string, children: Named[]): boolean {
+    const others = children.filter(({ id }) => !owns(id)).map(({ firstName }) => firstName);
+    const names = joinWords(uniq(others), 'or');
+    if (!names || !removes('health', names, sentence)) return false;
+    leftOut.push(`A sentence about ${names}’s health or care.`);
+    return true;
+  }
+
+  const read: Viewer['read'] = (text, { childId, namelessBecause } = {}) => {
+    const about = (childId ? [childId] : linkedIds).flatMap((id) => childOf(id) ?? []);
+    return withNamesCleared(withoutHealth(text, { about, namedIn, isPrivate }).trim(), {
+      children: known.children,
+      likeliest,
+      showsFirstName: ({ id }) => (namelessBecause ? owns(id) : maySee(id)),
+      onHidden: ({ id }) => (namelessBecause ? leftOut.push(namelessBecause) : sees(id)),
       showsSurname: ({ id }) => owns(id),
       isName: (word, passage) => removes('name', word, passage),
       onSurnameRemoved: () =>
@@ -109,6 +119,7 @@ export function viewerFor(audience: Audience, known: Known, linkedIds: string[])
           audience.kind === 'family' ? 'Other families’ surnames.' : 'Surnames: first names only.',
         ),
     });
+  };
 
   const keep: Viewer['keep'] = (items, passes, why) => {
     const kept = items.filter(passes);
