@@ -23,6 +23,7 @@ export type Copy = {
   questions: Question[];
   /** Laid out when first asked for. There are none when everything was withheld. */
   pages: () => Page[];
+  /** What an image of it shows. */
   image: () => Page[];
 };
 
@@ -51,7 +52,7 @@ function topicOf(cleared: Cleared[]): string {
 /** Puts each of a job's records through the privacy gate. Its pages and file name come from the result. */
 export function copyFor(job: ShareJob, audience: Audience, known: Known, given: PageContext): Copy {
   const all = job.records.map((filed) => clear(filed, audience, known));
-  const cleared = all.filter(({ withheld }) => !withheld);
+  const cleared = all[0]?.withheld ? [] : all.filter(({ withheld }) => !withheld);
   const context = contextFor(audience, given);
   const subject = [job.title, topicOf(cleared)].filter(Boolean).join(' - ');
   // A report with no records has not been through the gate, so only she may have it.
@@ -66,7 +67,7 @@ export function copyFor(job: ShareJob, audience: Audience, known: Known, given: 
     pages,
     image: once(() => {
       const image = isEmpty ? undefined : job.image?.(cleared, context);
-      return image ? [image] : pages().slice(0, 1);
+      return image ? [image] : pages();
     }),
   };
 }

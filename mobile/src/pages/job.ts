@@ -22,6 +22,6 @@ export type ShareJob = {
   records: Filed[];
   /** It is given only the records that were not withheld. */
   layOut: (cleared: Cleared[], context: PageContext) => Page[];
-  /** One picture for a feed or a message, where there is a better one than the pages. */
+  /** Its image, where there is a better one for the audience than the pages. */
   image?: (cleared: Cleared[], context: PageContext) => Page | undefined;
 };

@@ -14,7 +14,7 @@ import type { Day } from '../domain/dates';
 import { breathe } from '../domain/export/breathe';
 import { PORTFOLIO_LIMIT, type Bundle, type BundleFile } from '../domain/export/bundle';
 import { createNamer, safeName } from '../domain/export/fileNames';
-import type { Audience, Known } from '../domain/privacy/cleared';
+import { withoutPhotos, type Audience, type Known } from '../domain/privacy/cleared';
 import type { Child } from '../domain/records/child';
 import type { Photo } from '../domain/records/photo';
 import { summarise } from '../domain/summary';
@@ -31,7 +31,8 @@ export async function bundlePortfolio(
   order: PortfolioOrder,
   known: Known,
   context: PageContext,
-): Promise<Portfolio> {
+  signal?: AbortSignal,
+): Promise<Portfolio | undefined> {
   const { child, from, to, audience, jobs } = order;
   const unique = createNamer();
   const accounts: Account[] = [];
@@ -43,18 +44,17 @@ export async function bundlePortfolio(
     const [main] = cleared;
     accounts.push({ leftOut, questions });
     if (!main) return;
-    const pages = (missingIds: string[]): Page[] => {
-      const photoOf: Known['photoOf'] = (id) => (missingIds.includes(id) ? undefined : known.photoOf(id));
-      return copyFor(job, audience, { ...known, photoOf }, context).pages();
-    };
+    const pages = (missingIds: string[]): Page[] =>
+      copyFor(job, audience, withoutPhotos(known, missingIds), context).pages();
     pdfs.push({ path: `${unique(`${upperFirst(COLLECTIONS[main.collection].noun)}s/${name}`)}.pdf`, pages });
-    const photos = compact(summarise(main).photoIds.map((id) => main.photos[id]));
+    const photos = compact(cleared.flatMap((each) => summarise(each).photoIds.map((id) => each.photos[id])));
     uses.push(...photos.map((photo) => ({ name, photo })));
   }
 
   for (const some of chunk(sortBy(jobs, 'date'), RECORDS_IN_A_BREATH)) {
     some.forEach(add);
     await breathe();
+    if (signal?.aborted) return undefined;
   }
 
   const loose = uniqBy(uses, ({ photo }) => photo.id);

@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import { accessReducer } from './access';
+import { dayRoundReducer } from './dayRound';
 import { deviceReducer } from './device';
 import { draftsReducer } from './drafts';
 import { recordsReducer } from './records';
@@ -18,6 +19,7 @@ export const rootReducer = combineReducers({
   records: recordsReducer,
   drafts: draftsReducer,
   device: deviceReducer,
+  dayRound: dayRoundReducer,
   access: accessReducer,
   syncProgress: syncProgressReducer,
   syncActivity: syncActivityReducer,

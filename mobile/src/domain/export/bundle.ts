@@ -19,6 +19,10 @@ export type Bundle<Pages = never> = {
   limit?: number;
 };
 
+export function photoIdsIn({ files }: Bundle<unknown>): string[] {
+  return files.flatMap((file) => ('photo' in file ? file.photo.id : []));
+}
+
 export function formatBytes(bytes: number): string {
   return bytes >= 1e9
     ? `${(bytes / 1e9).toFixed(1)} GB`

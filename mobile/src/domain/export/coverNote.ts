@@ -27,7 +27,7 @@ export function coverNote(
   const greeting = to.length > 0 ? `Hi ${joinWords(to.map(greetingName))},` : 'Hello,';
   const what = names ? `the ${title.toLowerCase()} for ${names}` : `the ${title.toLowerCase()}`;
   if (channel === 'sms') return `${greeting} here is ${what}. ${educatorName}`.trim();
-  const invitation = names ? ' I hope you enjoy it, and I’d love to hear what you notice at home.' : '';
+  const invitation = names ? ' I’d love to hear what you notice at home.' : '';
   const signature = ['Warm regards,', educatorName, serviceName].filter(Boolean).join('\n');
   return `${greeting}\n\nHere is ${what}.${invitation}\n\n${signature}`;
 }

@@ -5,12 +5,16 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 
 import { toDay } from '../dates';
+import type { Photo } from '../records/photo';
 import type { Framework, Tag } from '../records/tag';
 import { contentOf, type Stored } from '../stored';
 import type { Bundle } from './bundle';
 import { safeName } from './fileNames';
 
 const BYTES_IN_A_RECORD = 1500;
+/** Well inside what jszip can write (4 GB and 65,535 files), and what a FAT drive takes as one file. */
+const BYTES_IN_A_PART = 2e9;
+const PHOTOS_IN_A_PART = 50_000;
 
 export type AllRecords = { [C in CollectionName]: Stored<C>[] };
 
@@ -28,29 +32,48 @@ function exported(record: Stored): object {
   };
 }
 
+/** The photos, in as few parts as will hold them. There is always one. */
+function inParts(photos: Photo[]): Photo[][] {
+  const parts: Photo[][] = [[]];
+  let total = 0;
+  for (const photo of sortBy(photos, 'id')) {
+    total += Math.max(photo.bytes, BYTES_IN_A_PART / PHOTOS_IN_A_PART);
+    (parts[Math.floor(total / BYTES_IN_A_PART)] ??= []).push(photo);
+  }
+  return parts;
+}
+
+/** One ZIP, or several when there are more photos than one can hold. The first has all the records. */
 export function bundleEverything(
   records: AllRecords,
   builtIn: { frameworks: readonly Framework[]; tags: readonly Tag[] },
   now: Date,
-): Bundle {
+): Bundle[] {
   const counts = mapValues(records, ({ length }) => length);
-  const photos = records.photos.filter(({ conflictOf }) => !conflictOf);
-  const manifest = { app: 'Fairywren', format: FORMAT_VERSION, exportedAt: now, counts };
-  return {
-    title: 'Your export',
-    name: `${toDay(now)} Fairywren export`,
-    estimatedBytes: sumBy(photos, 'bytes') + sum(Object.values(counts)) * BYTES_IN_A_RECORD,
-    files: [
-      { path: 'manifest.json', text: (missingPhotoIds) => json({ ...manifest, missingPhotoIds }) },
-      { path: 'built-in.json', text: () => json(builtIn) },
-      ...COLLECTION_NAMES.map((collection) => ({
-        path: `records/${collection}.json`,
-        text: () => json(sortBy<Stored>(records[collection], 'id').map(exported)),
-      })),
-      ...photos.map((photo) => ({
-        path: `photos/${safeName(photo.id)}.${photo.png ? 'png' : 'jpg'}`,
-        photo,
-      })),
-    ],
-  };
+  const recordFiles = [
+    { path: 'built-in.json', text: () => json(builtIn) },
+    ...COLLECTION_NAMES.map((collection) => ({
+      path: `records/${collection}.json`,
+      text: () => json(sortBy<Stored>(records[collection], 'id').map(exported)),
+    })),
+  ];
+  const recordBytes = sum(Object.values(counts)) * BYTES_IN_A_RECORD;
+
+  return inParts(records.photos.filter(({ conflictOf }) => !conflictOf)).map((photos, index, all) => {
+    const [part, parts] = [index + 1, all.length];
+    const manifest = { app: 'Fairywren', format: FORMAT_VERSION, exportedAt: now, part, parts, counts };
+    return {
+      title: parts > 1 ? `Part ${part} of your export` : 'Your export',
+      name: `${toDay(now)} Fairywren export${parts > 1 ? ` ${part} of ${parts}` : ''}`,
+      estimatedBytes: sumBy(photos, 'bytes') + (part === 1 ? recordBytes : 0),
+      files: [
+        { path: 'manifest.json', text: (missingPhotoIds) => json({ ...manifest, missingPhotoIds }) },
+        ...(part === 1 ? recordFiles : []),
+        ...photos.map((photo) => ({
+          path: `photos/${safeName(photo.id)}.${photo.png ? 'png' : 'jpg'}`,
+          photo,
+        })),
+      ],
+    };
+  });
 }

@@ -54,6 +54,11 @@ export type Cleared<C extends CollectionName = CollectionName> = Filed<C> & {
   questions: Question[];
 };
 
+/** The same knowledge, as if these photos were gone. */
+export function withoutPhotos(known: Known, photoIds: string[]): Known {
+  return { ...known, photoOf: (id) => (photoIds.includes(id) ? undefined : known.photoOf(id)) };
+}
+
 /** Those of one collection. */
 export function only<C extends CollectionName>(cleared: readonly Cleared[], collection: C): Cleared<C>[] {
   return cleared.filter((each) => each.collection === collection) as Cleared<C>[];

@@ -48,6 +48,8 @@ export type Addressee = Family & {
   names: string;
   /** The first of them. */
   childId: string;
+  /** The job is about the whole service, as the program is. */
+  isForEveryone: boolean;
   audience: Audience;
 };
 
@@ -64,6 +66,7 @@ export function addresseesOf(records: Filed[], families: Family[]): Addressee[] 
       ...family,
       names: joinWords(concerned(family).map((child) => distinctName(child, among))),
       childId: concerned(family)[0]?.id ?? '',
+      isForEveryone,
       audience: audienceOf(family),
     }));
 }

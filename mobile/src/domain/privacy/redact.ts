@@ -24,9 +24,7 @@ function redactPlan(plan: Plan, viewer: Viewer): Plan {
   const named = (childId: string): boolean => (isNeed ? owns(childId) : sees(childId));
   return {
     ...plan,
-    childIds: isNeed
-      ? keep(plan.childIds, owns, why)
-      : plan.childIds.filter(sees),
+    childIds: isNeed ? keep(plan.childIds, owns, why) : plan.childIds.filter(sees),
     title: read(plan.title),
     experiences: plan.experiences.map(read).filter(Boolean),
     resources: read(plan.resources),

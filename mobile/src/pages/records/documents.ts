@@ -13,12 +13,17 @@ export function tagsPart(heading: string, tagIds: string[], { tagOf }: PageConte
   return { kind: 'tags', heading, tags: compact(tagIds.map(tagOf)).map(tagText) };
 }
 
+function photosPart(observations: Cleared<'observations'>[]): DocumentPart {
+  const all = observations.flatMap(({ record, photos }) => record.photoIds.map((id) => photos[id]));
+  return { kind: 'photos', photos: compact(all).map((photo) => ({ photo })) };
+}
+
 function ageOn(day: Day, { children: [child] }: Cleared): string {
   return child?.dob ? formatAge(child.dob, day) : '';
 }
 
 export function observationDocument(cleared: Cleared<'observations'>, context: PageContext): PlainDocument {
-  const { record, children, photos } = cleared;
+  const { record, children } = cleared;
   return {
     label: record.status === 'draft' ? 'Observation · Draft' : 'Observation',
     title: children[0]?.name ?? 'Observation',
@@ -33,10 +38,7 @@ export function observationDocument(cleared: Cleared<'observations'>, context: P
         ],
       },
       { kind: 'paragraph', heading: 'What happened', text: record.narrative },
-      {
-        kind: 'photos',
-        photos: compact(record.photoIds.map((id) => photos[id])).map((photo) => ({ photo })),
-      },
+      photosPart([cleared]),
       tagsPart('Learning outcomes', record.tagIds, context),
     ],
   };
@@ -48,7 +50,7 @@ export function evaluationDocument(
   related: Cleared[],
 ): PlainDocument {
   const { record, children } = cleared;
-  const observations = only(related, 'observations').map((each) => each.record);
+  const observations = sortBy(only(related, 'observations'), 'record.date');
   return {
     label: 'Evaluation of learning',
     title: children[0]?.name ?? 'Evaluation',
@@ -58,13 +60,14 @@ export function evaluationDocument(
     ]).join(' · '),
     parts: [
       { kind: 'paragraph', heading: 'Analysis of learning', text: record.analysis },
+      photosPart(observations),
       tagsPart('Outcomes reached', record.tagIds, context),
       { kind: 'paragraph', heading: 'Next steps', text: record.nextSteps },
       {
         kind: 'table',
         heading: 'Observations it draws on',
         columns: [{ title: 'Date' }, { title: 'What happened', share: 4.5 }],
-        rows: sortBy(observations, 'date').map(({ date, narrative }) => [
+        rows: observations.map(({ record: { date, narrative } }) => [
           formatDay(date),
           excerpt(narrative, 280),
         ]),

@@ -1,4 +1,5 @@
 import type { CollectionName } from '@fairywren/common';
+import sortBy from 'lodash/sortBy';
 
 import type { Filed } from '../../domain/collections';
 import { only, type Cleared } from '../../domain/privacy/cleared';
@@ -17,6 +18,8 @@ import { dayDocument } from './dayDocument';
 import { evaluationDocument, observationDocument, reflectionDocument } from './documents';
 import { momentImage } from './momentImage';
 
+const PHOTOS_IN_AN_EVALUATION = 3;
+
 const CREATION_TITLES: Record<CreationKind, string> = {
   story: 'Learning story',
   experience: 'Experience',
@@ -34,11 +37,15 @@ export function documentsOf<C extends CollectionName>(
     only(all, collection).flatMap((each) => layOutDocument(describe(each, context, all), context));
 }
 
-function imageOf<C extends CollectionName>(
+/** An A4 page is unreadable in a feed. Everyone else gets the pages, with nothing cut. */
+function feedImageOf<C extends CollectionName>(
   collection: C,
   draw: (cleared: Cleared<C>, context: PageContext) => Page,
 ): ShareJob['image'] {
-  return (all, context) => only(all, collection).map((each) => draw(each, context))[0];
+  return (all, context) => {
+    const [main] = only(all, collection);
+    return main?.audience.kind === 'social' ? draw(main, context) : undefined;
+  };
 }
 
 export function observationJob(record: Observation): ShareJob {
@@ -48,20 +55,29 @@ export function observationJob(record: Observation): ShareJob {
     audiences: ['family', 'wall', 'educator', 'social'],
     records: [{ collection: 'observations', record }],
     layOut: documentsOf('observations', observationDocument),
-    image: imageOf('observations', (cleared, context) =>
+    image: feedImageOf('observations', (cleared, context) =>
       momentImage(cleared, 'A moment to keep', cleared.record.narrative, context),
     ),
   };
 }
 
 export function evaluationJob(record: Evaluation, observations: Observation[]): ShareJob {
+  const pictured = sortBy(observations, 'date')
+    .filter(({ photoIds }) => photoIds.length > 0)
+    .slice(-PHOTOS_IN_AN_EVALUATION);
+  // The gate asks about all that it is given, so it is given only what is printed.
+  const printed = (each: Observation): Observation => ({
+    ...each,
+    setting: '',
+    photoIds: pictured.includes(each) ? each.photoIds.slice(0, 1) : [],
+  });
   return {
     title: 'Evaluation',
     date: record.periodEnd,
     audiences: ['family', 'educator'],
     records: [
       { collection: 'evaluations', record },
-      ...observations.map((each): Filed => ({ collection: 'observations', record: each })),
+      ...observations.map((each): Filed => ({ collection: 'observations', record: printed(each) })),
     ],
     layOut: documentsOf('evaluations', evaluationDocument),
   };
@@ -75,7 +91,7 @@ export function dayJob(first: DailyRecord, ...siblings: DailyRecord[]): ShareJob
     audiences: ['family', 'educator', 'social'],
     records: [first, ...siblings].map((record) => ({ collection: 'dailyRecords', record })),
     layOut: documentsOf('dailyRecords', dayDocument),
-    image: imageOf('dailyRecords', (cleared, context) =>
+    image: feedImageOf('dailyRecords', (cleared, context) =>
       momentImage(cleared, 'Our day', cleared.record.entries.map(({ detail }) => detail).join('\n'), context),
     ),
   };
@@ -93,18 +109,18 @@ export function reflectionJob(record: Reflection): ShareJob {
 
 export function creationJob(record: Creation): ShareJob {
   const filed: Filed = { collection: 'creations', record };
-  const goesHome = record.kind === 'certificate' || summarise(filed).childIds.length === 1;
-  const hasChildren = summarise(filed).childIds.length > 0;
+  const { length: children } = summarise(filed).childIds;
+  const goesHome = record.kind === 'certificate' ? children > 0 : children === 1;
   return {
     title: CREATION_TITLES[record.kind],
     date: record.date,
     audiences: [
-      ...(goesHome && hasChildren ? (['family', 'wall'] as const) : (['wall', 'family'] as const)),
+      ...(goesHome ? (['family', 'wall'] as const) : (['wall', 'family'] as const)),
       'educator',
       'social',
     ],
     records: [filed],
     layOut: (all, context) => only(all, 'creations').flatMap((each) => layOutCreation(each, context)),
-    image: imageOf('creations', layOutFeedImage),
+    image: feedImageOf('creations', layOutFeedImage),
   };
 }

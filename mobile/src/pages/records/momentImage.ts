@@ -5,7 +5,7 @@ import { layOutFeedImage } from '../creations/feedImage';
 import type { PageContext } from '../job';
 import type { Page } from '../page';
 
-/** Any record's photos and a few words, drawn as a story's feed image is. An A4 page is unreadable in a feed. */
+/** Any record's photos and a few words, drawn as a story's feed image is. */
 export function momentImage(cleared: Cleared, title: string, text: string, context: PageContext): Page {
   const { date = '', childIds, photoIds } = summarise(cleared);
   const crop = { x: 0.5, y: 0.45, zoom: 1 };

@@ -1,24 +1,22 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { LeftOut, WhoIsMarked } from './Checks';
 import { Failure } from './Failure';
+import { LeftOut } from './LeftOut';
 import { Questions } from './Questions';
 import { CHANNELS, useCompose, type Channel, type Delivery } from './useCompose';
 import type { Gate } from './useGate';
 import { usePicture } from './usePicture';
+import { WhoIsMarked } from './WhoIsMarked';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
-import { Inline } from '../../components/Stack';
+import { Grid } from '../../components/Stack';
 import { toggled } from '../../domain/lists';
 import type { Contact } from '../../domain/records/child';
 import { joinWords } from '../../domain/text';
 import { useServices, useSession } from '../../hooks/useSession';
-import type { OutFile } from '../../services/outputs';
-
-/** A message takes one picture, and iOS can return a blank capture of a very tall view. */
-const PAGES_IN_A_PICTURE = 3;
+import { assetsOf } from '../../pages/page';
 
 export type StepProps = {
   channels: Channel[];
@@ -36,18 +34,21 @@ export function DeliveryStep({ delivery, channels, gate, onAddContact, onOpened,
   const { outputs } = useServices();
   const { photoFiles } = useSession();
   const pages = copy.pages();
-  const picture = usePicture(useMemo(() => pages.slice(0, PAGES_IN_A_PICTURE), [pages]));
-  const { compose, fallback, busy, failure } = useCompose(delivery, onOpened);
+  const picture = usePicture(pages);
+  const { compose, lacking, shareInstead, busy, failure } = useCompose(
+    delivery,
+    {
+      mail: () => outputs.pdf({ name: copy.name, pages, photoFiles }),
+      sms: () => picture.capture(copy.name),
+    },
+    onOpened,
+  );
   const [untickedIds, setUntickedIds] = useState<string[]>([]);
 
   const addressesOf = (contact: Contact, by = channels): string[] =>
     by.map((channel) => contact[CHANNELS[channel].field]).filter(Boolean);
   const offered = family?.contacts.filter((contact) => addressesOf(contact).length > 0) ?? [];
   const ticked = offered.filter(({ id }) => !untickedIds.includes(id));
-  const attach: Record<Channel, () => Promise<OutFile>> = {
-    mail: () => outputs.pdf({ name: copy.name, pages, photoFiles }),
-    sms: () => picture.capture(copy.name),
-  };
   const canOpen = (channel: Channel): boolean =>
     (channel === 'sms' ? picture.ready : pages.length > 0) &&
     !gate.waitsOn(copy.questions) &&
@@ -85,25 +86,20 @@ export function DeliveryStep({ delivery, channels, gate, onAddContact, onOpened,
         </RowGroup>
       )}
       <Questions questions={copy.questions} gate={gate} />
-      <LeftOut reasons={copy.leftOut} />
-      <WhoIsMarked pages={pages} />
-      {pages.length > PAGES_IN_A_PICTURE && (
-        <Notice
-          text={`These are the first ${PAGES_IN_A_PICTURE} of ${pages.length} pages, which is all that a message can hold. An e-mail has them all.`}
-        />
-      )}
+      <LeftOut account={copy} gate={gate} />
+      <WhoIsMarked photoIds={assetsOf(pages).photoIds} />
       {picture.preview}
     </>,
     <>
       <Failure reason={failure} />
-      {fallback && (
+      {lacking && canOpen(lacking) && (
         <Notice
           kind="warning"
-          text={`This device has no ${CHANNELS[fallback.channel].app} app set up.`}
-          action={{ label: 'Share another way', onPress: fallback.share }}
+          text={`This device has no ${CHANNELS[lacking].app} app set up.`}
+          action={{ label: 'Share another way', onPress: () => shareInstead(lacking) }}
         />
       )}
-      <Inline>
+      <Grid columns={channels.length} gap="s">
         {channels.map((channel) => (
           <Button
             key={channel}
@@ -111,13 +107,12 @@ export function DeliveryStep({ delivery, channels, gate, onAddContact, onOpened,
               channels.length > 1 ? CHANNELS[channel].label : `Open ${CHANNELS[channel].label.toLowerCase()}`
             }
             icon={CHANNELS[channel].icon}
-            grow
             busy={busy}
             disabled={!canOpen(channel)}
-            onPress={() => compose(channel, ticked, attach[channel])}
+            onPress={() => compose(channel, ticked)}
           />
         ))}
-      </Inline>
+      </Grid>
     </>,
   );
 }

@@ -1,40 +1,46 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
-import { LeftOut, WhoIsMarked } from './Checks';
 import { Failure } from './Failure';
+import { LeftOut } from './LeftOut';
 import { Questions } from './Questions';
 import type { Gate } from './useGate';
 import { usePicture } from './usePicture';
+import type { Reader } from './useReaders';
+import { WhoIsMarked } from './WhoIsMarked';
 import { Button } from '../../components/Button';
+import { ChoiceField } from '../../components/fields/ChoiceField';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import type { Audience } from '../../domain/privacy/cleared';
 import { useServices } from '../../hooks/useSession';
 import { useTask } from '../../hooks/useTask';
 import type { ShareJob } from '../../pages/job';
+import { assetsOf } from '../../pages/page';
 
 const SOCIAL_WARNING =
-  'Anyone can see, copy and keep what you post. Only first names are used, and only children whose families have agreed. Check the image for other faces, name labels and anything that shows where you live.';
+  'Anyone can see, copy and keep what you post. Check the image for other faces, name labels and anything that shows where you live.';
 
-type Props = { job: ShareJob; audience: Audience; title: string; gate: Gate; onClose: () => void };
+type Props = { job: ShareJob; readers: Reader[]; gate: Gate; onClose: () => void };
 
 /** The final image, on its way to the share sheet. For social media it warns her every time. */
-export function ImageSheet({ job, audience, title, gate, onClose }: Props): ReactNode {
+export function ImageSheet({ job, readers, gate, onClose }: Props): ReactNode {
   const { outputs } = useServices();
   const { copyOf } = gate;
-  const copy = useMemo(() => copyOf(job, audience), [copyOf, job, audience]);
-  const picture = usePicture(copy.image());
+  const [chosen, setChosen] = useState(0);
+  const reader = readers[chosen];
+  const copy = useMemo(() => reader && copyOf(job, reader.audience), [copyOf, job, reader]);
+  const picture = usePicture(copy?.image() ?? []);
   const { run, busy, failure } = useTask();
-  const isSocial = audience.kind === 'social';
+  if (!copy) return null;
+  const isSocial = copy.audience.kind === 'social';
 
-  async function share(): Promise<void> {
+  const share = async (): Promise<void> => {
     await outputs.share(await picture.capture(copy.name));
-    onClose();
-  }
+    if (readers.length === 1) onClose();
+  };
 
   return (
     <Sheet
-      title={title}
+      title={isSocial ? 'Share to social media' : `Image for ${reader?.name}`}
       onClose={onClose}
       footer={
         <>
@@ -50,10 +56,18 @@ export function ImageSheet({ job, audience, title, gate, onClose }: Props): Reac
       }
     >
       {isSocial && <Notice kind="warning" text={SOCIAL_WARNING} />}
+      {readers.length > 1 && (
+        <ChoiceField
+          label="Whose copy?"
+          options={readers.map(({ family, name }, value) => ({ value, label: family?.names ?? name }))}
+          value={chosen}
+          onChange={setChosen}
+        />
+      )}
       <Questions questions={copy.questions} gate={gate} />
       {picture.preview}
-      <WhoIsMarked pages={copy.image()} />
-      <LeftOut reasons={copy.leftOut} />
+      <WhoIsMarked photoIds={assetsOf(copy.image()).photoIds} />
+      <LeftOut account={copy} gate={gate} />
     </Sheet>
   );
 }

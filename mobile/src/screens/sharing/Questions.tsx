@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { PhotoView } from '../../components/PhotoView';
-import { Inline, Stack } from '../../components/Stack';
+import { Grid, Inline, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { distinctName } from '../../domain/children';
 import { today } from '../../domain/dates';
@@ -41,10 +41,10 @@ function ConsentQuestion({ question: { childId, consent }, gate }: Asking<'conse
           Has {name}’s family agreed to a first name and photos being seen {SEEN[consent]}?
         </Text>
       </Inline>
-      <Inline>
-        <Button label="No" name={`No for ${name}`} variant="soft" small grow onPress={() => answer(false)} />
-        <Button label="Yes" name={`Yes for ${name}`} variant="soft" small grow onPress={() => answer(true)} />
-      </Inline>
+      <Grid columns={2} gap="s">
+        <Button label="No" name={`No for ${name}`} variant="soft" small onPress={() => answer(false)} />
+        <Button label="Yes" name={`Yes for ${name}`} variant="soft" small onPress={() => answer(true)} />
+      </Grid>
     </Stack>
   );
 }
@@ -54,31 +54,30 @@ function WordQuestion({ question: { kind, word, passage }, gate }: Asking<'name'
   return (
     <Stack gap="s">
       <Text>
-        {kind === 'name' ? `Is “${word}” a name that should come out here?` : `Is this private to ${word}?`}
+        {kind === 'name' ? `Is “${word}” someone’s name here?` : `Is this about ${word}’s health or care?`}
       </Text>
       <Text tone="secondary" variant="detail">
         {after === undefined ? (
           `“${passage}”`
         ) : (
           <>
-            “…{before}
+            “{before && `…${before}`}
             <Text variant="label" tone="amber">
               {word}
             </Text>
-            {after}…”
+            {/[.!?]$|^$/.test(after) ? after : `${after}…`}”
           </>
         )}
       </Text>
-      <Inline>
-        <Button label="Keep it" variant="soft" small grow onPress={() => gate.decide(passage, 'keep')} />
+      <Grid columns={2} gap="s">
+        <Button label="No, keep it" variant="soft" small onPress={() => gate.decide(passage, 'keep')} />
         <Button
-          label="Take it out"
+          label="Yes, take it out"
           variant="soft"
           small
-          grow
           onPress={() => gate.decide(passage, 'remove')}
         />
-      </Inline>
+      </Grid>
     </Stack>
   );
 }

@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+import union from 'lodash/union';
 import { useState, type ReactNode } from 'react';
 
 import { DeliveryStep, type StepProps } from './DeliveryStep';
@@ -7,24 +9,33 @@ import { Inline, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useSnackbar } from '../../hooks/useSnackbar';
 
-type Props = StepProps & { deliveries: Delivery[]; onFinished: () => void };
+type Props = StepProps & {
+  deliveries: Delivery[];
+  /** Families are known by their `childId`. */
+  wasOpened?: (childId: string) => boolean;
+  onEachOpened?: (childId: string) => void;
+  onFinished: () => void;
+};
+
+function idOf({ family }: Delivery): string {
+  return family?.childId ?? '';
+}
 
 /** Steps through families with a message each, so that none sees another's address or copy. */
-export function Round({ deliveries, onFinished, frame, ...step }: Props): ReactNode {
+export function Round({ deliveries, wasOpened, onEachOpened, onFinished, frame, ...step }: Props): ReactNode {
   const show = useSnackbar();
-  const [openedIds, setOpenedIds] = useState<(string | undefined)[]>([]);
-  const [chosenId, setChosenId] = useState<string>();
-  const current = deliveries.find(({ family }) => family?.childId === chosenId) ?? deliveries[0];
+  const ids = deliveries.map(idOf);
+  const [openedIds, setOpenedIds] = useState(() => ids.filter((id) => wasOpened?.(id)));
+  const [chosenId, setChosenId] = useState(difference(ids, openedIds)[0]);
+  const current = deliveries.find((delivery) => idOf(delivery) === chosenId) ?? deliveries[0];
   if (!current) return null;
 
   const onOpened = (what: string): void => {
-    const opened = [...openedIds, current.family?.childId];
-    const at = deliveries.indexOf(current);
-    const next = [...deliveries.slice(at), ...deliveries].find(
-      ({ family }) => !opened.includes(family?.childId),
-    );
+    const opened = union(openedIds, [idOf(current)]);
+    const [nextId] = difference([...ids.slice(deliveries.indexOf(current)), ...ids], opened);
     setOpenedIds(opened);
-    if (next) return setChosenId(next.family?.childId);
+    onEachOpened?.(idOf(current));
+    if (nextId) return setChosenId(nextId);
     show({ message: deliveries.length > 1 ? 'Opened for every family' : `${what} opened` });
     return onFinished();
   };
@@ -33,7 +44,7 @@ export function Round({ deliveries, onFinished, frame, ...step }: Props): ReactN
   const progress = families.length > 1 && (
     <Stack gap="s">
       <Text variant="overline" tone="muted" aria-live="polite">
-        One message for each family · {new Set(openedIds).size} of {families.length} opened
+        One message for each family · {openedIds.length} of {families.length} opened
       </Text>
       <Inline wrap role="radiogroup" aria-label="Family">
         {families.map(({ childId, names }) => (
@@ -43,7 +54,7 @@ export function Round({ deliveries, onFinished, frame, ...step }: Props): ReactN
             name={openedIds.includes(childId) ? `${names}, opened` : undefined}
             icon={openedIds.includes(childId) ? 'checkmark-circle' : undefined}
             single
-            checked={childId === current.family?.childId}
+            checked={childId === idOf(current)}
             onPress={() => setChosenId(childId)}
           />
         ))}
@@ -53,7 +64,7 @@ export function Round({ deliveries, onFinished, frame, ...step }: Props): ReactN
 
   return (
     <DeliveryStep
-      key={current.family?.childId}
+      key={idOf(current)}
       {...step}
       delivery={current}
       onOpened={onOpened}

@@ -7,9 +7,10 @@ import { Screen } from '../../components/Screen';
 import { addresseesOf } from '../../domain/privacy/families';
 import { dailyRecordId } from '../../domain/records/dailyRecord';
 import { useGo } from '../../hooks/useGo';
-import { useRecordsState } from '../../hooks/useRecords';
+import { useAppDispatch, useAppSelector, useRecordsState } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { dayJob } from '../../pages/records/jobs';
+import { dayOpened } from '../../store/dayRound';
 import { selectRecord } from '../../store/selectors';
 import { selectFamilies } from '../../store/sharing';
 import { LOOKS } from '../../theme/looks';
@@ -18,10 +19,10 @@ export function SendTodayScreen(): ReactNode {
   const go = useGo();
   const today = useToday();
   const state = useRecordsState();
-  const gate = useGate();
-  const { copyOf } = gate;
+  const dispatch = useAppDispatch();
+  const lastOpened = useAppSelector(({ dayRound }) => dayRound);
 
-  const deliveries = useMemo(
+  const days = useMemo(
     () =>
       selectFamilies(state).flatMap((household) => {
         const [first, ...siblings] = household.children
@@ -29,13 +30,15 @@ export function SendTodayScreen(): ReactNode {
           .filter(({ attendances, entries }) => attendances.length + entries.length > 0);
         if (!first) return [];
         const job = dayJob(first, ...siblings);
-        return addresseesOf(job.records, [household]).map((family) => ({
-          title: job.title,
-          family,
-          copy: copyOf(job, family.audience),
-        }));
+        return addresseesOf(job.records, [household]).map((family) => ({ job, family }));
       }),
-    [state, today, copyOf],
+    [state, today],
+  );
+  const gate = useGate(days.flatMap(({ job }) => job.records));
+  const { copyOf } = gate;
+  const deliveries = useMemo(
+    () => days.map(({ job, family }) => ({ job, family, copy: copyOf(job, family.audience) })),
+    [days, copyOf],
   );
 
   if (deliveries.length === 0) {
@@ -56,6 +59,8 @@ export function SendTodayScreen(): ReactNode {
       channels={['sms', 'mail']}
       gate={gate}
       onAddContact={(id) => void go.edit('ChildEditor', { id })}
+      wasOpened={(childId) => lastOpened[childId] === today}
+      onEachOpened={(childId) => dispatch(dayOpened({ childId, date: today }))}
       onFinished={go.back}
       frame={(content, footer) => <Screen footer={footer}>{content}</Screen>}
     />

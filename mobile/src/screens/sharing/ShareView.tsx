@@ -1,13 +1,15 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
-import { LeftOut, WhoIsMarked } from './Checks';
 import { Failure } from './Failure';
+import { LeftOut } from './LeftOut';
 import { Paper } from './Paper';
 import { Questions } from './Questions';
-import { SendActions } from './SendActions';
 import { useGate } from './useGate';
 import { useReaders } from './useReaders';
+import { WaySheet, type Way } from './WaySheet';
+import { WayTiles } from './WayTiles';
+import { WhoIsMarked } from './WhoIsMarked';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ScreenFrame } from '../../components/Screen';
@@ -19,6 +21,7 @@ import { useTask } from '../../hooks/useTask';
 import { useWide } from '../../hooks/useWide';
 import { accountOf } from '../../pages/copy';
 import type { ShareJob } from '../../pages/job';
+import { assetsOf } from '../../pages/page';
 import { SPACE } from '../../theme/tokens';
 
 /** A whole screen: a job's final pages, what was left out of them, and every way to send them. */
@@ -28,10 +31,11 @@ export function ShareView({ job }: { job: ShareJob }): ReactNode {
   const { photoFiles } = useSession();
   const { run, busy, failure } = useTask();
   const { readers, recipients, chooser } = useReaders(job);
-  const gate = useGate();
+  const [way, setWay] = useState<Way>();
+  const gate = useGate(job.records);
   const { copyOf } = gate;
 
-  const { name, sheets, pages, leftOut, questions } = useMemo(() => {
+  const { name, sheets, pages, account } = useMemo(() => {
     const copies = readers.map((reader) => ({ ...copyOf(job, reader.audience), reader }));
     const [first, ...more] = copies;
     return {
@@ -39,19 +43,19 @@ export function ShareView({ job }: { job: ShareJob }): ReactNode {
       name: first && more.length === 0 ? first.name : safeName(`${job.date} ${job.title} - all families`),
       sheets: copies.flatMap((copy) => copy.pages().map((page) => ({ page, reader: copy.reader }))),
       pages: copies.flatMap((copy) => copy.pages()),
-      ...accountOf(copies),
+      account: accountOf(copies),
     };
   }, [readers, job, copyOf]);
 
   const printable = { name, pages, photoFiles };
-  const disabled = pages.length === 0 || gate.waitsOn(questions);
+  const disabled = pages.length === 0 || gate.waitsOn(account.questions);
   const controls = (
     <Stack>
-      <SendActions job={job} gate={gate} recipients={recipients} viewer={readers[0]} />
+      <WayTiles job={job} onChoose={setWay} />
       {chooser}
-      <Questions questions={questions} gate={gate} />
-      <LeftOut reasons={leftOut} />
-      <WhoIsMarked pages={pages} />
+      <Questions questions={account.questions} gate={gate} />
+      <LeftOut account={account} gate={gate} />
+      <WhoIsMarked photoIds={assetsOf(pages).photoIds} />
     </Stack>
   );
 
@@ -60,6 +64,11 @@ export function ShareView({ job }: { job: ShareJob }): ReactNode {
       footer={
         <>
           <Failure reason={failure} />
+          {readers.length > 1 && (
+            <Text variant="detail" tone="muted" centred>
+              All {readers.length} families’ copies, to print. Not to send.
+            </Text>
+          )}
           <Inline>
             <Button
               label="Print"
@@ -94,7 +103,7 @@ export function ShareView({ job }: { job: ShareJob }): ReactNode {
             <Stack gap="xs">
               <Paper pages={[page]} label={`Page ${index + 1}`} />
               <Text variant="caption" tone="muted" centred>
-                {index + 1} of {sheets.length} · for {reader.name}
+                Page {index + 1} of {sheets.length} · for {reader.name}
               </Text>
             </Stack>
           )}
@@ -109,6 +118,7 @@ export function ShareView({ job }: { job: ShareJob }): ReactNode {
           contentContainerStyle={styles.padded}
         />
       </View>
+      {way && <WaySheet {...{ way, job, gate, readers, recipients }} onClose={() => setWay(undefined)} />}
     </ScreenFrame>
   );
 }

@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq';
 import { useState } from 'react';
 
+import { formatDay } from '../../domain/dates';
 import { coverNote } from '../../domain/export/coverNote';
 import type { Addressee } from '../../domain/privacy/families';
 import type { Contact } from '../../domain/records/child';
@@ -8,6 +9,7 @@ import { useAppSelector } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useSession';
 import { useTask } from '../../hooks/useTask';
 import type { Copy } from '../../pages/copy';
+import type { ShareJob } from '../../pages/job';
 import type { OutFile } from '../../services/outputs';
 import { selectPageContext } from '../../store/sharing';
 
@@ -19,39 +21,50 @@ export const CHANNELS = {
 } as const;
 
 /** A copy and who it goes to. With no family, she addresses it herself. */
-export type Delivery = { title: string; copy: Copy; family?: Addressee };
+export type Delivery = { job: ShareJob; copy: Copy; family?: Addressee };
 
 type Composer = {
-  compose: (channel: Channel, contacts: Contact[], attach: () => Promise<OutFile>) => Promise<void>;
-  /** Set when the device has no app for the channel. */
-  fallback?: { channel: Channel; share: () => Promise<void> };
+  compose: (channel: Channel, contacts: Contact[]) => Promise<void>;
+  /** The channel that the device turned out to have no app for. */
+  lacking?: Channel;
+  shareInstead: (channel: Channel) => Promise<void>;
   busy: boolean;
   failure?: string;
 };
 
-export function useCompose({ title, copy, family }: Delivery, onOpened: (what: string) => void): Composer {
+/** Each attachment is made as it leaves, so it always matches what she is looking at. */
+export function useCompose(
+  { job, copy, family }: Delivery,
+  attach: Record<Channel, () => Promise<OutFile>>,
+  onOpened: (what: string) => void,
+): Composer {
   const { outputs } = useServices();
   const { educatorName, serviceName } = useAppSelector(selectPageContext);
   const { run, busy, failure } = useTask();
-  const [fallback, setFallback] = useState<Composer['fallback']>();
+  const [lacking, setLacking] = useState<Channel>();
 
-  const compose: Composer['compose'] = (channel, contacts, attach) =>
+  const compose: Composer['compose'] = (channel, contacts) =>
     run(async () => {
       const { field, label } = CHANNELS[channel];
       const to = contacts.filter((contact) => contact[field]);
-      const file = await attach();
+      const names = family?.isForEveryone ? undefined : family?.names;
       const opened = await outputs[channel]({
         to: uniq(
           to.map(({ email, phone }) => (channel === 'mail' ? email : phone.replace(/\(0\)|[^\d+]/g, ''))),
         ),
-        subject: copy.subject,
-        body: coverNote(channel, { title, names: family?.names, to, educatorName, serviceName }),
-        file,
+        subject: `${copy.subject}, ${formatDay(job.date)}`,
+        body: coverNote(channel, { title: job.title, names, to, educatorName, serviceName }),
+        file: await attach[channel](),
       });
-      const share = (): Promise<void> => run(() => outputs.share(file).then(() => onOpened('Share sheet')));
       if (opened) onOpened(label);
-      else setFallback({ channel, share });
+      else setLacking(channel);
     });
 
-  return { compose, fallback, busy, failure };
+  const shareInstead: Composer['shareInstead'] = (channel) =>
+    run(async () => {
+      await outputs.share(await attach[channel]());
+      onOpened('Share sheet');
+    });
+
+  return { compose, lacking, shareInstead, busy, failure };
 }

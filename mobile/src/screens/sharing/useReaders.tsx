@@ -14,10 +14,13 @@ import { selectFamilies } from '../../store/sharing';
 /** Who a copy is for, with their name as it would end "Image for…". */
 export type Reader = { audience: Audience; name: string; family?: Addressee };
 
+/** What fits beside the other two choices on a small phone. */
+const LONGEST_LABEL = 15;
+
 const WALL: Reader[] = [{ audience: { kind: 'wall' }, name: 'the wall' }];
 const EDUCATOR: Reader[] = [{ audience: { kind: 'educator' }, name: 'you or your coordinator' }];
 
-type Readers = {
+export type Readers = {
   /** Whose copies are shown, printed and saved. */
   readers: Reader[];
   /** Who gets an e-mail or a message. A wall has no address, so the families stand in for it. */
@@ -49,7 +52,10 @@ export function useReaders(job: ShareJob): Readers {
 
   const readers = { family: chosen, wall: WALL, educator: EDUCATOR }[kind];
   const labels = {
-    family: families.length > 1 ? 'Families' : (families[0]?.name ?? ''),
+    family:
+      families.length > 1
+        ? 'Families'
+        : (families.find(({ name }) => name.length <= LONGEST_LABEL)?.name ?? 'Family'),
     wall: 'Wall display',
     educator: 'Me or coordinator',
   };
@@ -72,7 +78,7 @@ export function useReaders(job: ShareJob): Readers {
             />
           )}
           {kind === 'family' && families.length > 1 && (
-            <ScrollView horizontal>
+            <ScrollView horizontal showsHorizontalScrollIndicator={false}>
               <Inline role="radiogroup" aria-label="Which family">
                 {options.map(({ childId, names }) => (
                   <Chip

@@ -1,12 +1,14 @@
-import { useMemo, type ReactNode } from 'react';
+import sumBy from 'lodash/sumBy';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { ExportButton } from './ExportButton';
 import { RowGroup } from '../../../components/Card';
+import { ChoiceField } from '../../../components/fields/ChoiceField';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { formatBytes } from '../../../domain/export/bundle';
+import { formatBytes, photoIdsIn } from '../../../domain/export/bundle';
 import { countOf } from '../../../domain/text';
 import { useGo } from '../../../hooks/useGo';
 import { useRecordsState } from '../../../hooks/useRecords';
@@ -16,14 +18,24 @@ import { LOOKS } from '../../../theme/looks';
 export function ExportEverythingScreen(): ReactNode {
   const go = useGo();
   const state = useRecordsState();
-  const bundle = useMemo(() => everythingIn(state, new Date()), [state]);
-  const photos = bundle.files.filter((file) => 'photo' in file);
+  const parts = useMemo(() => everythingIn(state, new Date()), [state]);
+  const [chosen, setChosen] = useState(0);
+  const photos = parts.flatMap(photoIdsIn);
   return (
-    <Screen footer={<ExportButton bundle={bundle} />}>
+    <Screen footer={<ExportButton bundle={parts[chosen]} />}>
       <Text tone="secondary">
-        Your records are yours, with or without a subscription. This makes one ZIP file of about{' '}
-        {formatBytes(bundle.estimatedBytes)} to keep in Files or on a drive.
+        Your records are yours, with or without a subscription. This makes a copy of about{' '}
+        {formatBytes(sumBy(parts, 'estimatedBytes'))} to keep in Files or on a drive.
       </Text>
+      {parts.length > 1 && (
+        <ChoiceField
+          label="Which part?"
+          hint="It is too large for one file. Save each part before you export the next."
+          options={parts.map((_, value) => ({ value, label: `Part ${value + 1}` }))}
+          value={chosen}
+          onChange={setChosen}
+        />
+      )}
       <RowGroup>
         <Row
           look={{ icon: 'documents', hue: 'teal' }}

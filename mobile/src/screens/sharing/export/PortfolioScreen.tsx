@@ -1,115 +1,98 @@
-import type { CollectionName } from '@fairywren/common';
 import countBy from 'lodash/countBy';
+import difference from 'lodash/difference';
 import min from 'lodash/min';
-import xor from 'lodash/xor';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
+import { useMemo, useState, type ReactNode } from 'react';
 
+import { ExportButton } from './ExportButton';
+import { RangeField, type Range } from './RangeField';
+import { usePortfolio } from './usePortfolio';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ChildByline } from '../../../components/ChildByline';
 import { EmptyState } from '../../../components/EmptyState';
 import { ChildChooser } from '../../../components/fields/ChildChooser';
 import { MultiChoiceField } from '../../../components/fields/ChoiceField';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { COLLECTIONS } from '../../../domain/collections';
-import { formatBytes, PORTFOLIO_LIMIT } from '../../../domain/export/bundle';
+import { formatBytes, photoIdsIn, PORTFOLIO_LIMIT } from '../../../domain/export/bundle';
 import { TOO_LARGE } from '../../../domain/export/failures';
-import { audienceOf } from '../../../domain/privacy/families';
+import type { Child } from '../../../domain/records/child';
 import { countOf } from '../../../domain/text';
 import { useGo } from '../../../hooks/useGo';
 import { useAppSelector, useRecordsState } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
 import type { ScreenProps } from '../../../navigation/routes';
-import { bundlePortfolio, type Portfolio, type PortfolioOrder } from '../../../pages/portfolio';
-import { selectPortfolioRecords } from '../../../store/exports';
-import { selectFamilies, selectPageContext } from '../../../store/sharing';
-import { LeftOut } from '../Checks';
-import { jobFor } from '../jobFor';
+import type { Portfolio } from '../../../pages/portfolio';
+import { selectPortfolioRecords, type PortfolioRecord } from '../../../store/exports';
+import { selectChildren } from '../../../store/people';
+import { LeftOut } from '../LeftOut';
 import { Questions } from '../Questions';
-import { useGate, type Gate } from '../useGate';
-import { ExportButton } from './ExportButton';
-import { RangeField, type Range } from './RangeField';
-import { ChildByline } from '../../../components/ChildByline';
+import { useGate } from '../useGate';
+import { WhoIsMarked } from '../WhoIsMarked';
 
-/** The latest portfolio to have been through the privacy gate, and whether it still matches the order. */
-function usePortfolio(order: PortfolioOrder | undefined, { known }: Gate): [Portfolio | undefined, boolean] {
-  const context = useAppSelector(selectPageContext);
-  const inputs = useMemo(() => order && ([order, known, context] as const), [order, known, context]);
-  const [made, setMade] = useState<{ inputs: typeof inputs; portfolio: Portfolio }>();
-  useEffect(() => {
-    let wanted = true;
-    if (inputs) void bundlePortfolio(...inputs).then((portfolio) => wanted && setMade({ inputs, portfolio }));
-    return () => {
-      wanted = false;
-    };
-  }, [inputs]);
-  return [order && made?.portfolio, made?.inputs === inputs];
+const DRAFT = 'draft';
+
+/** The noun that it is counted and chosen under. */
+function kindOf({ collection, record }: PortfolioRecord): string {
+  return 'status' in record && record.status === 'draft' ? DRAFT : COLLECTIONS[collection].noun;
 }
 
-function describe({ files, estimatedBytes }: Portfolio): string {
-  const photos = files.filter((file) => 'photo' in file).length;
-  return `${countOf(files.length - photos, 'PDF')} and ${countOf(photos, 'photo')}, about ${formatBytes(estimatedBytes)}, in one ZIP for Files or a drive. You can keep working while it is made.`;
+function describe(portfolio: Portfolio): string {
+  const photos = photoIdsIn(portfolio).length;
+  const contents = `${countOf(portfolio.files.length - photos, 'PDF')} and ${countOf(photos, 'photo')}`;
+  return `${contents}, about ${formatBytes(portfolio.estimatedBytes)}, in one ZIP for Files or a drive. You can keep working while it is made.`;
 }
 
-export function PortfolioScreen({ route: { params } }: ScreenProps<'Portfolio'>): ReactNode {
+function ChildPortfolio({ child, onChangeChild }: { child: Child; onChangeChild: () => void }): ReactNode {
   const go = useGo();
   const today = useToday();
   const state = useRecordsState();
   const gate = useGate();
-  const { children } = gate.known;
-  const [childId, setChildId] = useState(params.childId);
   const [chosenRange, setRange] = useState<Range>();
-  const [omitted, setOmitted] = useState<CollectionName[]>([]);
+  const [omitted, setOmitted] = useState([DRAFT]);
 
-  const child = children.find(({ id }) => id === childId);
-  const all = useMemo(() => selectPortfolioRecords(state, childId ?? ''), [state, childId]);
+  const all = useMemo(() => selectPortfolioRecords(state, child.id), [state, child.id]);
   const whole = { from: min([today, ...all.map(({ date }) => date)]) ?? today, to: today };
   const { from, to } = chosenRange ?? whole;
   const inRange = useMemo(() => all.filter(({ date }) => date >= from && date <= to), [all, from, to]);
-  const counts = countBy(inRange, 'collection');
-  const kinds = Object.keys(counts) as CollectionName[];
+  const included = useMemo(
+    () => inRange.filter((each) => !omitted.includes(kindOf(each))),
+    [inRange, omitted],
+  );
+  const counts = countBy(inRange, kindOf);
+  const kinds = sortBy(Object.keys(counts), (kind) => kind === DRAFT);
 
-  const order = useMemo(() => {
-    const family = selectFamilies(state).find((each) => each.children.some(({ id }) => id === child?.id));
-    const jobs = inRange.flatMap((filed) => {
-      const job = omitted.includes(filed.collection) ? undefined : jobFor(state, filed);
-      return job ? { ...job, date: filed.date } : [];
-    });
-    return child && family && jobs.length > 0
-      ? { child, from, to, jobs, audience: audienceOf(family) }
-      : undefined;
-  }, [state, child, from, to, inRange, omitted]);
-  const [portfolio, isCurrent] = usePortfolio(order, gate);
+  const { portfolio, preparing } = usePortfolio(child.id, { from, to }, included, gate.known);
   const isTooLarge = portfolio !== undefined && portfolio.estimatedBytes > PORTFOLIO_LIMIT;
-  const isReady = portfolio && isCurrent && !isTooLarge && !gate.waitsOn(portfolio.questions);
+  const isReady = portfolio && !preparing && !isTooLarge && !gate.waitsOn(portfolio.questions);
 
   return (
-    <Screen footer={<ExportButton bundle={isReady ? portfolio : undefined} />}>
+    <Screen
+      footer={
+        <>
+          {isTooLarge && <Notice kind="error" text={TOO_LARGE} />}
+          <ExportButton bundle={isReady ? portfolio : undefined} preparing={preparing} />
+        </>
+      }
+    >
       <Card>
-        {params.childId ? (
-          <ChildByline childId={params.childId} detail="A portfolio for the family to keep" />
-        ) : (
-          <ChildChooser
-            label="Whose portfolio?"
-            single
-            options={children}
-            value={child ? [child.id] : []}
-            onChange={([id]) => setChildId(id)}
-          />
-        )}
-        {child && <RangeField value={{ from, to }} whole={whole} onChange={setRange} />}
+        <ChildByline childId={child.id} detail="For the family to keep">
+          <Button label="Change" name="Change child" variant="plain" small onPress={onChangeChild} />
+        </ChildByline>
+        <RangeField value={{ from, to }} whole={whole} onChange={setRange} />
         {kinds.length > 0 && (
           <MultiChoiceField
             label="Include"
-            options={kinds.map((kind) => ({
-              value: kind,
-              label: countOf(counts[kind] ?? 0, COLLECTIONS[kind].noun),
-            }))}
-            value={kinds.filter((kind) => !omitted.includes(kind))}
-            onChange={(included) => setOmitted(xor(kinds, included))}
+            options={kinds.map((kind) => ({ value: kind, label: countOf(counts[kind] ?? 0, kind) }))}
+            value={difference(kinds, omitted)}
+            onChange={(ticked) => setOmitted(difference(union(omitted, kinds), ticked))}
           />
         )}
       </Card>
-      {child && !order && from <= to && (
+      {included.length === 0 && from <= to && (
         <EmptyState
           look={{ icon: 'folder-open', hue: 'grey' }}
           title="Nothing to export"
@@ -119,17 +102,41 @@ export function PortfolioScreen({ route: { params } }: ScreenProps<'Portfolio'>)
               : `${child.firstName} has no records between these dates.`
           }
           action={
-            all.length > 0
+            all.some(({ date }) => date <= today)
               ? { label: 'Include everything', onPress: () => [setRange(undefined), setOmitted([])] }
-              : { label: 'Write an observation', onPress: () => go.edit('ObservationEditor', { childId }) }
+              : {
+                  label: 'Write an observation',
+                  onPress: () => go.edit('ObservationEditor', { childId: child.id }),
+                }
           }
         />
       )}
-      {portfolio && (
-        <Notice kind={isTooLarge ? 'error' : 'info'} text={isTooLarge ? TOO_LARGE : describe(portfolio)} />
+      {portfolio && !isTooLarge && (
+        <>
+          <Questions questions={portfolio.questions} gate={gate} />
+          <Notice text={describe(portfolio)} />
+          <WhoIsMarked photoIds={photoIdsIn(portfolio)} />
+          <LeftOut account={portfolio} gate={gate} />
+        </>
       )}
-      <Questions questions={portfolio?.questions ?? []} gate={gate} />
-      <LeftOut reasons={portfolio?.leftOut ?? []} />
+    </Screen>
+  );
+}
+
+export function PortfolioScreen({ route: { params } }: ScreenProps<'Portfolio'>): ReactNode {
+  const children = useAppSelector(selectChildren);
+  const [childId, setChildId] = useState(params.childId);
+  const child = children.find(({ id }) => id === childId);
+  if (child) return <ChildPortfolio child={child} onChangeChild={() => setChildId(undefined)} />;
+
+  const archived = children.filter(({ active }) => !active);
+  const choice = { single: true, value: [], onChange: ([id]: string[]): void => setChildId(id) };
+  return (
+    <Screen>
+      <Card>
+        <ChildChooser {...choice} label="Whose portfolio?" />
+        {archived.length > 0 && <ChildChooser {...choice} label="Archived children" options={archived} />}
+      </Card>
     </Screen>
   );
 }

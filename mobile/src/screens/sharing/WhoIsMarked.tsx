@@ -1,47 +1,28 @@
+import sortBy from 'lodash/sortBy';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { MarkPhotoSheet } from './MarkPhotoSheet';
-import { Icon } from '../../components/Icon';
 import { PhotoView } from '../../components/PhotoView';
-import { Inline, Stack } from '../../components/Stack';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { distinctName } from '../../domain/children';
 import type { Photo } from '../../domain/records/photo';
 import { joinWords } from '../../domain/text';
 import { useAppSelector, useRecords } from '../../hooks/useRecords';
-import { assetsOf, type Page } from '../../pages/page';
 import { selectChildren, selectProfile } from '../../store/people';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { makeStyles } from '../../theme/usePalette';
 
-/** What the privacy gate held back, and why. */
-export function LeftOut({ reasons }: { reasons: string[] }): ReactNode {
-  const styles = useStyles();
-  if (reasons.length === 0) return null;
-  return (
-    <Inline top role="group" aria-label="Left out" style={styles.leftOut}>
-      <Icon name="shield-checkmark" tone="green" />
-      <Stack gap="xs" grow>
-        <Text variant="label">Left out</Text>
-        {reasons.map((reason) => (
-          <Text key={reason} variant="detail" tone="secondary">
-            {reason}
-          </Text>
-        ))}
-      </Stack>
-    </Inline>
-  );
-}
-
 /** The app cannot see faces, so she checks its marks against the photos. Tapping one corrects it. */
-export function WhoIsMarked({ pages }: { pages: Page[] }): ReactNode {
+export function WhoIsMarked({ photoIds }: { photoIds: string[] }): ReactNode {
   const styles = useStyles();
   const [markingId, setMarkingId] = useState<string>();
   const children = useAppSelector(selectChildren);
   const { logoPhotoId } = useAppSelector(selectProfile);
-  const photos = useRecords('photos', assetsOf(pages).photoIds).filter(({ id }) => id !== logoPhotoId);
+  const isPortrait = ({ id }: Photo): boolean => children.some(({ photoId }) => photoId === id);
+  const photos = sortBy(useRecords('photos', photoIds), isPortrait).filter(({ id }) => id !== logoPhotoId);
 
   function namesIn({ childIds }: Photo): string {
     if (childIds === null) return 'Not marked';
@@ -54,12 +35,17 @@ export function WhoIsMarked({ pages }: { pages: Page[] }): ReactNode {
       {photos.length > 0 && (
         <Stack gap="xs">
           <Text variant="overline" tone="muted">
-            Marked in each photo · tap to correct
+            Who is in each photo · tap to correct
           </Text>
-          <ScrollView horizontal contentContainerStyle={styles.marks}>
-            {photos.map((photo) => (
+          <FlatList
+            horizontal
+            data={photos}
+            initialNumToRender={6}
+            windowSize={3}
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.marks}
+            renderItem={({ item: photo }) => (
               <Touchable
-                key={photo.id}
                 aria-label={`In this photo: ${namesIn(photo)}`}
                 onPress={() => setMarkingId(photo.id)}
                 style={styles.mark}
@@ -69,8 +55,8 @@ export function WhoIsMarked({ pages }: { pages: Page[] }): ReactNode {
                   {namesIn(photo)}
                 </Text>
               </Touchable>
-            ))}
-          </ScrollView>
+            )}
+          />
         </Stack>
       )}
       {markingId ? <MarkPhotoSheet photoId={markingId} onClose={() => setMarkingId(undefined)} /> : null}
@@ -79,12 +65,11 @@ export function WhoIsMarked({ pages }: { pages: Page[] }): ReactNode {
 }
 
 const useStyles = makeStyles((palette) => ({
-  leftOut: { padding: SPACE.m, borderRadius: RADIUS.field, backgroundColor: palette.tint.green },
   marks: { gap: SPACE.s },
   mark: {
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: 220,
+    maxWidth: 240,
     gap: SPACE.s,
     padding: 3,
     paddingRight: SPACE.m,
@@ -93,5 +78,5 @@ const useStyles = makeStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  thumbnail: { width: 40, height: 40, borderRadius: 9 },
+  thumbnail: { width: 48, height: 48, borderRadius: 9 },
 }));
