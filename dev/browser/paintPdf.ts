@@ -63,7 +63,7 @@ async function paintLine(pdf: Pdf, line: TextLine): Promise<void> {
   const hasGlyph = (character: string): boolean =>
     openFont(bytes).hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
   if (![...line.text].every(hasGlyph)) return paintLineAsPicture(pdf, line);
-  pdf.font(bytes, line.font, line.size).fillColor(line.colour);
+  pdf.font(bytes, line.size).fillColor(line.colour);
   const left = (line.width - pdf.widthOfString(line.text)) * ALIGNMENT[line.align];
   pdf.text(line.text, left, baselineOf(line), { baseline: 'alphabetic', lineBreak: false });
 }
