@@ -6,6 +6,7 @@ import { connectFirestoreEmulator, initializeFirestore, setLogLevel } from 'fire
 import uniq from 'lodash/uniq';
 
 import { openDevice, SUBSCRIBED, type Device } from './device';
+import { putOnServer } from './putOnServer';
 import { aReflection } from './records';
 import { syncScenarios } from './scenarios';
 import { EMULATOR_PORTS, PROJECT_ID } from '../../dev/emulators/addresses';
@@ -32,15 +33,16 @@ afterEach(() => {
   return Promise.all(getApps().map(deleteApp));
 });
 
-async function addDevice() {
+function connect(settleMs = 50) {
   const firestore = initializeFirestore(initializeApp({ projectId: PROJECT_ID }, randomUUID()), {
     ignoreUndefinedProperties: true,
   });
   connectFirestoreEmulator(firestore, '127.0.0.1', EMULATOR_PORTS.firestore, { mockUserToken: { sub: uid } });
-  const device = await openDevice(
-    createCloud(() => firestore, 5),
-    uid,
-  );
+  return createCloud(() => firestore, { pageSize: 5, overlap: 2, settleMs });
+}
+
+async function addDevice(cloud = connect()) {
+  const device = await openDevice(cloud, uid);
   devices.push(device);
   return device;
 }
@@ -81,4 +83,37 @@ it('keeps work that the rules refuse for want of a subscription, and sends it on
   phone.store.dispatch(entitlementHeard({ ...SUBSCRIBED, originalTransactionId: '1001' }));
   await settle();
   expect(tablet.all('reflections')).toMatchObject([{ text: 'Written as it ran out' }]);
+});
+
+describe('a write that turns up behind a later one', () => {
+  const stampedAt = (seconds: number[]) =>
+    putOnServer(
+      uid,
+      seconds.map((second) => ({
+        collection: 'reflections',
+        record: aReflection(`At ${second}`),
+        stamp: { serverAt: new Date(second * 1000) },
+      })),
+    );
+
+  it.each([
+    ['a page has just filled', [10, 20, 30, 40, 50], false],
+    ['the app has just been closed', [50], true],
+  ])('is not skipped when %s', async (_when, seconds, restarts) => {
+    await stampedAt(seconds);
+    const phone = await addDevice(connect(600_000));
+    await settle();
+    if (restarts) await phone.commit([]).then(phone.restart);
+    await stampedAt([49, 60]);
+    while (!phone.all('reflections').some(({ text }) => text === 'At 60')) await sleep(25);
+    expect(phone.all('reflections')).toHaveLength(seconds.length + 2);
+  });
+
+  it('is no longer waited for once all has been quiet', async () => {
+    await stampedAt([50]);
+    const phone = await addDevice();
+    await settle();
+    await sleep(100);
+    expect(phone.state.syncProgress.cursors.reflections?.seconds).toBe(50);
+  });
 });

@@ -8,7 +8,7 @@ export type Cursor = { seconds: number; nanoseconds: number; id: string };
 
 export type Changes = {
   documents: CloudDocument[];
-  /** Where to carry on from, when there are documents. */
+  /** Where it is now safe to carry on from, if that has moved. */
   cursor?: Cursor;
   /** Whether the server is in touch and has nothing more to send. */
   current: boolean;
@@ -18,7 +18,7 @@ export type Follower = { onChanges: (changes: Changes) => void; onFailure: () =>
 
 /** One of an educator's collections on the server. */
 export type CloudCollection = {
-  /** Reports each write after the cursor, in order, until it is stopped or fails. */
+  /** Reports each write after the cursor, at least once, until it is stopped or fails. */
   follow: (after: Cursor | undefined, follower: Follower) => () => void;
   /** Reads a document and makes the writes decided from it, all or nothing. `decide` may run again. */
   transact: <Decision extends { writes: CloudDocument[] }>(

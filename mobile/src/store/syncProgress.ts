@@ -2,7 +2,7 @@ import type { CollectionName } from '@fairywren/common';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Filed } from '../domain/collections';
-import type { Waiting } from '../domain/stored';
+import type { Stored, Waiting } from '../domain/stored';
 import type { CloudDocument, Cursor } from '../services/cloud';
 
 /** Stored after the records, so that it never runs ahead of them. */
@@ -17,6 +17,8 @@ type SyncProgress = {
   /** Deleted children and photos as they last were, until what they leave behind is cleared away. */
   departed: Filed<'children' | 'photos'>[];
   unwantedMediaKeys: string[];
+  /** Edits that arrived from another device behind an unsaved form, by collection and id. */
+  unseenEdits: Record<string, { before: Stored; theirs: Stored }>;
 };
 
 const slice = createSlice({
@@ -28,6 +30,7 @@ const slice = createSlice({
     uploads: {},
     departed: [],
     unwantedMediaKeys: [],
+    unseenEdits: {},
   }),
   reducers: {
     progressChanged(state, { payload }: PayloadAction<Partial<SyncProgress>>): void {

@@ -39,7 +39,7 @@ function takeChanges(collection: CollectionName, { documents, cursor, current }:
       else rejected.push(document);
     }
 
-    if (documents.length + entries.length > 0) {
+    if (cursor || documents.length + entries.length > 0) {
       dispatch(receive(entries));
       dispatch(
         progressChanged({

@@ -6,8 +6,10 @@ import { aChild, aDay, anEntry, aReflection } from '../../../test/sync/records';
 import { syncScenarios } from '../../../test/sync/scenarios';
 import { DEFAULT_PROFILE } from '../domain/records/profile';
 import { entitlementHeard } from '../store/access';
+import { draftDropped, draftKept } from '../store/drafts';
 import { selectNewerRecords, selectQueue } from '../store/queue';
 import { editorsCounted } from '../store/status';
+import { pullChanged } from '../store/syncActivity';
 
 describe('against a server in memory', () => syncScenarios(memoryWorld));
 
@@ -55,6 +57,35 @@ describe('sync', () => {
     phone.setOnline(true);
     await pass(SECOND);
     expect(onServer()).toMatchObject([note]);
+  });
+
+  it('sends what had given up once the server is heard again, though the Wi-Fi never dropped', async () => {
+    phone.link.reachable = false;
+    phone.store.dispatch(pullChanged({ collection: 'reflections', pull: 'behind' }));
+    await phone.save('reflections', note);
+    await pass(600 * MINUTE);
+    expect(status()).toBe('failed');
+    phone.link.reachable = true;
+    phone.store.dispatch(pullChanged({ collection: 'reflections', pull: 'current' }));
+    await pass(SECOND);
+    expect(onServer()).toMatchObject([note]);
+  });
+
+  it('keeps a copy of an edit that a form left unsaved days ago writes over', async () => {
+    await phone.save('reflections', note);
+    await settle();
+    phone.store.dispatch(draftKept({ key: 'reflection', changes: { id: note.id, text: 'Begun on Monday' } }));
+    await tablet.edit('reflections', note.id, { text: 'Finished on Tuesday' });
+    await settle();
+    await phone.restart();
+    await phone.edit('reflections', note.id, { text: 'Begun on Monday' });
+    phone.store.dispatch(draftDropped('reflection'));
+    await settle();
+    expect(onServer()).toMatchObject([
+      { text: 'Begun on Monday' },
+      { text: 'Finished on Tuesday', conflictOf: note.id },
+    ]);
+    expect(phone.state.syncProgress.unseenEdits).toEqual({});
   });
 
   it('lets one refused record fail alone', async () => {

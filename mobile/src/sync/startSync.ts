@@ -9,23 +9,28 @@ import { keepPulling } from './pull';
 import { pushing } from './push';
 import { retryNow } from './retries';
 import { clearingUp, droppingLoosePhotos, noteDepartures } from './tidy';
-import { connectionChanged, selectConnected, type Connection } from '../store/syncActivity';
+import { connectionChanged, selectCaughtUp, selectConnected, type Connection } from '../store/syncActivity';
 
 /** Keeps an open account in step with the server until it is stopped. */
 export function startSync(context: SyncContext): Stop {
   const { store, auth, network, mediaStore, uid } = context;
   let chance: unknown;
+  let caughtUp = false;
 
   function connect(connection: Connection): void {
     if (!isMatch(store.getState().syncActivity, connection)) store.dispatch(connectionChanged(connection));
   }
 
-  /** What has failed gets another go on each connection, and when the subscription changes. */
+  /**
+   * What has failed gets another go on each connection, and when the subscription changes. Wi-Fi stays
+   * connected while the internet is down, so hearing from the server again counts as a connection too.
+   */
   function retryOnNewChance(): void {
     const state = store.getState();
-    const before = chance;
+    const before = { chance, caughtUp };
     chance = selectConnected(state) && state.status.history === 'loaded' && [state.access.entitlement];
-    if (chance && !isEqual(before, chance)) store.dispatch(retryNow());
+    caughtUp = selectCaughtUp(state);
+    if ((chance && !isEqual(before.chance, chance)) || (caughtUp && !before.caughtUp)) store.dispatch(retryNow());
   }
 
   const jobs = compact([

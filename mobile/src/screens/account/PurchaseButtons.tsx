@@ -11,10 +11,13 @@ const LABELS = { startTrial: 'Start trial', subscribe: 'Subscribe', manage: 'Cha
 
 export function PurchaseButtons({ purchasing }: { purchasing: Purchasing | null }): ReactNode {
   const { standing } = useStanding();
-  if (!purchasing) return <Notice text="Purchases aren’t available in this build of Fairywren." />;
+  const subscribed = standing === 'trial' || standing === 'active';
+  if (!purchasing) {
+    const advice = subscribed ? '' : ' Ask whoever gave it to you to turn on your account.';
+    return <Notice text={`Purchases aren’t available in this version of Fairywren.${advice}`} />;
+  }
 
   const { trialOffered, alreadyBought, take, busyWith, failure } = purchasing;
-  const subscribed = standing === 'trial' || standing === 'active';
   const purchase = trialOffered ? 'startTrial' : 'subscribe';
   const main = subscribed ? 'manage' : purchase;
   return (
