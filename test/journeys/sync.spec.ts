@@ -11,6 +11,7 @@ import {
   test,
 } from '../support/journey';
 import { addChild, observe } from '../support/records';
+import { setStandIn } from '../support/standIns';
 import { putOnServer } from '../sync/putOnServer';
 import { aChild, aReflection } from '../sync/records';
 
@@ -62,6 +63,8 @@ test('a record edited on two offline devices has the later edit on both, and one
     await tap(device, 'Reflections');
     await tap(device, /^Thought 0/);
     await goOffline(device);
+    // Of two transactions that race, one is refused and runs again.
+    allowConsoleError(device, /400.*documents:commit/);
     await tap(device, 'Edit');
     await fillIn(device, { 'Your reflection': `Thought ${index + 1}` });
     await tap(device, 'Save');
@@ -108,7 +111,10 @@ test('unsynced work waits through a sign-out, unseen by another account', async 
 }) => {
   const other = await createAccount();
   await putOnServer(other.uid, [{ collection: 'children', record: aChild('Ruby') }]);
+  await openTab(page, /Settings/);
+  await expect(button(page, /^Subscription.*Active/)).toBeVisible();
   await goOffline(page);
+  await openTab(page, /Home/);
   await addChild(page);
   expect(await signOut(page)).toContain('1 change has not synced yet');
 
@@ -121,4 +127,22 @@ test('unsynced work waits through a sign-out, unseen by another account', async 
   await expect(button(page, /^Observe /)).toHaveAccessibleName('Observe Mia');
   await tap(page, /^Mia Green/);
   await expect(shown(page, 'Synced')).toBeVisible();
+});
+
+test('a record is not called synced until its photo is uploaded', async ({ emptyPage: page }) => {
+  await addChild(page);
+  await setStandIn(page, 'Photo uploads', 'Failing');
+  await setStandIn(page, 'Offline');
+  await observe(page, 'Mia', 'A tower of twelve blocks', { pictures: ['tower'] });
+  await expect(shown(page, 'Unsynced')).toBeVisible();
+  await setStandIn(page, 'Offline');
+  await expect(shown(page, 'Photos unsynced')).toBeVisible();
+
+  await goBack(page);
+  await openTab(page, /Settings/);
+  await tap(page, /^Sync: delayed/);
+  await setStandIn(page, 'Photo uploads', 'Working');
+  await tap(page, 'Retry');
+  await expect(shown(page, 'Up to date')).toBeVisible();
+  await expect(shown(page, 'None is waiting to upload.')).toBeVisible();
 });

@@ -1,20 +1,18 @@
-import type { Page } from '@playwright/test';
-
+import { openTab, shown, tap } from '../support/controls';
 import { createAccount, expect, lookAt, signIn, test } from '../support/journey';
+import { addChild, observe } from '../support/records';
 import { inTheStore, setStandIn } from '../support/standIns';
-
-const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
 
 test('starting a trial', async ({ page }) => {
   await signIn(page, await createAccount({ entitlement: null }));
   await tap(page, 'Add your first child');
-  await expect(page.getByText('First 7 days free')).toBeVisible();
+  await expect(shown(page, 'First 7 days free')).toBeVisible();
   await lookAt(page, 'paywall-new');
   await tap(page, 'Close');
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await tap(page, 'Subscription');
+  await openTab(page, /Settings/);
+  await tap(page, /^Subscription/);
   await tap(page, 'Start trial');
-  await expect(page.getByText('You’re on your free trial')).toBeVisible();
+  await expect(shown(page, 'You’re on your free trial')).toBeVisible();
   await lookAt(page, 'subscription-trial');
   await setStandIn(page, 'App store', 'Unreachable');
   await inTheStore(page, 'Expire the trial');
@@ -24,14 +22,17 @@ test('starting a trial', async ({ page }) => {
   await lookAt(page, 'stand-ins');
 });
 
-test('after the subscription', async ({ demoPage: page }) => {
+test('after the subscription', async ({ emptyPage: page }) => {
+  await addChild(page);
+  await observe(page, 'Mia', 'Mia stacked nine blocks and widened the base when it wobbled.');
   await inTheStore(page, 'Expire the trial');
-  await expect(page.getByText('Your subscription has ended.')).toBeVisible();
-  await lookAt(page, 'home-read-only');
-  await tap(page, /^Add (your first )?child/);
+  await expect(page.getByText('Your subscription has ended.')).toBeAttached();
+  await tap(page, 'Edit');
   await lookAt(page, 'paywall-ended');
-  await tap(page, 'Close');
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.reload();
+  await expect(shown(page, /^Your subscription has ended\./)).toBeVisible();
+  await lookAt(page, 'home-read-only');
+  await openTab(page, /Settings/);
   await tap(page, 'Delete account');
   await lookAt(page, 'delete-account');
 });

@@ -25,6 +25,8 @@ export async function cutOffEmulators(page: Page) {
 export async function goOffline(page: Page) {
   await cutOffEmulators(page);
   await page.context().route(isApp, async (route) => route.fulfill({ response: await route.fetch() }));
+  // Chromium takes a page served that way for a public site, which must ask before it uses the emulators.
+  await page.context().grantPermissions(['local-network-access'], { origin: process.env.APP_URL });
   await page.context().setOffline(true);
 }
 

@@ -16,7 +16,10 @@ import { revise, type Stamp } from '../../mobile/src/domain/stored';
 import { toDocument } from '../../mobile/src/sync/documents';
 
 /** Writes records to the emulator as if another of her devices had synced them. */
-export async function putOnServer(uid: string, records: (Filed & { stamp?: Partial<Stamp & { serverAt: Date }> })[]) {
+export async function putOnServer(
+  uid: string,
+  records: (Filed & { stamp?: Partial<Stamp & { serverAt: Date }> })[],
+) {
   const app = initializeApp({ projectId: PROJECT_ID }, randomUUID());
   const firestore = initializeFirestore(app, { ignoreUndefinedProperties: true });
   connectFirestoreEmulator(firestore, '127.0.0.1', EMULATOR_PORTS.firestore, { mockUserToken: 'owner' });

@@ -32,7 +32,9 @@ export function guardOpenForms(store: AppStore): Stop {
   /** Only what an unsaved form could write over is kept once the forms are closed, and through a restart. */
   function prune(): void {
     const { drafts, status, syncProgress } = store.getState();
-    const unseenEdits = pickBy(unseen, ({ theirs }) => some(drafts, ({ changes }) => changes.id === theirs.id));
+    const unseenEdits = pickBy(unseen, ({ theirs }) =>
+      some(drafts, ({ changes }) => changes.id === theirs.id),
+    );
     if (status.openEditors === 0) unseen = { ...unseenEdits };
     if (!isEqual(unseenEdits, syncProgress.unseenEdits)) store.dispatch(progressChanged({ unseenEdits }));
   }
@@ -43,7 +45,8 @@ export function guardOpenForms(store: AppStore): Stop {
         if (!isLive(entry) || !isLive(previous) || isEqual(contentOf(entry), contentOf(previous))) continue;
         const key = `${collection}/${entry.id}`;
         const arrival = unseen[key];
-        if (entry.syncState === 'synced') unseen[key] = { before: arrival?.before ?? previous, theirs: entry };
+        if (entry.syncState === 'synced')
+          unseen[key] = { before: arrival?.before ?? previous, theirs: entry };
         else if (arrival && !survives(contentOf(arrival.before), contentOf(arrival.theirs), entry)) {
           Reflect.deleteProperty(unseen, key);
           const ancestors = omit(entry.ancestors, arrival.theirs.deviceId);

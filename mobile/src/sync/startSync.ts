@@ -30,7 +30,8 @@ export function startSync(context: SyncContext): Stop {
     const before = { chance, caughtUp };
     chance = selectConnected(state) && state.status.history === 'loaded' && [state.access.entitlement];
     caughtUp = selectCaughtUp(state);
-    if ((chance && !isEqual(before.chance, chance)) || (caughtUp && !before.caughtUp)) store.dispatch(retryNow());
+    if ((chance && !isEqual(before.chance, chance)) || (caughtUp && !before.caughtUp))
+      store.dispatch(retryNow());
   }
 
   const jobs = compact([
