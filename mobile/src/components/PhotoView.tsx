@@ -22,7 +22,7 @@ export function PhotoView({ photoId, size = 'thumbnail', style }: Props): ReactN
       {uri ? (
         <Image
           source={{ uri }}
-          alt="Photo"
+          accessibilityLabel="Photo"
           cachePolicy="memory"
           recyclingKey={photoId}
           style={StyleSheet.absoluteFill}

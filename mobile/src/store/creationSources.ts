@@ -23,6 +23,11 @@ import type { RootState } from './state';
 import type { CreationKind } from '../domain/records/creation';
 import type { Observation } from '../domain/records/observation';
 
+const RECENT_OBSERVATIONS = 5;
+
+const selectStoriesFrom = createIndex('creations', ({ kind, sources }) =>
+  kind === 'story' ? sources.map(({ id }) => id) : [],
+);
 const selectObservationsOn = createIndex('observations', ({ date }) => [date]);
 const selectDaysWithPhotos = createIndex('dailyRecords', ({ childId, date, entries }) =>
   entries.some(({ photoIds }) => photoIds.length > 0) ? [childId, date] : [],
@@ -91,13 +96,21 @@ export function selectMaterial(state: RootState, source?: CreationSource): Mater
   );
 }
 
+/** Among her last few observations, the latest that is in no story yet, and by preference one with a photo. */
+function selectUntold(state: RootState): Observation | undefined {
+  const recent = selectActiveChildren(state)
+    .flatMap(({ id }) => selectObservationsOf(state, id).slice(0, RECENT_OBSERVATIONS))
+    .filter(({ status }) => status === 'final');
+  const untold = newestFirst(recent, ({ date }) => date)
+    .slice(0, RECENT_OBSERVATIONS)
+    .filter(({ id }) => selectStoriesFrom(state, id).length === 0);
+  return untold.find(({ photoIds }) => photoIds.length > 0) ?? untold[0];
+}
+
 /** The latest of what a kind is usually made from, so that its templates open already filled. */
 export function selectLikelySource(state: RootState, kind: CreationKind): CreationSource | undefined {
   if (kind === 'story') {
-    const latest = selectActiveChildren(state).flatMap(
-      ({ id }) => selectObservationsOf(state, id).find(({ status }) => status === 'final') ?? [],
-    );
-    const [observation] = newestFirst(latest, ({ date }) => date);
+    const observation = selectUntold(state);
     return observation && { kind: 'observations', ids: [observation.id] };
   }
   if (kind === 'experience') {

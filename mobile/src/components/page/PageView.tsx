@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { LineView, PhotoFrame, placement, ShapeLayer } from './pageLayers';
 import { useLatest } from '../../hooks/useLatest';
-import { layersOf, WHITE, type Page } from '../../pages/page';
+import { layersOf, WHITE, type Page, type Region } from '../../pages/page';
 import { usePageFonts } from '../../services/pageFonts';
 import type { PhotoSize } from '../../services/photos';
 
@@ -12,7 +12,7 @@ type Props = {
   /** The height follows from the page's shape. */
   width: number;
   photos?: PhotoSize;
-  onPressPart?: (part: string) => void;
+  onPressPart?: (region: Region) => void;
   /** Called when the fonts and photos have been drawn, so that the view can be captured. */
   onReady?: () => void;
 };
@@ -60,7 +60,7 @@ export const PageView = memo(function PageView({
             key={index}
             role="button"
             aria-label={`Edit ${region.name}`}
-            onPress={() => onPressPart(region.part)}
+            onPress={() => onPressPart(region)}
             style={({ pressed }) => [placement(region, scale), pressed && styles.pressed]}
           />
         ))}

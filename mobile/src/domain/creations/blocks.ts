@@ -1,8 +1,10 @@
 import chunk from 'lodash/chunk';
 import findLastIndex from 'lodash/findLastIndex';
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 
 import { newId } from '../ids';
+import { placed } from './crop';
 import {
   MAX_BLOCKS,
   PHOTOS_PER_BLOCK,
@@ -23,6 +25,11 @@ export function isEmpty(block: Block): boolean {
 export function photoBlocks(photos: PlacedPhoto[]): Block[] {
   const each = Math.ceil(photos.length / Math.ceil(photos.length / PHOTOS_PER_BLOCK));
   return chunk(photos, each).map((group) => newBlock('photos', { photos: group }));
+}
+
+export function withPhotos(block: Block, photoIds: string[]): Block {
+  const photos = uniqBy([...block.photos, ...photoIds.map((id) => placed(id))], 'photoId');
+  return { ...block, photos: photos.slice(0, PHOTOS_PER_BLOCK) };
 }
 
 /** The list with one item moved a place earlier or later, unless it is already at that end. */

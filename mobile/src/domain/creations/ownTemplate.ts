@@ -40,7 +40,8 @@ export function ownTemplateFrom(creation: Creation, children: readonly Named[]):
   // One empty block stands for any number: a paragraph for each child, or photos by the half dozen.
   const repeats = (block: Block, before?: Block): boolean =>
     before?.role === block.role && isEmpty(before) && isEmpty(block);
-  const title = general(creation.title);
+  // A story's title tells of one child's day, even where it names nobody.
+  const title = kind === 'story' ? '' : general(creation.title);
   return {
     id: newId(),
     name: title,

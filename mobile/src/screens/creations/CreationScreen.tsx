@@ -22,7 +22,7 @@ import { MAX_WIDTH, SPACE } from '../../theme/tokens';
 function OpenCreation({ creation }: { creation: Creation }): ReactNode {
   const { id, kind, status, blocks } = creation;
   const go = useGo();
-  const reuse = useReuse(creation);
+  const reuse = useReuse();
   const pages = usePages(creation);
   const width = Math.min(useWindowDimensions().width, MAX_WIDTH.column) - 2 * SPACE.l;
   const sourceIds = creation.sources.map((source) => source.id);
@@ -45,7 +45,7 @@ function OpenCreation({ creation }: { creation: Creation }): ReactNode {
         id={id}
         title={KINDS[kind].name}
         onEdit={edit}
-        menu={[reuse.duplicate, reuse.asTemplate]}
+        menu={[reuse.duplicate(creation), reuse.asTemplate(creation)]}
       />
       {status === 'draft' && (
         <Notice

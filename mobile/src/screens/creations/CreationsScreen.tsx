@@ -1,21 +1,19 @@
-import chunk from 'lodash/chunk';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { CreationCard } from './CreationCard';
+import { CreationMenu } from './CreationMenu';
 import { GalleryFilters } from './GalleryFilters';
-import { KINDS } from './kinds';
+import { KindButtons } from './KindButtons';
 import { useThumbnailGrid } from './Thumbnail';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Grid, Stack } from '../../components/Stack';
-import { Tile } from '../../components/Tile';
+import { Stack } from '../../components/Stack';
 import { filterCreations, NO_FILTER } from '../../domain/creations/gallery';
-import { CREATION_KINDS, type CreationKind } from '../../domain/records/creation';
+import type { Creation, CreationKind } from '../../domain/records/creation';
 import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
-import { useWide } from '../../hooks/useWide';
 import { selectCreations } from '../../store/creations';
 import { selectChildren } from '../../store/people';
 import { LOOKS } from '../../theme/looks';
@@ -23,11 +21,11 @@ import { MAX_WIDTH, SPACE } from '../../theme/tokens';
 
 export function CreationsScreen(): ReactNode {
   const go = useGo();
-  const wide = useWide();
-  const { columns, width } = useThumbnailGrid(190);
+  const { columns, width } = useThumbnailGrid(180);
   const creations = useAppSelector(selectCreations);
   const children = useAppSelector(selectChildren);
   const [filter, setFilter] = useState(NO_FILTER);
+  const [menuFor, setMenuFor] = useState<Creation>();
   const applied = useDeferredValue(filter);
   const shown = useMemo(() => filterCreations(creations, applied, children), [creations, applied, children]);
   const start = (kind: CreationKind): unknown => go.edit('NewCreation', { kind });
@@ -35,21 +33,7 @@ export function CreationsScreen(): ReactNode {
   const header = (
     <Stack gap="l" style={styles.header}>
       <Section title="Make something">
-        <Stack gap="s">
-          {chunk(CREATION_KINDS, wide ? 5 : 3).map((kinds) => (
-            <Grid key={kinds[0]} columns={kinds.length} gap="s">
-              {kinds.map((kind) => (
-                <Tile
-                  key={kind}
-                  label={KINDS[kind].name}
-                  look={KINDS[kind].look}
-                  small={!wide}
-                  onPress={() => start(kind)}
-                />
-              ))}
-            </Grid>
-          ))}
-        </Stack>
+        <KindButtons onPress={start} />
       </Section>
       {creations.length > 0 && (
         <Section title="Your creations">
@@ -82,11 +66,7 @@ export function CreationsScreen(): ReactNode {
         key={columns}
         data={shown}
         numColumns={columns}
-        renderItem={({ item }) => (
-          <View style={[styles.cell, { maxWidth: width }]}>
-            <CreationCard creation={item} width={width} />
-          </View>
-        )}
+        renderItem={({ item }) => <CreationCard creation={item} width={width} onMenu={setMenuFor} />}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         initialNumToRender={2}
@@ -96,6 +76,7 @@ export function CreationsScreen(): ReactNode {
         columnWrapperStyle={styles.row}
         contentContainerStyle={styles.content}
       />
+      <CreationMenu creation={menuFor} onClose={() => setMenuFor(undefined)} />
     </ScreenFrame>
   );
 }
@@ -104,5 +85,4 @@ const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: MAX_WIDTH.wide, alignSelf: 'center', padding: SPACE.l },
   header: { paddingBottom: SPACE.l },
   row: { gap: SPACE.m, paddingBottom: SPACE.l },
-  cell: { flex: 1 },
 });

@@ -1,11 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import { ChildChip } from './ChildChip';
 import { KINDS } from './kinds';
 import { Strip } from './Strip';
 import { Chip } from '../../components/Chip';
-import { ChildChooser } from '../../components/fields/ChildChooser';
 import { SearchField } from '../../components/fields/TextField';
-import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import type { GalleryFilter } from '../../domain/creations/gallery';
 import { CREATION_KINDS } from '../../domain/records/creation';
@@ -16,17 +15,17 @@ type Props = { filter: GalleryFilter; onChange: (changes: Partial<GalleryFilter>
 
 export function GalleryFilters({ filter, onChange }: Props): ReactNode {
   const children = useAppSelector(selectChildren);
-  const child = children.find(({ id }) => id === filter.childId);
-  const [choosing, setChoosing] = useState(false);
   return (
     <Stack gap="s">
       <SearchField label="Search creations" value={filter.query} onChange={(query) => onChange({ query })} />
       <Strip>
-        {child ? (
-          <Chip label={child.firstName} removable onPress={() => onChange({ childId: undefined })} />
-        ) : (
-          <Chip label="Child" name="Filter by child" icon="happy-outline" onPress={() => setChoosing(true)} />
-        )}
+        <ChildChip
+          label="Child"
+          options={children}
+          removable
+          value={filter.childId}
+          onChange={(childId) => onChange({ childId })}
+        />
         <Chip label="Drafts" checked={filter.drafts} onPress={() => onChange({ drafts: !filter.drafts })} />
         {CREATION_KINDS.map((kind) => (
           <Chip
@@ -37,20 +36,6 @@ export function GalleryFilters({ filter, onChange }: Props): ReactNode {
           />
         ))}
       </Strip>
-      {choosing && (
-        <Sheet title="Filter by child" onClose={() => setChoosing(false)}>
-          <ChildChooser
-            label="Whose creations?"
-            single
-            options={children}
-            value={[]}
-            onChange={([childId]) => {
-              setChoosing(false);
-              onChange({ childId });
-            }}
-          />
-        </Sheet>
-      )}
     </Stack>
   );
 }

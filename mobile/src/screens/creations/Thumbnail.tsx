@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,26 +23,32 @@ export function useThumbnailGrid(smallest: number): { columns: number; width: nu
 
 type Props = { creation: Creation; width: number; hints?: boolean; chosen?: boolean };
 
-/** A creation's first page on a mat that is the same shape for portrait and landscape. */
-export const Thumbnail = memo(function Thumbnail({ creation, width, hints, chosen }: Props): ReactNode {
-  const styles = useStyles();
-  const [page] = usePages(creation, hints ? layOutWithHints : undefined);
-  const height = width * MAT_SHAPE;
+const FirstPage = memo(function FirstPage({ creation, width, hints }: Props): ReactNode {
+  const front = useMemo(() => ({ ...creation, recipients: creation.recipients.slice(0, 1) }), [creation]);
+  const [page] = usePages(front, hints ? layOutWithHints : undefined);
+  if (!page) return null;
   const margin = width * 0.12;
+  const widest = ((width * MAT_SHAPE - margin) * page.width) / page.height;
   return (
-    <View style={[styles.mat, chosen && styles.chosen, { height }]}>
-      {page && (
-        <View style={PAPER_SHADOW}>
-          <PageView
-            page={page}
-            photos="thumbnail"
-            width={Math.min(width - margin, ((height - margin) * page.width) / page.height)}
-          />
-        </View>
-      )}
+    <View style={PAPER_SHADOW}>
+      <PageView page={page} photos="thumbnail" width={Math.min(width - margin, widest)} />
     </View>
   );
 });
+
+/**
+ * A creation's first page on a mat that is the same shape for portrait and landscape. The mat comes first
+ * and the page a moment later, so a screenful of them never holds up a tap.
+ */
+export function Thumbnail({ creation, width, hints, chosen }: Props): ReactNode {
+  const styles = useStyles();
+  const drawn = useDeferredValue<Creation | null>(creation, null);
+  return (
+    <View style={[styles.mat, chosen && styles.chosen, { height: width * MAT_SHAPE }]}>
+      {drawn && <FirstPage creation={drawn} width={width} hints={hints} />}
+    </View>
+  );
+}
 
 const useStyles = makeStyles((palette) => ({
   mat: {

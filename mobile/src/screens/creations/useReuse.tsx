@@ -7,17 +7,15 @@ import type { Creation } from '../../domain/records/creation';
 import { useGo } from '../../hooks/useGo';
 import { useSave } from '../../hooks/useSave';
 
+type Reuse = Record<'duplicate' | 'asTemplate', (creation: Creation) => MenuAction> & { sheet: ReactNode };
+
 /** The two ways to reuse a creation, as menu actions, and the sheet that one of them opens. */
-export function useReuse(creation: Creation): {
-  duplicate: MenuAction;
-  asTemplate: MenuAction;
-  sheet: ReactNode;
-} {
+export function useReuse(): Reuse {
   const go = useGo();
   const save = useSave();
-  const [naming, setNaming] = useState(false);
+  const [naming, setNaming] = useState<Creation>();
 
-  async function duplicate(): Promise<void> {
+  async function duplicate(creation: Creation): Promise<void> {
     const record = duplicateOf(creation);
     if (await save([{ collection: 'creations', record }], { message: 'You’re working on a copy' })) {
       go.to('CreationEditor', { id: record.id });
@@ -25,8 +23,12 @@ export function useReuse(creation: Creation): {
   }
 
   return {
-    duplicate: { label: 'Duplicate', icon: 'duplicate', onPress: duplicate },
-    asTemplate: { label: 'Save as my template', icon: 'bookmark', onPress: () => setNaming(true) },
-    sheet: naming && <SaveTemplateSheet creation={creation} onClose={() => setNaming(false)} />,
+    duplicate: (creation) => ({ label: 'Duplicate', icon: 'duplicate', onPress: () => duplicate(creation) }),
+    asTemplate: (creation) => ({
+      label: 'Save as my template',
+      icon: 'bookmark',
+      onPress: () => setNaming(creation),
+    }),
+    sheet: naming && <SaveTemplateSheet creation={naming} onClose={() => setNaming(undefined)} />,
   };
 }

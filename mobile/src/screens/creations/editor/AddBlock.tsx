@@ -17,9 +17,10 @@ export function AddBlock({ desk: { creation, change, open } }: { desk: Desk }): 
 
   function add(role: BlockRole): void {
     const blocks = withBlock(creation.blocks, role, creation.childIds);
+    const added = blocks.find((block) => !creation.blocks.includes(block));
     setChoosing(false);
     change({ blocks });
-    open(blocks.find((block) => !creation.blocks.includes(block))?.id);
+    open(added && { part: added.id });
   }
 
   return (

@@ -1,8 +1,7 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { IconButton } from '../../../components/Button';
-import { SaveBar } from '../../../components/EditorScreen';
 import { Gone } from '../../../components/Gone';
 import { Header } from '../../../components/Header';
 import { ScreenFrame } from '../../../components/Screen';
@@ -14,47 +13,43 @@ import { makeStyles } from '../../../theme/usePalette';
 import { KINDS } from '../kinds';
 import { usePages } from '../usePages';
 import { useReuse } from '../useReuse';
+import { EditorBar } from './EditorBar';
 import { PartList } from './PartList';
+import { PartPanel } from './PartPanel';
 import { Preview } from './Preview';
+import type { Focus } from './spot';
 import { useDesk } from './useDesk';
+import { useParts } from './useParts';
 
-function CreationEditor({
-  params,
-  saved,
-}: {
-  params: Routes['CreationEditor'];
-  saved?: Creation;
-}): ReactNode {
+type Props = { params: Routes['CreationEditor']; saved?: Creation };
+
+function CreationEditor({ params, saved }: Props): ReactNode {
   const styles = useStyles();
   const wide = useWide();
   const desk = useDesk(params, saved);
-  const { creation, finishLater } = desk;
-  const reuse = useReuse(creation);
+  const { creation, focus, finishLater } = desk;
+  const reuse = useReuse();
   const [expanded, setExpanded] = useState(false);
+  const listOffsetRef = useRef(0);
+
   // On a slow phone the page may trail a keystroke, but it never holds one up.
-  const pages = usePages(useDeferredValue(creation));
-  const focus = useDeferredValue(desk.focus);
-  const isWriting = creation.blocks.some(({ id, role }) => id === focus?.part && role !== 'photos');
+  const trailing = { creation: useDeferredValue(creation), focus: useDeferredValue(focus) };
+  const shown = focus?.at === undefined ? { creation, focus } : trailing;
+  const pages = usePages(shown.creation);
 
-  function openPart(part: string): void {
-    setExpanded(false);
-    desk.open(part);
-  }
+  const parts = useParts(desk, pages);
+  const open = parts.find(({ id }) => id === (focus?.part === 'date' ? 'title' : focus?.part));
+  const isWriting = creation.blocks.some(({ id, role }) => id === open?.id && role !== 'photos');
 
-  function toggleExpanded(): void {
-    Keyboard.dismiss();
-    setExpanded(!expanded);
+  function show(next: Focus | undefined, fillsScreen: boolean): void {
+    desk.open(next);
+    setExpanded(fillsScreen);
   }
 
   return (
     <ScreenFrame
-      footer={
-        <SaveBar
-          editor={{ ...desk.editor, save: () => desk.finish('share') }}
-          saveLabel="Save and share"
-          secondary={{ label: 'Save', onPress: () => desk.finish('leave') }}
-        />
-      }
+      wide
+      footer={<EditorBar desk={desk} open={open} next={open && parts[parts.indexOf(open) + 1]} />}
     >
       <Header
         title={KINDS[creation.kind].name}
@@ -74,24 +69,33 @@ function CreationEditor({
         ]}
         menu={[
           ...(finishLater ? [{ label: 'Finish later', icon: 'time', onPress: finishLater } as const] : []),
-          reuse.asTemplate,
+          reuse.asTemplate(creation),
         ]}
       />
-      <View style={wide ? styles.beside : styles.above}>
-        <View style={wide ? styles.widePreview : styles.preview}>
-          <Preview pages={pages} focus={focus} closeUp={!wide && isWriting} onPressPart={openPart}>
-            {!wide && (
-              <IconButton
-                label={expanded ? 'Back to editing' : 'Fill the screen'}
-                icon={expanded ? 'contract' : 'expand'}
-                onPress={toggleExpanded}
-              />
+      <View style={wide ? styles.beside : styles.fill}>
+        <Preview
+          pages={pages}
+          focus={shown.focus}
+          closeUp={!wide && isWriting}
+          onPressPart={(pressed) => show(pressed, false)}
+        >
+          {!wide && (
+            <IconButton
+              label={expanded ? 'Back to editing' : 'Fill the screen'}
+              icon={expanded ? 'contract' : 'expand'}
+              onPress={() => show(undefined, !expanded)}
+            />
+          )}
+        </Preview>
+        {(wide || !expanded) && (
+          <View style={wide ? styles.side : styles.below}>
+            {open ? (
+              <PartPanel key={open.id} part={open} />
+            ) : (
+              <PartList desk={desk} parts={parts} offsetRef={listOffsetRef} />
             )}
-          </Preview>
-        </View>
-        <View style={wide ? styles.wideForm : [styles.form, expanded && styles.hidden]}>
-          <PartList desk={desk} pages={pages} />
-        </View>
+          </View>
+        )}
       </View>
       {reuse.sheet}
     </ScreenFrame>
@@ -106,11 +110,9 @@ export function CreationEditorScreen({ route: { params } }: ScreenProps<'Creatio
 }
 
 const useStyles = makeStyles((palette) => ({
-  above: { flex: 1 },
-  preview: { flex: 9, borderBottomWidth: 1, borderColor: palette.border },
-  form: { flex: 11 },
-  hidden: { display: 'none' },
+  fill: { flex: 1 },
+  // Room to write comes first. The page has the larger share of the rest, so it is what a keyboard squeezes.
+  below: { flexBasis: 190, flexGrow: 0.6, flexShrink: 1, borderTopWidth: 1, borderColor: palette.border },
   beside: { flex: 1, flexDirection: 'row-reverse' },
-  widePreview: { flex: 1, borderLeftWidth: 1, borderColor: palette.border },
-  wideForm: { width: '48%', maxWidth: 440 },
+  side: { width: '46%', maxWidth: 420, borderRightWidth: 1, borderColor: palette.border },
 }));

@@ -23,10 +23,10 @@ const NUDGE = 0.1;
 const ZOOM_STEP = 1.2;
 const AT_REST = { across: 0, down: 0, scale: 1 };
 const NUDGES = [
-  { label: 'Move left', icon: 'arrow-back', across: -NUDGE, down: 0 },
-  { label: 'Move right', icon: 'arrow-forward', across: NUDGE, down: 0 },
-  { label: 'Move up', icon: 'arrow-up', across: 0, down: -NUDGE },
-  { label: 'Move down', icon: 'arrow-down', across: 0, down: NUDGE },
+  { label: 'Nudge left', icon: 'arrow-back', across: -NUDGE, down: 0 },
+  { label: 'Nudge right', icon: 'arrow-forward', across: NUDGE, down: 0 },
+  { label: 'Nudge up', icon: 'arrow-up', across: 0, down: -NUDGE },
+  { label: 'Nudge down', icon: 'arrow-down', across: 0, down: NUDGE },
 ] as const;
 
 type Props = {
@@ -76,6 +76,7 @@ export function CropSheet({ value, pages, onChange, onClose }: Props): ReactNode
       footer={
         <Inline>
           <Button label="Reset" variant="soft" onPress={() => onChange(placed(photoId, caption))} />
+          <Button label="Rotate" icon="refresh" variant="soft" onPress={() => onChange(rotated(value))} />
           <Button label="Done" grow onPress={onClose} />
         </Inline>
       }
@@ -108,7 +109,6 @@ export function CropSheet({ value, pages, onChange, onClose }: Props): ReactNode
           disabled={value.crop.zoom === MAX_ZOOM}
           onPress={() => onChange(zoomed(value, ZOOM_STEP))}
         />
-        <IconButton label="Rotate" icon="refresh" onPress={() => onChange(rotated(value))} />
       </Inline>
       {smallPhotoIds(pages).includes(photoId) ? (
         <Notice kind="warning" text={`${TOO_SMALL}.`} />

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ChoiceField } from '../../../components/fields/ChoiceField';
@@ -7,6 +7,7 @@ import { Grid, Inline } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { THEME_IDS } from '../../../domain/records/creation';
+import { useWide } from '../../../hooks/useWide';
 import { templateOf, TEMPLATES } from '../../../pages/creations/catalogue';
 import { THEMES } from '../../../pages/themes/themes';
 import { withTemplate } from '../../../store/creations';
@@ -16,20 +17,37 @@ import { Strip } from '../Strip';
 import { Thumbnail } from '../Thumbnail';
 import type { Desk } from './useDesk';
 
-const THUMBNAIL = 92;
-
 export function DesignFields({ desk: { creation, change } }: { desk: Desk }): ReactNode {
   const styles = useStyles();
   const current = templateOf(creation);
-  const settled = useDeferredValue(creation);
-  const choices = useMemo(
+  const wide = useWide();
+  const width = wide ? 112 : 88;
+  const samples = useMemo(
     () =>
-      TEMPLATES.filter(({ kind }) => kind === settled.kind).map((template) => ({
-        template,
-        sample: withTemplate(settled, template),
-      })),
-    [settled],
+      TEMPLATES.filter(({ kind }) => kind === creation.kind).map((template) =>
+        withTemplate(creation, template),
+      ),
+    [creation],
   );
+  const templates = samples.map((sample) => {
+    const { id, name } = templateOf(sample);
+    const checked = id === current.id;
+    return (
+      <Touchable
+        key={id}
+        role="radio"
+        aria-checked={checked}
+        onPress={() => change(sample)}
+        style={{ width, gap: SPACE.xs }}
+      >
+        <Thumbnail creation={sample} width={width} chosen={checked} hints />
+        <Text variant="caption" tone={checked ? 'violet' : 'secondary'} centred>
+          {name}
+        </Text>
+      </Touchable>
+    );
+  });
+
   return (
     <>
       <Field label="Theme">
@@ -59,22 +77,13 @@ export function DesignFields({ desk: { creation, change } }: { desk: Desk }): Re
         </Grid>
       </Field>
       <Field label="Template">
-        <Strip>
-          {choices.map(({ template, sample }) => (
-            <Touchable
-              key={template.id}
-              role="radio"
-              aria-checked={template === current}
-              onPress={() => change(withTemplate(creation, template))}
-              style={styles.template}
-            >
-              <Thumbnail creation={sample} width={THUMBNAIL} chosen={template === current} hints />
-              <Text variant="caption" tone={template === current ? 'violet' : 'secondary'} centred>
-                {template.name}
-              </Text>
-            </Touchable>
-          ))}
-        </Strip>
+        {wide ? (
+          <Inline wrap top gap="l">
+            {templates}
+          </Inline>
+        ) : (
+          <Strip>{templates}</Strip>
+        )}
       </Field>
       {current.papers.length > 1 && (
         <ChoiceField
@@ -106,5 +115,4 @@ const useStyles = makeStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.border,
   },
-  template: { width: THUMBNAIL, gap: SPACE.xs },
 }));

@@ -1,130 +1,90 @@
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode, type RefObject } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { RestoredNotice } from '../../../components/EditorScreen';
-import { ChildChooser } from '../../../components/fields/ChildChooser';
-import { DateField } from '../../../components/fields/DateField';
-import { TextField } from '../../../components/fields/TextField';
-import { Notice } from '../../../components/Notice';
-import { formatDay } from '../../../domain/dates';
-import { LIMITS } from '../../../domain/records/fields';
-import { tagText } from '../../../domain/tags';
-import { joinWords } from '../../../domain/text';
-import { useGo } from '../../../hooks/useGo';
-import { useAppSelector, useRecords } from '../../../hooks/useRecords';
-import { useSession } from '../../../hooks/useSession';
-import { useTags } from '../../../hooks/useTags';
-import { templateOf } from '../../../pages/creations/catalogue';
-import type { Page } from '../../../pages/page';
-import { THEMES } from '../../../pages/themes/themes';
-import { withChildren } from '../../../store/creations';
-import { selectProfile } from '../../../store/people';
-import { LOOKS } from '../../../theme/looks';
-import { SPACE } from '../../../theme/tokens';
-import { titleOf } from '../kinds';
 import { AddBlock } from './AddBlock';
-import { BlockPart } from './BlockPart';
-import { DesignFields } from './DesignFields';
-import { OutcomesField } from './OutcomesField';
-import { Part, PartsContext } from './Part';
-import { RecipientPart } from './RecipientPart';
-import { ROLES } from './roles';
 import type { Desk } from './useDesk';
+import type { Part } from './useParts';
+import { RowGroup } from '../../../components/Card';
+import { RestoredNotice } from '../../../components/EditorScreen';
+import { Icon } from '../../../components/Icon';
+import { Notice } from '../../../components/Notice';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useGo } from '../../../hooks/useGo';
+import { useAppSelector } from '../../../hooks/useRecords';
+import { selectProfile } from '../../../store/people';
+import { SPACE } from '../../../theme/tokens';
 
-/** The form: a card for each part of the page. */
-export function PartList({ desk, pages }: { desk: Desk; pages: Page[] }): ReactNode {
-  const { creation, editor, change, focus, open } = desk;
-  const go = useGo();
-  const { store } = useSession();
-  const { serviceName } = useAppSelector(selectProfile);
-  const names = useRecords('children', creation.childIds).map(({ firstName }) => firstName);
-  const tags = useTags(creation.tagIds);
-  const template = templateOf(creation);
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-
-  function reveal(card: View | null): void {
-    if (content.current)
-      card?.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - SPACE.s }));
-  }
-
+/** Lower than a `Row`, so that a whole story's parts fit under its page. */
+function PartRow({ part, onPress }: { part: Part; onPress: () => void }): ReactNode {
+  const { badge, title, summary, warning, isBlank } = part;
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-      <View ref={content} collapsable={false} style={styles.content}>
-        <PartsContext value={{ openPart: focus?.part === 'date' ? 'title' : focus?.part, open, reveal }}>
-          <RestoredNotice editor={editor} />
-          {!serviceName && (
-            <Notice
-              text="Add your service’s name and logo once, and they go on every page."
-              action={{ label: 'Add them', onPress: () => go.to('ProfileEditor') }}
-            />
-          )}
-          <Part
-            part="design"
-            title="Design"
-            summary={`${template.name} · ${THEMES[creation.themeId].name} · ${creation.paper}`}
-            look={LOOKS.creations}
-          >
-            <DesignFields desk={desk} />
-          </Part>
-          <Part
-            part="title"
-            title="Title and date"
-            summary={`${titleOf(creation)} · ${formatDay(creation.date)}`}
-            warning={editor.field('title').error}
-            look={ROLES.heading.look}
-          >
-            <TextField
-              label="Title"
-              placeholder={template.title}
-              limit={LIMITS.line}
-              autoFocus={focus?.part === 'title'}
-              {...editor.field('title')}
-              onChange={(title) =>
-                change({ title }, { field: 'title', before: creation.title, after: title })
-              }
-            />
-            <DateField label="Date" value={creation.date} onChange={(date) => date && change({ date })} />
-          </Part>
-          <Part
-            part="children"
-            title="Children"
-            summary={joinWords(names) || 'Nobody is named'}
-            look={LOOKS.children}
-          >
-            <ChildChooser
-              label={template.fills === 'recipients' ? 'Who gets one?' : 'Who is in it?'}
-              value={creation.childIds}
-              onChange={(childIds) => change(withChildren(store.getState(), creation, childIds))}
-            />
-          </Part>
-          {creation.recipients.map((recipient, index) => (
-            <RecipientPart
-              key={recipient.childId}
-              desk={desk}
-              pages={pages}
-              recipient={recipient}
-              index={index}
-            />
-          ))}
-          {creation.blocks.map((block, index) => (
-            <BlockPart key={block.id} desk={desk} pages={pages} block={block} index={index} />
-          ))}
-          {creation.blocks.every(({ role }) => role !== 'outcomes') && (
-            <Part
-              part="tags"
-              title="Tags"
-              summary={tags.map(tagText).join(', ') || 'No outcomes linked'}
-              look={LOOKS.tags}
-            >
-              <OutcomesField desk={desk} />
-            </Part>
-          )}
-          <AddBlock desk={desk} />
-        </PartsContext>
-      </View>
+    <Touchable onPress={onPress} style={styles.row}>
+      {badge}
+      <Stack grow gap="none">
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="detail" tone={warning ? 'amber' : 'muted'} numberOfLines={warning ? undefined : 1}>
+          {warning ?? summary}
+        </Text>
+      </Stack>
+      {isBlank ? <Icon name="add" tone="violet" /> : <Icon name="chevron-forward" size={18} />}
+    </Touchable>
+  );
+}
+
+type Props = {
+  desk: Desk;
+  parts: Part[];
+  /** How far down she had scrolled. The list opens there when she comes back from a part. */
+  offsetRef: RefObject<number>;
+};
+
+export function PartList({ desk, parts, offsetRef }: Props): ReactNode {
+  const go = useGo();
+  const { serviceName } = useAppSelector(selectProfile);
+  const scroller = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      role="region"
+      aria-label="Parts"
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) => {
+        offsetRef.current = nativeEvent.contentOffset.y;
+      }}
+      onContentSizeChange={() => scroller.current?.scrollTo({ y: offsetRef.current, animated: false })}
+      contentContainerStyle={styles.content}
+    >
+      <RestoredNotice editor={desk.editor} />
+      {!serviceName && (
+        <Notice
+          text="Add your service’s name and logo once, and they go on every page."
+          action={{ label: 'Add them', onPress: () => go.to('ProfileEditor') }}
+        />
+      )}
+      <RowGroup>
+        {parts.map((part) => (
+          <PartRow key={part.id} part={part} onPress={() => desk.open({ part: part.id })} />
+        ))}
+      </RowGroup>
+      <AddBlock desk={desk} />
+      <Text variant="detail" tone="muted" centred>
+        Parts you leave empty stay off the page.
+      </Text>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: SPACE.m, gap: SPACE.s } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m, gap: SPACE.m },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingVertical: 7,
+    paddingHorizontal: 14,
+  },
+});

@@ -16,9 +16,17 @@ type Props = Omit<PhotoImportOptions, 'childIds'> & {
   label: string;
   /** The one child whom the photos are for, if there is only one. */
   childId?: string;
+  /** Already on the page, so not offered again. */
+  usedIds?: string[];
 };
 
-function RecordPhotosSheet({ childId, room, onAdd, onClose }: Props & { onClose: () => void }): ReactNode {
+function RecordPhotosSheet({
+  childId,
+  usedIds,
+  room,
+  onAdd,
+  onClose,
+}: Props & { onClose: () => void }): ReactNode {
   const { store } = useSession();
   const children = useAppSelector(selectChildren).filter(({ id, active }) => active || id === childId);
   const [whose, setWhose] = useState(childId);
@@ -47,11 +55,11 @@ function RecordPhotosSheet({ childId, room, onAdd, onClose }: Props & { onClose:
     >
       <SnapshotGrid
         key={whose}
-        snapshots={snapshots}
+        snapshots={snapshots.filter(({ photoId }) => !usedIds?.includes(photoId))}
         value={photoIds}
         onChange={room === 1 ? add : setPhotoIds}
         most={room}
-        empty="Photos you add to observations and daily records will appear here."
+        empty="There are no other photos in these observations and daily records."
       />
     </Sheet>
   );
@@ -59,12 +67,12 @@ function RecordPhotosSheet({ childId, room, onAdd, onClose }: Props & { onClose:
 
 /** A button that adds photos from the camera, the album or the children's records. */
 export function PhotoSources(props: Props): ReactNode {
-  const { label, childId, ...options } = props;
+  const { label, childId, editor, place, room, onAdd } = props;
   const [browsing, setBrowsing] = useState(false);
   return (
     <>
       <PhotoAdder
-        {...options}
+        {...{ editor, place, room, onAdd }}
         childIds={childId ? [childId] : null}
         moreSources={[
           {

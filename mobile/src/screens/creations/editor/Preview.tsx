@@ -1,15 +1,15 @@
 import clamp from 'lodash/clamp';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { spotOf, type Focus, type Spot } from './spot';
+import { focusOn, placesOf, spotOf, type Focus, type Spot } from './spot';
 import { MARGIN, Viewport } from './Viewport';
 import { IconButton } from '../../../components/Button';
 import { placement } from '../../../components/page/pageLayers';
 import { PageView } from '../../../components/page/PageView';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { layersOf, type Page, type Size } from '../../../pages/page';
+import type { Page, Size } from '../../../pages/page';
 import { LIGHT } from '../../../theme/palette';
 import { SPACE, TARGET } from '../../../theme/tokens';
 import { makeStyles } from '../../../theme/usePalette';
@@ -25,21 +25,20 @@ type Props = {
   focus?: Focus;
   /** Fills the width, so that she can read what she types. */
   closeUp: boolean;
-  onPressPart: (part: string) => void;
+  onPressPart: (focus: Focus) => void;
   /** More tools, at the end of the bar. */
   children?: ReactNode;
 };
 
-/** The live page. It follows the part that she is editing until she pages or zooms for herself. */
-export const Preview = memo(function Preview({
+function PageInView({
   pages,
   focus,
   closeUp,
   onPressPart,
   children,
-}: Props): ReactNode {
+  size,
+}: Props & { size: Size }): ReactNode {
   const styles = useStyles();
-  const [size, setSize] = useState<Size>();
   const [view, setView] = useState<{ spot: Spot; width?: number; following?: Focus }>({
     spot: { index: 0, ...MIDDLE },
   });
@@ -53,8 +52,7 @@ export const Preview = memo(function Preview({
 
   const index = Math.min(view.spot.index, pages.length - 1);
   const page = pages[index];
-  if (!page || !size)
-    return <View style={styles.desk} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} />;
+  if (!page) return null;
 
   const hasTools = size.height >= ROOM_FOR_TOOLS;
   const room = { width: size.width, height: size.height - (hasTools ? TARGET : 0) };
@@ -67,43 +65,46 @@ export const Preview = memo(function Preview({
   const width = Math.max(whole, view.width ?? (closeUp || !hasTools ? across : 0));
   const zoom = (factor: number): void => setView({ ...view, width: clamp(width * factor, whole, WIDEST) });
   const turn = (by: number): void => setView({ ...view, spot: { x: 0.5, y: 0, index: index + by } });
-  const marked = layersOf(page).regions.filter(({ part }) => part === focus?.part);
+  const marked = focus ? placesOf(pages, focus).filter((place) => place.index === index) : [];
 
   return (
-    <View
-      role="region"
-      aria-label="Preview"
-      style={styles.desk}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-    >
+    <>
       <Viewport
         room={room}
         content={{ width, height: (width * page.height) / page.width }}
         spot={view.spot}
         onZoom={zoom}
       >
-        <PageView page={page} width={width} onPressPart={onPressPart} />
+        <PageView page={page} width={width} onPressPart={(region) => onPressPart(focusOn(region, page))} />
         {marked.map((region, key) => (
           <View key={key} style={[placement(region, width / page.width), styles.mark]} />
         ))}
       </Viewport>
       {hasTools && (
         <Inline gap="none" style={styles.tools}>
-          <IconButton
-            label="Previous page"
-            icon="chevron-back"
-            disabled={index === 0}
-            onPress={() => turn(-1)}
-          />
-          <Text variant="caption" tone="secondary">
-            {index + 1} of {pages.length}
-          </Text>
-          <IconButton
-            label="Next page"
-            icon="chevron-forward"
-            disabled={page === pages.at(-1)}
-            onPress={() => turn(1)}
-          />
+          {pages.length > 1 ? (
+            <>
+              <IconButton
+                label="Previous page"
+                icon="chevron-back"
+                disabled={index === 0}
+                onPress={() => turn(-1)}
+              />
+              <Text variant="caption" tone="secondary">
+                Page {index + 1} of {pages.length}
+              </Text>
+              <IconButton
+                label="Next page"
+                icon="chevron-forward"
+                disabled={page === pages.at(-1)}
+                onPress={() => turn(1)}
+              />
+            </>
+          ) : (
+            <Text variant="caption" tone="secondary" style={styles.tip}>
+              Tap the page to edit it
+            </Text>
+          )}
           <Stack grow />
           <IconButton
             label="Zoom out"
@@ -115,13 +116,30 @@ export const Preview = memo(function Preview({
           {children}
         </Inline>
       )}
+    </>
+  );
+}
+
+/** The live page. It follows the part that she is editing until she pages or zooms for herself. */
+export function Preview(props: Props): ReactNode {
+  const styles = useStyles();
+  const [size, setSize] = useState<Size>();
+  return (
+    <View
+      role="region"
+      aria-label="Preview"
+      style={styles.desk}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      {size && <PageInView {...props} size={size} />}
     </View>
   );
-});
+}
 
 const useStyles = makeStyles((palette) => ({
   desk: { flex: 1, backgroundColor: palette.divider },
-  tools: { paddingHorizontal: SPACE.xs, backgroundColor: palette.card },
+  tools: { paddingHorizontal: SPACE.xs },
+  tip: { paddingLeft: SPACE.m },
   // Paper is white in either theme.
   mark: {
     pointerEvents: 'none',

@@ -1,4 +1,5 @@
-import type { BlockRole } from '../../../domain/records/creation';
+import type { Block, BlockRole, Creation } from '../../../domain/records/creation';
+import { hintFor, templateOf } from '../../../pages/creations/catalogue';
 import type { Look } from '../../../theme/looks';
 
 export const ROLES: Record<BlockRole, { name: string; look: Look }> = {
@@ -17,3 +18,11 @@ export const ROLES: Record<BlockRole, { name: string; look: Look }> = {
 };
 
 export const TOO_SMALL = 'Photo too small to print sharply';
+
+/** What to put in a block. A template may ask something different of each block that shares a role. */
+export function promptFor(block: Block, creation: Creation): string {
+  const template = templateOf(creation);
+  const isAlike = ({ role }: Pick<Block, 'role'>): boolean => role === block.role;
+  const place = creation.blocks.filter(isAlike).indexOf(block);
+  return template.starters.filter(isAlike)[place]?.hint ?? hintFor(template, block.role);
+}
