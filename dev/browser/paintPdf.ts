@@ -16,7 +16,9 @@ import {
 import { roundedPath } from '../../mobile/src/pages/shapes';
 import type { Printable } from '../../mobile/src/services/outputs';
 
-type Pdf = PDFKit.PDFDocument;
+type Picture = PDFKit.Mixins.ImageSrc;
+/** `openImage` is missing from the published types. It embeds a picture once, however often it is drawn. */
+type Pdf = PDFKit.PDFDocument & { openImage: (bytes: Uint8Array) => Picture };
 
 /** About 430 dots an inch. */
 const PIXELS_PER_POINT = 6;
@@ -34,7 +36,7 @@ function paintShape(pdf: Pdf, { path, scale = 1, fill, stroke, strokeWidth = 1, 
   else if (stroke) pdf.path(path).stroke();
 }
 
-function paintPhoto(pdf: Pdf, photo: PagePhoto, source: string | undefined): void {
+function paintPhoto(pdf: Pdf, photo: PagePhoto, source: Picture | undefined): void {
   if (!source) return;
   const { x, y, width, height } = photo.image;
   pdf.path(roundedPath(photo, ...photo.corners)).clip();
@@ -70,15 +72,15 @@ async function paintLine(pdf: Pdf, line: TextLine): Promise<void> {
 
 /** A browser cannot print to a file as a phone does, so this draws the same pages straight into a PDF. */
 export async function paintPdf({ name, pages, photoFiles }: Printable): Promise<Blob> {
-  const pdf = new PDFDocument({ autoFirstPage: false, font: '', lang: 'en-AU', info: { Title: name } });
+  const pdf = new PDFDocument({ autoFirstPage: false, font: '', lang: 'en-AU', info: { Title: name } }) as Pdf;
   const chunks: BlobPart[] = [];
   const ended = new Promise((resolve) =>
     pdf.on('data', (chunk: BlobPart) => chunks.push(chunk)).on('end', resolve),
   );
-  const sources: Partial<Record<string, string>> = {};
+  const sources: Partial<Record<string, Picture>> = {};
   for (const photoId of assetsOf(pages).photoIds) {
-    const base64 = await photoFiles.base64(photoId, 'full');
-    if (base64) sources[photoId] = `data:image/jpeg;base64,${base64}`;
+    const bytes = await photoFiles.bytes(photoId, 'full');
+    if (bytes) sources[photoId] = pdf.openImage(bytes);
   }
 
   for (const page of pages) {
