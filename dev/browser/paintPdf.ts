@@ -72,7 +72,12 @@ async function paintLine(pdf: Pdf, line: TextLine): Promise<void> {
 
 /** A browser cannot print to a file as a phone does, so this draws the same pages straight into a PDF. */
 export async function paintPdf({ name, pages, photoFiles }: Printable): Promise<Blob> {
-  const pdf = new PDFDocument({ autoFirstPage: false, font: '', lang: 'en-AU', info: { Title: name } }) as Pdf;
+  const pdf = new PDFDocument({
+    autoFirstPage: false,
+    font: '',
+    lang: 'en-AU',
+    info: { Title: name },
+  }) as Pdf;
   const chunks: BlobPart[] = [];
   const ended = new Promise((resolve) =>
     pdf.on('data', (chunk: BlobPart) => chunks.push(chunk)).on('end', resolve),

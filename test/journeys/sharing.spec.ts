@@ -48,7 +48,9 @@ test('a group story is posted without Arjun, and e-mailed to each family by itse
 }) => {
   await shareRecord(page, 'A river appeared', /^A bridge for Teddy/);
   await tap(page, 'Social');
-  await expect(leftOut(page)).toContainText('Arjun’s name and photos: the family has said no to social media.');
+  await expect(leftOut(page)).toContainText(
+    'Arjun’s name and photos: the family has said no to social media.',
+  );
   const post = await catchImage(page, () => tap(page, 'Share image'));
   expect(post.words).toContain('Mia');
   expect(post.words + post.name).not.toContain('Arjun');

@@ -85,7 +85,7 @@ test('over 500 MB she narrows the range, and a missing photo is reported but sto
   await tap(page, 'See which');
   await expect(shown(page, 'Photos/2027-03-01 Observation - Mia.jpg')).toBeVisible();
 
-  await shareRecord(page, 'Mia dug a moat');
+  await shareRecord(page, 'moat', /Mia dug a moat/);
   await expect(leftOut(page)).toContainText('A photo that is not on this device.');
 });
 
@@ -93,9 +93,10 @@ test('she keeps working while a portfolio is made, and cancelling leaves no file
   emptyPage: page,
   account,
 }) => {
-  const records = range(300).map(
-    (count): Filed => ({ collection: 'observations', record: observation('mia', `Mia counted to ${count}.`) }),
-  );
+  const records = range(300).map((count): Filed => ({
+    collection: 'observations',
+    record: observation('mia', `Mia counted to ${count}.`),
+  }));
   await putOnServer(account.uid, [{ collection: 'children', record: MIA }, ...records]);
   await openPortfolio(page, 'Mia Green');
   await expect(shown(page, /^300 PDFs and 0 photos/)).toBeVisible();
@@ -105,7 +106,9 @@ test('she keeps working while a portfolio is made, and cancelling leaves no file
   await expect(shown(page, /^[1-9]\d* of 300 files/)).toBeVisible();
   await tap(page, 'Cancel export');
   await expect(page.getByRole('group', { name: 'Export' })).toBeHidden();
-  const kept = await page.evaluate(async () => Array.fromAsync((await navigator.storage.getDirectory()).keys()));
+  const kept = await page.evaluate(async () =>
+    Array.fromAsync((await navigator.storage.getDirectory()).keys()),
+  );
   expect(kept).toEqual([]);
 });
 

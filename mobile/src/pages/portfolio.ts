@@ -20,7 +20,7 @@ import type { Photo } from '../domain/records/photo';
 import { summarise } from '../domain/summary';
 
 /** On the low side, so that only a portfolio that is sure to be too large is refused unmade. */
-const BYTES_IN_A_PDF = 20_000;
+const BYTES_IN_A_PDF = 12_000;
 const RECORDS_IN_A_BREATH = 40;
 
 export type PortfolioOrder = { child: Child; from: Day; to: Day; audience: Audience; jobs: ShareJob[] };

@@ -32,7 +32,9 @@ it('splits an export that one ZIP could not hold, and loses no photo', () => {
   const photos = range(15_000).map((index) => photoOf(`mia#${index}`));
   const records = { ...Object.fromEntries(COLLECTION_NAMES.map((name) => [name, []])), photos };
   const parts = bundleEverything(records, { frameworks: [], tags: [] }, new Date(2027, 2, 4));
-  expect(parts.map(({ name }) => name)).toEqual([1, 2, 3].map((n) => `2027-03-04 Fairywren export ${n} of 3`));
+  expect(parts.map(({ name }) => name)).toEqual(
+    [1, 2, 3].map((n) => `2027-03-04 Fairywren export ${n} of 3`),
+  );
   expect(parts.flatMap(photoIdsIn).sort()).toEqual(photos.map(({ id }) => id).sort());
   for (const { estimatedBytes } of parts) expect(estimatedBytes).toBeLessThan(2.1e9);
 });

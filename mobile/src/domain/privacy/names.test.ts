@@ -79,6 +79,7 @@ describe('names in text for social media', () => {
   it.each([
     ['Green paint went everywhere', 'A friend paint went everywhere'],
     ['We gave Mia green paint', 'We gave Mia paint'],
+    ['Mia\nGreen paint', 'Mia\nA friend paint'],
     ['MIA LOVES GREEN', 'MIA LOVES'],
     ['Nanna Green knitted', 'Nanna knitted'],
     ['Do James and Lucy agree?', 'James and Lucy agree?'],

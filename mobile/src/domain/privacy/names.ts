@@ -32,7 +32,7 @@ type Spot = {
 
 const A_FRIEND = 'a friend';
 const SENTENCE_START = /(?:^|[.!?\n]|[:,]\s*["“‘'])[\s"“”‘'(•*-]*$/;
-const SAME_PHRASE = /^(?:[\s_\-‐-–]*|\.)$/;
+const SAME_PHRASE = /^(?:(?:[^\S\n]|[_\-‐-–])*|\.)$/;
 
 function readingsOf(word: Word | undefined, ...kinds: Reading['as'][]): Reading[] {
   return word?.readings.filter((reading) => kinds.includes(reading.as)) ?? [];

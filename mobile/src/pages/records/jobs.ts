@@ -48,6 +48,10 @@ function feedImageOf<C extends CollectionName>(
   };
 }
 
+export const planImage = feedImageOf('plans', (cleared, context) =>
+  momentImage(cleared, cleared.record.title, cleared.record.experiences[0] ?? '', context),
+);
+
 export function observationJob(record: Observation): ShareJob {
   return {
     title: 'Observation',

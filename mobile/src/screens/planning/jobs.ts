@@ -11,7 +11,7 @@ import { coordinatorPack, type Pack } from '../../pages/planning/coordinatorPack
 import { planDocument } from '../../pages/planning/planDocument';
 import { wallProgram } from '../../pages/planning/wallProgram';
 import { workingCopy } from '../../pages/planning/workingCopy';
-import { documentsOf } from '../../pages/records/jobs';
+import { documentsOf, planImage } from '../../pages/records/jobs';
 import { THEMES } from '../../pages/themes/themes';
 import { selectExperience } from '../../store/ideas/library';
 import { selectReasonText } from '../../store/ideas/reasons';
@@ -32,6 +32,7 @@ export function planJob(state: RootState, plan: Plan): ShareJob {
         ? ['family', 'wall', 'educator', 'social']
         : ['educator', 'family', 'wall', 'social'],
     records: [{ collection: 'plans', record: plan }],
+    image: planImage,
     layOut: documentsOf('plans', (cleared, context) =>
       planDocument(cleared, context, {
         reasons: reasonsOf(state, plan),

@@ -87,7 +87,7 @@ export function DeliveryStep({ delivery, channels, gate, onAddContact, onOpened,
       )}
       <Questions questions={copy.questions} gate={gate} />
       <LeftOut account={copy} gate={gate} />
-      <WhoIsMarked photoIds={assetsOf(pages).photoIds} />
+      <WhoIsMarked photoIds={assetsOf(pages).photoIds} gate={gate} />
       {picture.preview}
     </>,
     <>

@@ -66,7 +66,7 @@ export function ImageSheet({ job, readers, gate, onClose }: Props): ReactNode {
       )}
       <Questions questions={copy.questions} gate={gate} />
       {picture.preview}
-      <WhoIsMarked photoIds={assetsOf(copy.image()).photoIds} />
+      <WhoIsMarked photoIds={assetsOf(copy.image()).photoIds} gate={gate} />
       <LeftOut account={copy} gate={gate} />
     </Sheet>
   );

@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MarkPhotoSheet } from './MarkPhotoSheet';
 import type { Gate } from './useGate';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -85,8 +84,6 @@ function WordQuestion({ question: { kind, word, passage }, gate }: Asking<'name'
 /** What the privacy gate needs to know, a few questions at a time. */
 export function Questions({ questions, gate }: { questions: Question[]; gate: Gate }): ReactNode {
   const { amber } = usePalette();
-  // It outlasts its question, which goes at the first tick though more children may be in the photo.
-  const [markingId, setMarkingId] = useState<string>();
   const count = countOf(questions.length, 'question');
 
   function ask(question: Question): ReactNode {
@@ -99,30 +96,25 @@ export function Questions({ questions, gate }: { questions: Question[]; gate: Ga
         <Stack grow>
           <Text>Who is in this photo?</Text>
         </Stack>
-        <Button label="Choose" variant="soft" small onPress={() => setMarkingId(question.photoId)} />
+        <Button label="Choose" variant="soft" small onPress={() => gate.mark(question.photoId)} />
       </Inline>
     );
   }
 
+  if (questions.length === 0) return null;
+  if (!gate.waitsOn(questions)) {
+    return <Notice text={`${count} left for later.`} action={{ label: 'Answer', onPress: gate.unskip }} />;
+  }
   return (
-    <>
-      {gate.waitsOn(questions) ? (
-        <Card title={`${count} before it leaves`} style={{ borderColor: amber }}>
-          {questions.slice(0, AT_A_TIME).map(ask)}
-          <Button
-            label="Not sure: leave out for now"
-            variant="plain"
-            small
-            onPress={() => gate.skip(questions)}
-          />
-        </Card>
-      ) : (
-        questions.length > 0 && (
-          <Notice text={`${count} left for later.`} action={{ label: 'Answer', onPress: gate.unskip }} />
-        )
-      )}
-      {markingId ? <MarkPhotoSheet photoId={markingId} onClose={() => setMarkingId(undefined)} /> : null}
-    </>
+    <Card title={`${count} before it leaves`} style={{ borderColor: amber }}>
+      {questions.slice(0, AT_A_TIME).map(ask)}
+      <Button
+        label="Not sure: leave out for now"
+        variant="plain"
+        small
+        onPress={() => gate.skip(questions)}
+      />
+    </Card>
   );
 }
 

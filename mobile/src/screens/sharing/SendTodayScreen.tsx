@@ -54,15 +54,18 @@ export function SendTodayScreen(): ReactNode {
     );
   }
   return (
-    <Round
-      deliveries={deliveries}
-      channels={['sms', 'mail']}
-      gate={gate}
-      onAddContact={(id) => void go.edit('ChildEditor', { id })}
-      wasOpened={(childId) => lastOpened[childId] === today}
-      onEachOpened={(childId) => dispatch(dayOpened({ childId, date: today }))}
-      onFinished={go.back}
-      frame={(content, footer) => <Screen footer={footer}>{content}</Screen>}
-    />
+    <>
+      <Round
+        deliveries={deliveries}
+        channels={['sms', 'mail']}
+        gate={gate}
+        onAddContact={(id) => void go.edit('ChildEditor', { id })}
+        wasOpened={(childId) => lastOpened[childId] === today}
+        onEachOpened={(childId) => dispatch(dayOpened({ childId, date: today }))}
+        onFinished={go.back}
+        frame={(content, footer) => <Screen footer={footer}>{content}</Screen>}
+      />
+      {gate.sheet}
+    </>
   );
 }

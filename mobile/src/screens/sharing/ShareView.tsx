@@ -55,7 +55,7 @@ export function ShareView({ job }: { job: ShareJob }): ReactNode {
       {chooser}
       <Questions questions={account.questions} gate={gate} />
       <LeftOut account={account} gate={gate} />
-      <WhoIsMarked photoIds={assetsOf(pages).photoIds} />
+      <WhoIsMarked photoIds={assetsOf(pages).photoIds} gate={gate} />
     </Stack>
   );
 
@@ -66,7 +66,7 @@ export function ShareView({ job }: { job: ShareJob }): ReactNode {
           <Failure reason={failure} />
           {readers.length > 1 && (
             <Text variant="detail" tone="muted" centred>
-              All {readers.length} families’ copies, to print. Not to send.
+              Every family’s copy together, for printing only
             </Text>
           )}
           <Inline>
@@ -119,6 +119,7 @@ export function ShareView({ job }: { job: ShareJob }): ReactNode {
         />
       </View>
       {way && <WaySheet {...{ way, job, gate, readers, recipients }} onClose={() => setWay(undefined)} />}
+      {gate.sheet}
     </ScreenFrame>
   );
 }

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { MarkPhotoSheet } from './MarkPhotoSheet';
+import type { Gate } from './useGate';
 import { PhotoView } from '../../components/PhotoView';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -16,9 +16,8 @@ import { RADIUS, SPACE } from '../../theme/tokens';
 import { makeStyles } from '../../theme/usePalette';
 
 /** The app cannot see faces, so she checks its marks against the photos. Tapping one corrects it. */
-export function WhoIsMarked({ photoIds }: { photoIds: string[] }): ReactNode {
+export function WhoIsMarked({ photoIds, gate }: { photoIds: string[]; gate: Gate }): ReactNode {
   const styles = useStyles();
-  const [markingId, setMarkingId] = useState<string>();
   const children = useAppSelector(selectChildren);
   const { logoPhotoId } = useAppSelector(selectProfile);
   const isPortrait = ({ id }: Photo): boolean => children.some(({ photoId }) => photoId === id);
@@ -30,37 +29,33 @@ export function WhoIsMarked({ photoIds }: { photoIds: string[] }): ReactNode {
     return joinWords(marked.map((child) => distinctName(child, children))) || 'No children';
   }
 
+  if (photos.length === 0) return null;
   return (
-    <>
-      {photos.length > 0 && (
-        <Stack gap="xs">
-          <Text variant="overline" tone="muted">
-            Who is in each photo · tap to correct
-          </Text>
-          <FlatList
-            horizontal
-            data={photos}
-            initialNumToRender={6}
-            windowSize={3}
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.marks}
-            renderItem={({ item: photo }) => (
-              <Touchable
-                aria-label={`In this photo: ${namesIn(photo)}`}
-                onPress={() => setMarkingId(photo.id)}
-                style={styles.mark}
-              >
-                <PhotoView photoId={photo.id} style={styles.thumbnail} />
-                <Text variant="caption" tone="secondary">
-                  {namesIn(photo)}
-                </Text>
-              </Touchable>
-            )}
-          />
-        </Stack>
-      )}
-      {markingId ? <MarkPhotoSheet photoId={markingId} onClose={() => setMarkingId(undefined)} /> : null}
-    </>
+    <Stack gap="xs">
+      <Text variant="overline" tone="muted">
+        Who is in each photo · tap to correct
+      </Text>
+      <FlatList
+        horizontal
+        data={photos}
+        initialNumToRender={6}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.marks}
+        renderItem={({ item: photo }) => (
+          <Touchable
+            aria-label={`In this photo: ${namesIn(photo)}`}
+            onPress={() => gate.mark(photo.id)}
+            style={styles.mark}
+          >
+            <PhotoView photoId={photo.id} style={styles.thumbnail} />
+            <Text variant="caption" tone="secondary">
+              {namesIn(photo)}
+            </Text>
+          </Touchable>
+        )}
+      />
+    </Stack>
   );
 }
 

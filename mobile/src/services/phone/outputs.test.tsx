@@ -98,7 +98,10 @@ describe('a PDF', () => {
 it('prints a finished PDF, and takes a closed dialog as no failure', async () => {
   printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
   await outputs.print(PRINTABLE);
-  expect(printAsync).toHaveBeenCalledWith({ uri: expect.stringMatching(/Tower\.pdf$/), orientation: 'portrait' });
+  expect(printAsync).toHaveBeenCalledWith({
+    uri: expect.stringMatching(/Tower\.pdf$/),
+    orientation: 'portrait',
+  });
   printAsync.mockRejectedValueOnce(new Error('No printer'));
   await expect(outputs.print(PRINTABLE)).rejects.toThrow('No printer');
 });
@@ -153,7 +156,8 @@ it('streams a ZIP to a file that it closes, and deletes one that is abandoned', 
   await abandoned.abandon();
   const file = await kept.finish();
   expect([filesIn(), await new File(file.uri).text()]).toEqual([['Kept.zip'], 'PKPK']);
-  for (const writer of [kept, abandoned]) await expect(writer.write(Uint8Array.of(0))).rejects.toThrow('closed');
+  for (const writer of [kept, abandoned])
+    await expect(writer.write(Uint8Array.of(0))).rejects.toThrow('closed');
   await outputs.discard(file);
   expect(filesIn()).toEqual([]);
 });

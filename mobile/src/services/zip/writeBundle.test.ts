@@ -56,8 +56,15 @@ it('writes a sound ZIP without Node’s Buffer, reporting a missing photo and go
   const bytes = Uint8Array.from(NodeBuffer.concat(disk.chunks));
   const zip = await jest.requireMock('jszip').loadAsync(bytes, { checkCRC32: true });
   const [pdf, photo, ...others] = zip.file(/./);
-  expect([pdf.name, await pdf.async('string')]).toEqual(['Stories/Hương 小明.pdf', 'Hương 小明 without lost']);
-  expect([photo.name, (await photo.async('uint8array')).length, others]).toEqual(['Photos/0.jpg', PHOTO_BYTES, []]);
+  expect([pdf.name, await pdf.async('string')]).toEqual([
+    'Stories/Hương 小明.pdf',
+    'Hương 小明 without lost',
+  ]);
+  expect([photo.name, (await photo.async('uint8array')).length, others]).toEqual([
+    'Photos/0.jpg',
+    PHOTO_BYTES,
+    [],
+  ]);
 });
 
 it('reads no file until the one before it is on the disk', async () => {

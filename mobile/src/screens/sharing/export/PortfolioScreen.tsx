@@ -16,6 +16,8 @@ import { ChildChooser } from '../../../components/fields/ChildChooser';
 import { MultiChoiceField } from '../../../components/fields/ChoiceField';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
+import { Inline, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { COLLECTIONS } from '../../../domain/collections';
 import { formatBytes, photoIdsIn, PORTFOLIO_LIMIT } from '../../../domain/export/bundle';
 import { TOO_LARGE } from '../../../domain/export/failures';
@@ -43,7 +45,7 @@ function kindOf({ collection, record }: PortfolioRecord): string {
 function describe(portfolio: Portfolio): string {
   const photos = photoIdsIn(portfolio).length;
   const contents = `${countOf(portfolio.files.length - photos, 'PDF')} and ${countOf(photos, 'photo')}`;
-  return `${contents}, about ${formatBytes(portfolio.estimatedBytes)}, in one ZIP for Files or a drive. You can keep working while it is made.`;
+  return `${contents}, about ${formatBytes(portfolio.estimatedBytes)}`;
 }
 
 function ChildPortfolio({ child, onChangeChild }: { child: Child; onChangeChild: () => void }): ReactNode {
@@ -67,21 +69,32 @@ function ChildPortfolio({ child, onChangeChild }: { child: Child; onChangeChild:
 
   const { portfolio, preparing } = usePortfolio(child.id, { from, to }, included, gate.known);
   const isTooLarge = portfolio !== undefined && portfolio.estimatedBytes > PORTFOLIO_LIMIT;
-  const isReady = portfolio && !preparing && !isTooLarge && !gate.waitsOn(portfolio.questions);
+  const isWaiting = gate.waitsOn(portfolio?.questions ?? []);
+  const isReady = !preparing && !isTooLarge && !isWaiting;
 
   return (
     <Screen
       footer={
         <>
           {isTooLarge && <Notice kind="error" text={TOO_LARGE} />}
+          {portfolio && !isTooLarge && (
+            <Text variant="detail" tone={isWaiting ? 'amber' : 'muted'} centred>
+              {isWaiting
+                ? `Scroll down to answer ${countOf(portfolio.questions.length, 'question')} first`
+                : describe(portfolio)}
+            </Text>
+          )}
           <ExportButton bundle={isReady ? portfolio : undefined} preparing={preparing} />
         </>
       }
     >
       <Card>
-        <ChildByline childId={child.id} detail="For the family to keep">
+        <Inline>
+          <Stack grow>
+            <ChildByline childId={child.id} detail="For the family to keep" />
+          </Stack>
           <Button label="Change" name="Change child" variant="plain" small onPress={onChangeChild} />
-        </ChildByline>
+        </Inline>
         <RangeField value={{ from, to }} whole={whole} onChange={setRange} />
         {kinds.length > 0 && (
           <MultiChoiceField
@@ -114,11 +127,11 @@ function ChildPortfolio({ child, onChangeChild }: { child: Child; onChangeChild:
       {portfolio && !isTooLarge && (
         <>
           <Questions questions={portfolio.questions} gate={gate} />
-          <Notice text={describe(portfolio)} />
-          <WhoIsMarked photoIds={photoIdsIn(portfolio)} />
+          <WhoIsMarked photoIds={photoIdsIn(portfolio)} gate={gate} />
           <LeftOut account={portfolio} gate={gate} />
         </>
       )}
+      {gate.sheet}
     </Screen>
   );
 }

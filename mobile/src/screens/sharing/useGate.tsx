@@ -1,7 +1,8 @@
 import compact from 'lodash/compact';
 import differenceBy from 'lodash/differenceBy';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 
+import { MarkPhotoSheet } from './MarkPhotoSheet';
 import type { Filed } from '../../domain/collections';
 import { keyOf, withoutPhotos, type Audience, type Known, type Question } from '../../domain/privacy/cleared';
 import { summarise } from '../../domain/summary';
@@ -20,6 +21,9 @@ export type Gate = {
   unskip: () => void;
   /** Whether any of the questions must be answered or skipped before anything leaves. */
   waitsOn: (questions: Question[]) => boolean;
+  /** Asks who is in a photo, in `sheet`, which the screen renders. */
+  mark: (photoId: string) => void;
+  sheet: ReactNode;
 };
 
 /** Those of the records' photos and portraits that were added on another device and have not come across. */
@@ -47,6 +51,7 @@ export function useGate(shown: Filed[] = []): Gate {
   const context = useAppSelector(selectPageContext);
   const [decisions, setDecisions] = useState<Known['decisions']>({});
   const [skipped, setSkipped] = useState<Question[]>([]);
+  const [markingId, mark] = useState<string>();
   const absentIds = useAbsentPhotoIds(shown, stored);
   const known = useMemo(
     () => withoutPhotos({ ...stored, decisions }, absentIds),
@@ -59,5 +64,7 @@ export function useGate(shown: Filed[] = []): Gate {
     skip: (questions) => setSkipped([...skipped, ...questions]),
     unskip: () => setSkipped([]),
     waitsOn: (questions) => differenceBy(questions, skipped, keyOf).length > 0,
+    mark,
+    sheet: markingId ? <MarkPhotoSheet photoId={markingId} onClose={() => mark(undefined)} /> : null,
   };
 }
