@@ -25,8 +25,9 @@ const PIXELS_PER_POINT = 6;
 
 const openFont = memoize((bytes: Uint8Array) => create(bytes) as Font);
 
-function paintShape(pdf: Pdf, { path, scale = 1, fill, stroke, strokeWidth = 1, dash }: Shape): void {
+function paintShape(pdf: Pdf, { path, scale = 1, fill, stroke, strokeWidth = 1, dash, opacity }: Shape): void {
   pdf.scale(scale).lineWidth(strokeWidth).lineCap('round').lineJoin('round');
+  if (opacity) pdf.opacity(opacity);
   if (dash) pdf.addContent(`[${dash}] 0 d`);
   // PDF allows no change of colour between a path and its painting.
   if (fill) pdf.fillColor(fill);

@@ -4,6 +4,7 @@ import type { Photo } from '../domain/records/photo';
 
 export const FONT_NAMES = [
   'Calistoga_400Regular',
+  'DancingScript_700Bold',
   'Fraunces_600SemiBold',
   'Grandstander_700Bold',
   'Inter_400Regular',
@@ -29,6 +30,8 @@ export type Paint = {
   strokeWidth?: number;
   /** Lengths of dash and gap, such as "4 3". */
   dash?: string;
+  /** A see-through shape is only shading or pattern, and ink saver leaves it out. */
+  opacity?: number;
   /** Drawn over the photos instead of under them. */
   front?: boolean;
 };

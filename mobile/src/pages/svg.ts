@@ -38,6 +38,8 @@ function paintShape(shape: Shape): string {
     stroke: shape.stroke,
     'stroke-width': shape.strokeWidth,
     'stroke-dasharray': shape.dash,
+    'fill-opacity': shape.opacity,
+    'stroke-opacity': shape.opacity,
   });
 }
 
@@ -67,6 +69,11 @@ function paintLine(line: TextLine): string {
   return element('text', attributes, escape(line.text));
 }
 
+/** A logo may be a PNG, whose base64 always starts the same way. */
+function dataUrlOf(photo: string): string {
+  return `data:image/${photo.startsWith('iVBOR') ? 'png' : 'jpeg'};base64,${photo}`;
+}
+
 /** Fonts and photos, written once however many pages use them. */
 function definitions(pages: Page[], assets: PageAssets): string {
   const { fonts, photoIds } = assetsOf(pages);
@@ -77,7 +84,7 @@ function definitions(pages: Page[], assets: PageAssets): string {
   const images = photoIds.map((photoId, index) => {
     const file = assets.photos[photoId];
     return file
-      ? `<image id="photo${index}" width="1" height="1" preserveAspectRatio="none" href="data:image/jpeg;base64,${file}"/>`
+      ? `<image id="photo${index}" width="1" height="1" preserveAspectRatio="none" href="${dataUrlOf(file)}"/>`
       : '';
   });
   return `<defs><style>${faces.join('')}</style>${images.join('')}</defs>`;

@@ -1,4 +1,5 @@
 import { Calistoga_400Regular } from '@expo-google-fonts/calistoga/400Regular';
+import { DancingScript_700Bold } from '@expo-google-fonts/dancing-script/700Bold';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { Grandstander_700Bold } from '@expo-google-fonts/grandstander/700Bold';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
@@ -15,6 +16,7 @@ import type { FontName } from '../pages/page';
 /** The bundled asset of each page font. */
 export const PAGE_FONTS: Record<FontName, number> = {
   Calistoga_400Regular,
+  DancingScript_700Bold,
   Fraunces_600SemiBold,
   Grandstander_700Bold,
   Inter_400Regular,

@@ -60,6 +60,8 @@ const ShapeView = memo(function ShapeView({ shape }: { shape: Shape }): ReactNod
       stroke={shape.stroke}
       strokeWidth={shape.strokeWidth}
       strokeDasharray={shape.dash}
+      fillOpacity={shape.opacity}
+      strokeOpacity={shape.opacity}
       strokeLinecap="round"
       strokeLinejoin="round"
     />

@@ -13,12 +13,14 @@ type Entry = {
   fills?: 'children' | 'recipients';
   /** How many empty photo frames show its design, when one does not. */
   frames?: number;
+  /** Its design depends on the photos having captions. */
+  captioned?: boolean;
   starters: [Role, string?][];
 };
 
 const HINTS: Record<Role, string> = {
   heading: 'A few words',
-  text: 'What happened?',
+  text: 'What did you see and hear?',
   photos: 'Add up to six photos',
   voice: 'What did they say?',
   learning: 'What learning did you notice?',
@@ -60,9 +62,10 @@ const ENTRIES = {
   },
   'story-sequence': {
     name: 'Photo sequence',
-    description: 'Numbered photos along a path, from first try to finish.',
+    description: 'Numbered photos on a film strip, or along a path with captions.',
     title: 'Step by step',
     frames: 4,
+    captioned: true,
     starters: [
       ['text', 'How did it begin?'],
       ['photos', 'Add photos in order, each with a caption'],
@@ -89,7 +92,7 @@ const ENTRIES = {
   },
   'experience-card': {
     name: 'Experience card',
-    description: 'What you need down the side, and what to do beside it.',
+    description: 'A clipboard with what you need and what to do.',
     title: 'Something to try',
     starters: [
       ['photos'],
@@ -225,7 +228,7 @@ const ENTRIES = {
   },
   'certificate-off-to-school': {
     name: 'Off to school',
-    description: 'A tall photo and a row of pencils for the big step.',
+    description: 'A chalkboard and a row of pencils for the big step.',
     title: 'Off to big school!',
     orientation: 'landscape',
     fills: 'recipients',

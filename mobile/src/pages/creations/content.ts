@@ -3,12 +3,14 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
 import { templateOf, type Template } from './catalogue';
-import type { Day } from '../../domain/dates';
+import { formatAge } from '../../domain/children';
+import { formatDay, type Day } from '../../domain/dates';
 import type { Cleared, ShownChild } from '../../domain/privacy/cleared';
 import type { Block } from '../../domain/records/creation';
 import type { Tag } from '../../domain/records/tag';
+import { joinWords } from '../../domain/text';
 import type { Picture } from '../flow/photo';
-import type { Letterhead } from '../page';
+import { A4, CLEAR_EDGE, inset, type Box, type Letterhead } from '../page';
 import { paragraphsOf } from '../text/wrap';
 
 export type CreationContext = Letterhead & { tagOf: (tagId: string) => Tag | undefined };
@@ -23,13 +25,25 @@ export type Section = { id: string; role: Role; text: string; shots: Shot[]; chi
 /** A cleared creation with its ids looked up. */
 export type Content = Letterhead & {
   template: Template;
+  /** The part of the page that can be printed on. */
+  panel: Box;
   title: string;
   date: Day;
+  /** The byline. */
+  who: string;
+  when: string;
   children: Person[];
   recipients: (Person & { awardLine: string })[];
   tags: Tag[];
   sections: Section[];
 };
+
+/** One child with their age, or everyone by first name. */
+function subjects(children: Person[], date: Day): string {
+  const [only] = children;
+  if (!only || children.length > 1) return joinWords(children.map((child) => child.firstName));
+  return only.dob && date >= only.dob ? `${only.name}, ${formatAge(only.dob, date)}` : only.name;
+}
 
 export function contentOf(cleared: Cleared<'creations'>, { tagOf, ...letterhead }: CreationContext): Content {
   const { record, photos } = cleared;
@@ -67,7 +81,10 @@ export function contentOf(cleared: Cleared<'creations'>, { tagOf, ...letterhead 
     ...letterhead,
     template,
     title: paragraphsOf(record.title).join(' ') || template.title,
+    panel: inset(A4[template.orientation], CLEAR_EDGE),
     date: record.date,
+    who: subjects(children, record.date),
+    when: record.date && formatDay(record.date, 'long'),
     children,
     recipients: record.recipients.flatMap(({ childId, awardLine, photoId }) => {
       const child = childOf(childId);
@@ -88,7 +105,7 @@ export function withHints(content: Content): Content {
     if (role !== 'photos') return [{ id: '', role, text: role === 'family' ? '' : hint, shots: [] }];
     const shots = Array.from({ length: template.frames ?? 1 }, () => ({
       part: '',
-      caption: template.frames ? 'A caption' : '',
+      caption: template.captioned ? 'A caption' : '',
       photo: { id: '', width: 4, height: 3 },
     }));
     return [{ id: '', role, text: '', shots }];
@@ -98,6 +115,15 @@ export function withHints(content: Content): Content {
     order.includes(role) ? order.indexOf(role) : order.length,
   );
   return { ...content, sections: hints.length > 0 ? all : sections, recipients: recipients.slice(0, 1) };
+}
+
+export function hasPhotos({ sections }: Content): boolean {
+  return sections.some((section) => section.role === 'photos');
+}
+
+/** The child's own photo, when it is about one child. */
+export function solePicture({ children }: Content): Picture | undefined {
+  return children.length === 1 ? children[0]?.picture : undefined;
 }
 
 /** The sections that have one of the roles, and the rest. */

@@ -1,11 +1,8 @@
-import type { Kit } from './kit';
-import { formatAge } from '../../domain/children';
-import { formatDay } from '../../domain/dates';
-import { joinWords } from '../../domain/text';
+import { restyled, type Kit } from './kit';
 import { backed, card, leading, middle, tappable } from '../flow/boxes';
 import { drawing, space, type Flow, type MaybeFlow } from '../flow/flow';
 import { column, narrowed, row, wrapped } from '../flow/stacks';
-import { headline, paragraph, textIn, textWidth, type TextStyle } from '../flow/text';
+import { headline, oneLine, paragraph, textIn, textWidth, type TextStyle } from '../flow/text';
 import { inset, WHITE, type Box, type Item } from '../page';
 import { centreOf, circle, rectangle, rule, shape, squareIn } from '../shapes';
 import type { Swatch } from '../themes/theme';
@@ -23,40 +20,42 @@ export function title(kit: Kit, size = kit.text.title.size, lines = 2): Flow {
   );
 }
 
-export function eyebrow(kit: Kit, words: string): Flow {
-  return paragraph(words.toUpperCase(), kit.text.label);
+/** The title in the theme's script, which is a smaller face than the others. */
+export function scriptTitle(kit: Kit, size: number, lines = 2): Flow {
+  return title(restyled(kit, { font: kit.theme.fonts.script }), size, lines);
 }
 
-/** Who it is about: one child with their age, or everyone by first name. */
-export function subjects({ children, date }: Kit): string {
-  const [only] = children;
-  if (!only || children.length > 1) return joinWords(children.map((child) => child.firstName));
-  return only.dob ? `${only.name}, ${formatAge(only.dob, date)}` : only.name;
+export function eyebrow(kit: Kit, words: string): Flow {
+  return oneLine(words, kit.text.script);
 }
 
 export function dateLine(kit: Kit, style = kit.text.caption): Flow {
-  return tappable('date', 'date', paragraph(formatDay(kit.date, 'long'), style));
+  return tappable('date', 'date', paragraph(kit.when, style));
 }
 
 export function byline(kit: Kit): Flow {
   const { caption, body } = kit.text;
   const strong = { ...caption, font: kit.theme.fonts.strong, colour: body.colour };
-  const names = subjects(kit);
   const who = {
-    flow: tappable('children', 'children', paragraph(names, strong)),
-    width: textWidth(names, strong) + caption.size,
+    flow: tappable('children', 'children', paragraph(kit.who, strong)),
+    width: textWidth(kit.who, strong) + caption.size,
   };
-  const when = { flow: dateLine(kit), width: textWidth(formatDay(kit.date, 'long'), caption) };
-  return wrapped(names ? [who, when] : [when], 2, caption.align === 'center');
+  const when = { flow: dateLine(kit), width: textWidth(kit.when, caption) };
+  return wrapped(kit.who ? [who, when] : [when], 2, caption.align === 'center');
 }
 
 export function titleBlock(kit: Kit, label: string): Flow {
-  return column([eyebrow(kit, label), title(kit), byline(kit)], 4);
+  return column([eyebrow(kit, label), title(kit), byline(kit)], 2);
 }
 
 /** A title block that keeps clear of the corner frame's ornament. */
 export function cornerTitle(kit: Kit, label: string): Flow {
   return leading(row([middle(titleBlock(kit, label)), { flow: space(88), width: 112 }]));
+}
+
+/** The panel from its top down to a level, a little oversize so that the frame trims its edges. */
+export function panelAbove({ panel }: Kit, level: number): Box {
+  return inset({ ...panel, height: level - panel.y - 2 }, -2);
 }
 
 /** A number on a disc that fills the box. */

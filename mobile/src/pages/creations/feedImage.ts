@@ -6,7 +6,7 @@ import { headline, lineHeight, paragraph, type TextStyle } from '../flow/text';
 import { inset, type Page } from '../page';
 import { rectangle } from '../shapes';
 import { contentOf, quoted, type Content, type CreationContext } from './content';
-import { credit } from './frames';
+import { contentBox, credit, frameArt, type FrameName } from './frames';
 import { centred, kitFor, type Kit } from './kit';
 import { photos, wreathed } from './pictures';
 import { paragraphsOf, wrap } from '../text/wrap';
@@ -17,14 +17,16 @@ import { sheetsFor } from './templates/layouts';
 
 /** Four by five, the tallest shape that feeds show whole. On a phone it appears at about 0.7 of this size. */
 const FEED = { width: 540, height: 675 };
-const BOX = { ...inset(FEED, 30), y: 80, height: FEED.height - 138 };
+const PANEL = inset(FEED, 0);
+const BOX = contentBox('garland', PANEL);
 const SMALLEST_TEXT = 17;
 
 /** A poster keeps its own design when all of it fits at a size that can be read. */
-function wholePoster(content: Content, theme: Theme): Piece | undefined {
+function wholePoster(content: Content, theme: Theme): { piece: Piece; frame: FrameName } | undefined {
   const [sheet] = content.template.kind === 'poster' ? sheetsFor(content) : [];
   if (!sheet) return undefined;
-  return [1, 0.8, 0.6, 0.4, 0.2, 0]
+  const box = contentBox(sheet.frame, PANEL);
+  const piece = [1, 0.8, 0.6, 0.4, 0.2, 0]
     .map((roominess) =>
       kitFor(
         { ...content, children: [], serviceName: '' },
@@ -34,12 +36,13 @@ function wholePoster(content: Content, theme: Theme): Piece | undefined {
         SMALLEST_TEXT,
       ),
     )
-    .map((kit) => sheet.compose(kit)(BOX.width))
+    .map((kit) => sheet.compose(kit)(box.width))
     .find(
       ({ height, draw }) =>
-        height <= BOX.height &&
+        height <= box.height &&
         draw(0, 0, height).every((item) => item.kind !== 'text' || item.size >= SMALLEST_TEXT),
     );
+  return piece && { piece, frame: sheet.frame };
 }
 
 /** A poster is its words. Anything else is summed up by what the child said, or by how it begins. */
@@ -96,13 +99,14 @@ function summary(kit: Kit): Piece {
 /** A creation as one image that can be read in a phone's feed. */
 export function layOutFeedImage(cleared: Cleared<'creations'>, context: CreationContext): Page {
   const theme = THEMES[cleared.record.themeId];
-  const content = contentOf(cleared, context);
+  const content = { ...contentOf(cleared, context), panel: PANEL };
   const kit = centred(kitFor(content, theme, 22, 1));
   const foot = { ...inset(FEED, 96), y: FEED.height - 44, height: 28 };
+  const { piece, frame } = wholePoster(content, theme) ?? { piece: summary(kit), frame: 'garland' };
+  const box = contentBox(frame, PANEL);
   const items = [
-    ...stamp(kit.ornaments.garland(FEED.width), 0, 0),
-    ...stamp(kit.ornaments.ground(FEED.width), 0, FEED.height),
-    ...(wholePoster(content, theme) ?? summary(kit)).draw(BOX.x, BOX.y, BOX.height),
+    ...frameArt(frame, PANEL, theme),
+    ...piece.draw(box.x, box.y, box.height),
     ...credit(
       foot,
       kit.serviceName,
@@ -112,6 +116,6 @@ export function layOutFeedImage(cleared: Cleared<'creations'>, context: Creation
   ];
   return {
     ...FEED,
-    items: [rectangle(inset(FEED, 0), { fill: theme.paper }), ...(theme.finish?.(items) ?? items)],
+    items: [rectangle(PANEL, { fill: theme.paper }), ...(theme.finish?.(items) ?? items)],
   };
 }

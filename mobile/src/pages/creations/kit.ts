@@ -1,12 +1,12 @@
 import mapValues from 'lodash/mapValues';
 
-import type { Content } from './content';
+import { hasPhotos, type Content } from './content';
 import type { FrameName } from './frames';
 import type { Flow } from '../flow/flow';
 import { MIN_BODY_SIZE, type TextStyle } from '../flow/text';
 import type { Ornaments, Swatch, Theme } from '../themes/theme';
 
-type Styles = Record<'title' | 'heading' | 'label' | 'body' | 'caption' | 'hand', TextStyle>;
+type Styles = Record<'title' | 'script' | 'heading' | 'label' | 'body' | 'caption' | 'hand', TextStyle>;
 
 /** All that a template composes with, at one fullness. */
 export type Kit = Content & {
@@ -40,9 +40,10 @@ export function kitFor(
   smallestText = MIN_BODY_SIZE,
 ): Kit {
   const grow = (least: number, most: number): number => least + (most - least) * roominess;
-  const size = smallestText + (largestText - smallestText) * roominess ** 1.7;
+  const isAllWords = ['story', 'experience'].includes(content.template.kind) && !hasPhotos(content);
+  const size = smallestText + (largestText * (isAllWords ? 1.25 : 1) - smallestText) * roominess ** 1.7;
   const [main, second] = theme.swatches;
-  const { display, body, strong } = theme.fonts;
+  const { display, script, body, strong } = theme.fonts;
   return {
     ...content,
     theme,
@@ -53,10 +54,11 @@ export function kitFor(
     grow,
     text: {
       title: { font: display, size: grow(30, 52), colour: main.deep },
+      script: { font: script, size: grow(19, 27), colour: second.deep, spacing: 1.2 },
       heading: { font: display, size: size * 1.2, colour: main.deep, spacing: 1.25 },
       label: { font: strong, size: 6 + size * 0.42, colour: second.deep },
       body: { font: body, size, colour: theme.ink },
-      caption: { font: body, size: Math.max(smallestText, size * 0.78), colour: theme.muted, spacing: 1.25 },
+      caption: { font: body, size: Math.max(smallestText, Math.min(15, size * 0.78)), colour: theme.muted, spacing: 1.25 },
       hand: { font: 'PatrickHand_400Regular', size: size * 1.35, colour: theme.ink, spacing: 1.2 },
     },
   };

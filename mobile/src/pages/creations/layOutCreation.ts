@@ -17,9 +17,8 @@ const ROOMINESS_STEPS = 31;
 
 /** Finds the fewest pages that the sheet needs, then the roomiest setting that needs no more. */
 function fit(sheet: Sheet, content: Content, theme: Theme): Piece[] {
-  const paper = A4[content.template.orientation];
-  const first = contentBox(sheet.frame, paper);
-  const later = contentBox(followingFrame(sheet.frame), paper);
+  const first = contentBox(sheet.frame, content.panel);
+  const later = contentBox(followingFrame(sheet.frame), content.panel);
   const at = (step: number): Piece[] => {
     const flow = sheet.compose(kitFor(content, theme, sheet.largestText, step / ROOMINESS_STEPS));
     return paginate(flow(first.width), first.height, later.height);
@@ -35,7 +34,7 @@ function fit(sheet: Sheet, content: Content, theme: Theme): Piece[] {
 }
 
 function layOut(content: Content, creation: Creation): Page[] {
-  const { template, serviceName, logo } = content;
+  const { template, panel, serviceName, logo } = content;
   const theme = THEMES[creation.themeId];
   const paper = A4[template.orientation];
   const enlargement = creation.paper === 'A3' && template.papers.includes('A3') ? Math.SQRT2 : 1;
@@ -43,8 +42,8 @@ function layOut(content: Content, creation: Creation): Page[] {
   return sheetsFor(content).flatMap((sheet) =>
     fit(sheet, content, theme).map((piece, index, { length }) => {
       const frame = index === 0 ? sheet.frame : followingFrame(sheet.frame);
-      const { y, height } = contentBox(frame, paper);
-      const items = piece.draw(contentBox(sheet.frame, paper).x, y, Math.max(height, piece.height));
+      const { y, height } = contentBox(frame, panel);
+      const items = piece.draw(contentBox(sheet.frame, panel).x, y, Math.max(height, piece.height));
       const footer = [serviceName, length > 1 && `Page ${index + 1} of ${length}`]
         .filter(Boolean)
         .join(' · ');

@@ -1,17 +1,16 @@
-import sumBy from 'lodash/sumBy';
-
-import type { Person, Shot } from './content';
+import { hasPhotos, solePicture, type Person, type Section, type Shot } from './content';
 import type { Kit } from './kit';
-import { decorated, tappable, together } from '../flow/boxes';
+import { polkaDots } from './patterns';
+import { tappable, together } from '../flow/boxes';
 import { drawing, type Flow } from '../flow/flow';
-import { frameAspect, gallery, SIDE_CROP, TOP_CROP } from '../flow/gallery';
+import { gallery, SIDE_CROP, TOP_CROP } from '../flow/gallery';
 import { photoIn, type Picture } from '../flow/photo';
 import { column, grid, narrowed, row } from '../flow/stacks';
 import { headline, paragraph, textIn } from '../flow/text';
 import { inset, WHITE, type Box, type Item } from '../page';
 import { centreOf, circle, rectangle, roundedPath, shape, squareIn, tilted } from '../shapes';
 import { graphemesOf } from '../text/measure';
-import { stamp, type Art } from '../themes/art';
+import { filled, oval, stamp, type Art } from '../themes/art';
 import { swatchAt } from '../themes/theme';
 
 export const ROUND = 1000;
@@ -21,7 +20,9 @@ export function artIn(box: Box, art: Art, reach: number): Item[] {
   return stamp(art, ...centreOf(box), Math.min(box.width, box.height) / 2 / reach);
 }
 
-/** A photo in its frame. Without a photo, the frame holds the theme's emblem. */
+const HILLS_AND_SUN = `M-46 30L-20 -8Q-16 -13 -12 -8L6 17L17 4Q21 0 25 4L46 30Z${oval(22, -21, 10)}`;
+
+/** A photo in its frame. The frame holds a sign for one that is yet to come, or the theme's emblem for none. */
 export function pictureIn(
   kit: Kit,
   box: Box,
@@ -32,15 +33,50 @@ export function pictureIn(
   const photo = photoIn(box, picture ?? { photo: { id: '', ...box } }, top, bottom);
   const mount = shape(roundedPath(box, ...photo.corners), { fill: kit.main.soft }, box.x, box.y);
   if (photo.photoId) return [mount, photo];
-  return [mount, ...artIn(box, kit.ornaments.emblem, 72)];
+  return [mount, ...artIn(box, picture ? filled(HILLS_AND_SUN, kit.main.bright) : kit.ornaments.emblem, 72)];
 }
 
+/** A picture with a white border. */
+export function bordered(kit: Kit, box: Box, picture: Picture | undefined, top = kit.theme.radius, bottom = kit.theme.radius): Item[] {
+  const border = shape(roundedPath(box, Math.min(top + 5, box.width / 2), bottom + 5), { fill: WHITE }, box.x, box.y);
+  return [border, ...pictureIn(kit, inset(box, 7), picture, top, bottom)];
+}
+
+/** A photo on its own stands off a block of colour or, when it leaves room at the sides, lies on a dotted mat. */
+function featured(kit: Kit, box: Box, picture: Picture, width: number): Item[] {
+  const slack = (width - box.width) / 2;
+  if (slack > 20) {
+    return [
+      ...polkaDots(inset(box, -slack, 0), kit.main.bright, kit.theme.radius),
+      ...tilted(bordered(kit, inset(box, 10), picture, 1, 1), box, -2),
+    ];
+  }
+  const photo = { ...box, width: box.width - 8, height: box.height - 8 };
+  return [
+    rectangle({ ...photo, x: box.x + 8, y: box.y + 8 }, { fill: kit.second.bright }, kit.theme.radius),
+    ...pictureIn(kit, photo, picture),
+  ];
+}
+
+/** Photos from any number of blocks in one arrangement. A tap on one edits the block that it came from. */
 export function photos(kit: Kit, shots: Shot[], height: number): Flow {
-  return gallery(shots, {
-    height,
-    caption: kit.text.caption,
-    paint: (box, picture) => pictureIn(kit, box, picture),
-  });
+  return (width) =>
+    gallery(shots, {
+      height,
+      caption: kit.text.caption,
+      paint: (box, picture) => [
+        ...(shots.length === 1 && width > 400 ? featured(kit, box, picture, width) : pictureIn(kit, box, picture)),
+        ...shots
+          .filter((shot) => shot === picture && shot.part !== shots[0]?.part)
+          .map(({ part }): Item => ({ kind: 'region', part, name: 'photos', ...box })),
+      ],
+    })(width);
+}
+
+/** All the photos of the sections together, or a flourish when there are none. */
+export function illustration(kit: Kit, sections: Section[], height: number): Flow {
+  const shots = sections.flatMap((section) => section.shots);
+  return shots[0] ? tappable(shots[0].part, 'photos', photos(kit, shots, height)) : column([flourish(kit)]);
 }
 
 /** A picture over its caption, which a tap edits. */
@@ -68,15 +104,19 @@ export function wreathed(kit: Kit, box: Box, picture?: Picture): Item[] {
   ];
 }
 
-/** Takes up spare height on a page with no photos: a wreath when there is plenty, otherwise a sprig. */
+/**
+ * Takes up spare height on a page with no photos: a wreath when there is plenty, otherwise a sprig. In a
+ * story about one child, the wreath holds their portrait.
+ */
 export function flourish(kit: Kit): Flow | false {
+  const picture = kit.template.kind === 'story' ? solePicture(kit) : undefined;
   const draw = (box: Box): Item[] => {
-    if (box.height > 105) return wreathed(kit, box);
+    if (box.height > 105) return wreathed(kit, box, picture);
     return box.height > 26
       ? stamp(kit.ornaments.sprig, ...centreOf(box), Math.min(1.3, box.height / 40))
       : [];
   };
-  return kit.sections.every((section) => section.role !== 'photos') && drawing(kit.grow(0, 130), draw, 200);
+  return !hasPhotos(kit) && drawing(kit.grow(0, 190), draw, 150);
 }
 
 export function sprig(kit: Kit, height: number): Flow {
@@ -129,54 +169,3 @@ export function lineUp(
   return tappable('children', 'children', narrowed(grid(cells, across, 8), across * (size + 24)));
 }
 
-const TILTS = [-2.2, 1.6, -1.1, 2.3, 1.2, -1.8];
-
-/** An instant print, taped up a little crooked, with its caption in handwriting. */
-export function snapshot(kit: Kit, shot: Shot, index: number, height: number): Flow {
-  const caption = paragraph(shot.caption ?? '', {
-    ...kit.text.hand,
-    size: kit.grow(12, 16),
-    align: 'center',
-    balanced: true,
-  });
-  const print = column(
-    [drawing(height, (box) => pictureIn(kit, box, shot, 1), height * (SIDE_CROP - 1)), caption],
-    4,
-  );
-  const taped = decorated(print, [11, 8, shot.caption ? 8 : 16], (room, content) => {
-    const box = inset(room, 0, 3);
-    const tape = { x: box.x + box.width / 2 - 22, y: box.y - 5, width: 44, height: 15 };
-    const items = [
-      rectangle({ ...box, x: box.x + 1.5, y: box.y + 2 }, { fill: '#0000001C' }, 2),
-      rectangle(box, { fill: WHITE, stroke: kit.theme.line, strokeWidth: 0.4 }, 2),
-      ...content,
-      ...tilted(
-        [rectangle(tape, { fill: `${swatchAt(kit.theme, index).bright}CC`, front: true })],
-        tape,
-        index % 2 ? -5 : 4,
-      ),
-    ];
-    // A large print turns less, so that its corners stay near where they would have been.
-    return tilted(
-      items,
-      box,
-      (TILTS[index % TILTS.length] ?? 0) * Math.min(1, 200 / Math.max(box.width, box.height)),
-    );
-  });
-  return tappable(shot.part, 'photos', together(taped));
-}
-
-/** Snapshots in a row, all of one height. Anything else among them takes the place of a wide one. */
-export function snapshotRow(kit: Kit, entries: (Shot | Flow)[], tallest: number, firstIndex = 0): Flow {
-  const shareOf = (entry: Shot | Flow): number => (typeof entry === 'function' ? 1.6 : frameAspect(entry));
-  return (width) => {
-    const shares = sumBy(entries, shareOf);
-    const borders = entries.length * 30 - 14;
-    const height = Math.min(tallest, (width - borders) / shares);
-    const cells = entries.map((entry, index) => ({
-      flow: typeof entry === 'function' ? entry : snapshot(kit, entry, firstIndex + index, height),
-      share: shareOf(entry) + 16 / height,
-    }));
-    return narrowed(row(cells, 14), shares * height * TOP_CROP + borders)(width);
-  };
-}

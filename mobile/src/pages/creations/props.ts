@@ -1,15 +1,15 @@
 import range from 'lodash/range';
 
 import { inset, WHITE, type Box, type Item } from '../page';
-import { centreOf, circle, rectangle, shape } from '../shapes';
+import { centreOf, circle, rectangle, shape, tilted } from '../shapes';
 import {
+  drawn,
   filled,
   mirrored,
   oval,
   placed,
   polar,
   repeated,
-  ring,
   stamp,
   star,
   stroked,
@@ -35,11 +35,15 @@ export function rosette({ swatches: [main, second] }: Theme): Art {
   return placed(medal, { y: -14 });
 }
 
+const HOUR_MARKS = range(0, 360, 30)
+  .map((degrees) => `M${polar(13.5, degrees)}L${polar(12.5, degrees)}`)
+  .join('');
+
 /** Within 20 of the origin. */
 export function clock(hours: number, minutes: number, { bright, deep }: Swatch): Art {
   return [
-    { path: oval(0, 0, 18), fill: WHITE, stroke: bright, strokeWidth: 3 },
-    ...ring(12, 13.5, () => stroked('M0 0L0 0.8', deep, 0.75)),
+    ...drawn(oval(0, 0, 18), { fill: WHITE, stroke: bright, strokeWidth: 3 }),
+    ...stroked(HOUR_MARKS, deep, 0.75),
     ...stroked(`M${polar(7.5, hours * 30 + minutes / 2)}L0 0L${polar(11.5, minutes * 6)}`, deep, 1.7),
   ];
 }
@@ -85,19 +89,71 @@ export function pencils({ x, y, width, height }: Box, theme: Theme): Item[] {
       ),
     ]),
     ...row((_colour, top) =>
-      filled(`M3 ${top + 22}L${half} ${top + 20}L${half} ${height}L3 ${height}Z`, '#00000016'),
+      filled(`M3 ${top + 22}L${half} ${top + 20}L${half} ${height}L3 ${height}Z`, '#000000', 0.09),
     ),
   ];
   return stamp(art, x, y);
 }
 
-/** A strip of checked tablecloth. */
-export function gingham({ x, y, width, height }: Box, { bright }: Swatch): Item[] {
-  const across = 2 * Math.round((1.5 * width) / height) + 1;
-  const [wide, tall] = [width / across, height / 3];
-  const warp = range(0, across, 2).map((index) => `M${index * wide} 0h${wide}v${height}h${-wide}Z`);
-  const weft = [0, 2].map((index) => `M0 ${index * tall}h${width}v${tall}h${-width}Z`);
-  return [warp, weft].map((threads) => shape(threads.join(''), { fill: `${bright}77` }, x, y));
+const DOLLS = [
+  'M-5 19L5 19L30 25L30 32L10 29L10 40L15 60L5 60L0 46L-5 60L-15 60L-10 40L-10 29L-30 32L-30 25Z',
+  'M-5 19L5 19L30 25L30 32L8 29L18 49L9 49L9 60L2 60L2 49L-2 49L-2 60L-9 60L-9 49L-18 49L-8 29L-30 32L-30 25Z' +
+    oval(-11, 5, 3.5) +
+    oval(11, 5, 3.5),
+].map((body) => body + oval(0, 10, 9));
+
+/** Paper dolls holding hands right across the box. */
+export function paperChain({ x, y, width, height }: Box, theme: Theme): Item[] {
+  const count = Math.round(width / height);
+  const dolls = repeated(count, (index) => {
+    const { bright } = swatchAt(theme, index);
+    const doll = drawn(DOLLS[index % 2] ?? '', { fill: bright, stroke: bright, strokeWidth: 2 });
+    return placed(doll, { x: 60 * index + 30 });
+  });
+  return stamp(dolls, x, y, width / count / 60);
+}
+
+/** A board that fills the box, with a sheet under its clip. */
+export function clipboard(box: Box, { swatches: [main], paper, ornaments }: Theme): Item[] {
+  const sheet = { ...inset(box, 15), y: box.y + 32, height: box.height - 47 };
+  const [middle] = centreOf(box);
+  return [
+    rectangle(box, { fill: main.bright }),
+    ...tilted([rectangle(sheet, { fill: main.soft }, 2)], sheet, -1),
+    rectangle(sheet, { fill: WHITE }, 2),
+    shape('M-92 52V32q0 -12 12 -12H-26q8 0 11 -6a17 17 0 0 1 30 0q3 6 11 6H80q12 0 12 12V52Z', { fill: paper, stroke: main.deep, strokeWidth: 1.5 }, middle, box.y),
+    circle(middle, box.y + 14, 3.5, { fill: main.deep }),
+    ...stamp(ornaments().sprig, middle, box.y + 36, 0.75),
+  ];
+}
+
+/** A length of film that fills the box. */
+export function film(box: Box, { swatches: [main], paper }: Theme): Item[] {
+  const holes = range(6, box.width - 8, 18).flatMap((x) => [5, box.height - 12].map((y) => `M${x} ${y}h9v7h-9Z`));
+  return [rectangle(box, { fill: main.deep }), shape(holes.join(''), { fill: paper }, box.x, box.y)];
+}
+
+/** A slate in a wooden frame, with a stick of chalk on its ledge. */
+export function chalkboard(box: Box, { swatches: [main] }: Theme): Item[] {
+  const slate = inset(box, 9);
+  const chalk = { x: slate.x + slate.width - 64, y: slate.y + slate.height - 6, width: 32, height: 6 };
+  return [rectangle(box, { fill: '#DDB67F' }, 8), rectangle(slate, { fill: main.deep }, 3), rectangle(chalk, { fill: WHITE }, 2)];
+}
+
+/** Sits on the origin, 130 across and 50 high. */
+export function cloud(edge: string): Art {
+  return drawn(
+    'M-48 0C-70 0 -70 -30 -46 -28C-46 -48 -20 -52 -12 -40C0 -60 32 -54 32 -32C44 -38 56 -30 54 -22C70 -20 68 0 52 0Z',
+    { fill: WHITE, stroke: edge, strokeWidth: 1.2 },
+  );
+}
+
+/** A child's painted handprint, within 10 of the origin. */
+export function handprint(colour: string): Art {
+  return [
+    ...filled('M-4.6 0C-3 -2 3 -2 5 0.5C6.5 5 4.5 9.5 0.5 9.5C-3.5 9.5 -5.8 5 -4.6 0Z', colour),
+    ...stroked('M-6.6 4L-9 1.2M-3.8 -3L-5.2 -7.4M-0.4 -3.6L-0.5 -9M2.8 -3.2L4 -7.8M5.8 -1.4L8 -4.4', colour, 2.5),
+  ];
 }
 
 /** Notepaper with an airmail edge along its top and bottom. */
@@ -133,9 +189,10 @@ export function postage(box: Box, { swatches, muted }: Theme): Item[] {
 /** A rainbow as wide as the box, with its legs reaching the bottom. */
 export function rainbow(box: Box, theme: Theme, band: number): Item[] {
   const colours = [1, 2, 3, 0].map((index) => swatchAt(theme, index).bright);
-  return [...colours, WHITE].map((fill, index) => {
+  return [...colours, theme.paper].map((fill, index) => {
     const { x, y, width } = inset(box, index * band);
-    const height = box.height - index * band;
+    // Each band reaches a shade lower, so that no hairline of the last shows beneath it.
+    const height = box.height - index * (band - 0.5);
     const rise = Math.min(width / 2, height);
     return shape(
       `M0 ${height}V${rise}A${width / 2} ${rise} 0 0 1 ${width} ${rise}V${height}Z`,

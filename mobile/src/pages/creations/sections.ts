@@ -1,19 +1,21 @@
 import inRange from 'lodash/inRange';
 import truncate from 'lodash/truncate';
 
-import { itemsOf, quoted, type Role, type Section } from './content';
+import { itemsOf, quoted, type Role, type Section, type Shot } from './content';
 import { badge } from './elements';
 import type { Kit } from './kit';
+import { outcomeList } from './outcomes';
 import { photos, portrait } from './pictures';
-import { tagText } from '../../domain/tags';
+import { heart } from './props';
 import { backed, card, headed, leading, padded, tappable, together } from '../flow/boxes';
 import { drawing, type Flow } from '../flow/flow';
 import { aspectOf } from '../flow/photo';
-import { beside, column, row } from '../flow/stacks';
-import { chips, lineHeight, paragraph } from '../flow/text';
+import { beside, column, row, twoColumns } from '../flow/stacks';
+import { lineHeight, oneLine, paragraph } from '../flow/text';
 import { WHITE, type Box, type Item } from '../page';
 import { centreOf, circle, rule, shape } from '../shapes';
 import { isRightToLeft } from '../text/wrap';
+import { filled, stamp, type Art } from '../themes/art';
 import { swatchAt, type Swatch } from '../themes/theme';
 
 /** How a template wants its sections to differ from the usual. */
@@ -31,6 +33,27 @@ const TITLES: Partial<Record<Role, string>> = {
   next: 'What’s next',
   family: 'From your family',
 };
+
+/** Each lies within 10 of the origin. */
+const ICONS: Partial<Record<Role, (colour: string) => Art>> = {
+  learning: (colour) =>
+    filled('M-2 -7Q-1 1 7 2Q-1 3 -2 11Q-3 3 -11 2Q-3 1 -2 -7ZM6 -11Q6.5 -7 10.5 -6.5Q6.5 -6 6 -2Q5.5 -6 1.5 -6.5Q5.5 -7 6 -11Z', colour),
+  next: (colour) =>
+    filled('M-1 10L-1 3C-8 3 -11 -1 -10 -6C-5 -6 -1 -4 0 -1C0 -7 4 -10 10 -10C11 -3 7 1 1 1L1 10Z', colour),
+  family: heart,
+};
+
+/** Past this many characters, centred text is hard to read. */
+export const BRIEF = 420;
+/** In ems. The eye loses its way back along a longer line. */
+const LONGEST_LINE = 46;
+
+function prose(text: string, kit: Kit): Flow {
+  const { body } = kit.text;
+  if (text.length <= BRIEF) return paragraph(text, body);
+  const words = paragraph(text, { ...body, align: undefined, balanced: false });
+  return (width) => (width > body.size * LONGEST_LINE ? twoColumns(words, 24) : words)(width);
+}
 
 export function panel(kit: Kit, flow: Flow, fill: string): Flow {
   const edge = fill === WHITE ? { stroke: kit.theme.line, strokeWidth: 0.7 } : {};
@@ -69,7 +92,7 @@ export function speech(kit: Kit, { text, child }: Section, swatch: Swatch): Flow
   const paint = { fill: WHITE, stroke: swatch.bright, strokeWidth: 1.6 };
   const outline = ({ x, y, width, height }: Box): Item[] => {
     const path = `M16 0H${width - 16}q16 0 16 16V${height - 25}q0 16 -16 16H50l-20 10l4 -10H16q-16 0 -16 -16V16q0 -16 16 -16Z`;
-    return [shape(path, paint, x, y)];
+    return [shape(path, { fill: swatch.bright, opacity: 0.6 }, x + 3, y + 3), shape(path, paint, x, y)];
   };
   const bubble = backed(words, [kit.size * 0.8, 16, kit.size * 0.8 + 9], outline);
   return together(bubble, 220);
@@ -91,15 +114,26 @@ export function markedList(
   return column(items, kit.size * 0.5);
 }
 
-function sectionFlow(kit: Kit, section: Section, look: Look): Flow {
+function usualHeight(kit: Kit, shots: Shot[]): number {
+  if (shots.length > 3) return kit.grow(230, 430);
+  return shots.every((shot) => aspectOf(shot) < 1) ? kit.grow(190, 430) : kit.grow(150, 330);
+}
+
+export function sectionFlow(kit: Kit, section: Section, look: Look = {}): Flow {
   const { role, text, child } = section;
-  const { body, heading, caption } = kit.text;
-  const words = paragraph(text, body);
+  const { heading } = kit.text;
+  const words = prose(text, kit);
+  const icon = look.open ? undefined : ICONS[role];
   const titled = (
     flow: Flow,
     colour = heading.colour,
     name = look.titles?.[role] ?? TITLES[role] ?? '',
-  ): Flow => headed(paragraph(name, { ...heading, colour }), flow, kit.size * 0.35);
+  ): Flow => {
+    const line = backed((icon ? oneLine : paragraph)(name, { ...heading, colour }), [0, 0, 0, icon ? heading.size * 1.3 : 0], ({ x, y }) =>
+      stamp(icon?.(colour) ?? [], x + heading.size / 2, y + heading.size * 0.6, heading.size / 22),
+    );
+    return headed(line, flow, kit.size * 0.35);
+  };
   const boxed = (flow: Flow, fill: string): Flow =>
     look.open ? flow : together(panel(kit, flow, fill), 190);
 
@@ -109,13 +143,7 @@ function sectionFlow(kit: Kit, section: Section, look: Look): Flow {
     case 'text':
       return titled(words);
     case 'photos':
-      return photos(
-        kit,
-        section.shots,
-        look.photoHeight ??
-          kit.grow(140, 330) *
-            (section.shots.length > 3 || section.shots.every((shot) => aspectOf(shot) < 1) ? 1.3 : 1),
-      );
+      return photos(kit, section.shots, look.photoHeight ?? usualHeight(kit, section.shots));
     case 'voice':
       return speech(kit, section, kit.second);
     case 'learning':
@@ -124,12 +152,8 @@ function sectionFlow(kit: Kit, section: Section, look: Look): Flow {
       return boxed(titled(words, kit.second.deep), kit.second.soft);
     case 'family':
       return boxed(titled(text ? paragraph(text, kit.text.hand) : writingLines(kit)), WHITE);
-    case 'outcomes': {
-      const paint = { fill: WHITE, stroke: kit.main.bright, strokeWidth: 0.8 };
-      return titled(
-        column([words, chips(kit.tags.map(tagText), { ...caption, colour: kit.theme.ink }, paint)], 6),
-      );
-    }
+    case 'outcomes':
+      return titled(column([words, outcomeList(kit)], 6));
     case 'list':
       return titled(
         markedList(
@@ -176,7 +200,8 @@ export function sectionFlows(kit: Kit, sections: Section[], look: Look = {}): Fl
       look.draw?.[role]?.(section) ?? sectionFlow(kit, section, isTitled ? look : { ...look, titles: {} });
     const flow = tappable(id, truncate(text || role, { length: 40, separator: ' ' }), drawn);
     const last = rows.at(-1);
-    if (!look.open && previous && last?.length === 1 && arePartners(previous, section)) last.push(flow);
+    const isUsual = !look.open && !look.draw?.[role] && previous && !look.draw?.[previous.role];
+    if (isUsual && last?.length === 1 && arePartners(previous, section)) last.push(flow);
     else rows.push([flow]);
   });
   return rows.map((flows) => (width) => {
@@ -195,14 +220,4 @@ export function sectionFlows(kit: Kit, sections: Section[], look: Look = {}): Fl
 
 export function sectionColumn(kit: Kit, sections: Section[], look?: Look): Flow {
   return column(sectionFlows(kit, sections, look), kit.size, { loose: 10 });
-}
-
-/** Tags that no outcomes block has printed, as a footnote. */
-export function tagLine(kit: Kit): Flow | false {
-  const line = paragraph(kit.tags.map(tagText).join(' · '), {
-    ...kit.text.caption,
-    size: 11,
-    ruled: undefined,
-  });
-  return kit.sections.every((section) => section.role !== 'outcomes') && tappable('tags', 'tags', line);
 }

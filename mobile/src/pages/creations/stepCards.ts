@@ -10,7 +10,7 @@ import { drawing, type Flow } from '../flow/flow';
 import { frameAspect } from '../flow/gallery';
 import { column, grid } from '../flow/stacks';
 import { headline } from '../flow/text';
-import type { Box, Item } from '../page';
+import { WHITE, type Box, type Item } from '../page';
 import { swatchAt } from '../themes/theme';
 
 export type Step = { shot?: Shot; words?: { part: string; text: string } };
@@ -39,7 +39,7 @@ export function stepCards(kit: Kit, steps: Step[], firstIndex = 0): Flow {
       words && tappable(words.part, 'steps', headline(words.text, style, kit.size * 4)),
     ];
     const body = column(content, 8, { middle: !shot });
-    return together(card(body, shot ? 9 : [kit.size, 9], { fill: swatch.soft }, kit.theme.radius * 1.4));
+    return together(card(body, shot ? 9 : [kit.size, 9], { fill: WHITE, stroke: swatch.bright, strokeWidth: 2.5 }, kit.theme.radius * 1.4));
   });
   return grid(cards, across || 1, 12);
 }

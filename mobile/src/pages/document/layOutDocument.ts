@@ -1,5 +1,5 @@
-import { backed, leading } from '../flow/boxes';
-import { drawing, paginate, type Flow } from '../flow/flow';
+import { backed, leading, middle } from '../flow/boxes';
+import { drawing, paginate, type Flow, type Piece } from '../flow/flow';
 import { logoSize, photoIn } from '../flow/photo';
 import { column, row } from '../flow/stacks';
 import { headline, paragraph, textIn } from '../flow/text';
@@ -13,7 +13,9 @@ import {
   type Orientation,
   type Page,
 } from '../page';
-import { rectangle, rule } from '../shapes';
+import { centreOf, rectangle, rule } from '../shapes';
+import { stamp } from '../themes/art';
+import { gumLeaf } from '../themes/gumLeaf';
 import { partFlow, type ContentPart } from './parts';
 import { DOCUMENT_COLOURS, DOCUMENT_TEXT } from './style';
 
@@ -39,13 +41,13 @@ function masthead({ label = '', title, subtitle = '' }: PlainDocument, { logo }:
     ],
     3,
   );
-  const size = logo && logoSize(logo, 46);
-  const mark = size && {
-    width: size.width,
-    flow: drawing(size.height, (box) => [photoIn(box, { photo: logo }, 4)]),
-  };
-  return backed(row([words, mark], 18), [0, 0, 13], ({ x, y, height }) => [
-    rectangle({ x, y: y + height - 3, width: 44, height: 3 }, { fill: DOCUMENT_COLOURS.accent }, 2),
+  const size = logo ? logoSize(logo, 56) : { width: 64, height: 64 };
+  const mark = drawing(size.height, (box) =>
+    logo ? [photoIn(box, { photo: logo }, 4)] : stamp(gumLeaf.ornaments().emblem, ...centreOf(box), 0.66),
+  );
+  // The band reaches up into the top margin, so that it takes no room from the record.
+  return backed(row([middle(words), { flow: middle(mark), width: size.width }], 18), [3, 16, 10], (box) => [
+    rectangle({ ...box, y: box.y - 9, height: box.height + 9 }, { fill: DOCUMENT_COLOURS.tint }, 12),
   ]);
 }
 
@@ -64,14 +66,25 @@ export function layOutDocument(document: PlainDocument, letterhead: Letterhead):
   const { x, y, width } = inset(paper, document.orientation === 'landscape' ? 40 : 52, 44);
   const foot = { x, y: paper.height - CLEAR_EDGE - FOOTER_HEIGHT, width, height: FOOTER_HEIGHT };
 
-  const runs: Flow[][] = [[leading(masthead(document, letterhead))]];
-  for (const part of document.parts) {
-    if (part.kind === 'pageBreak') runs.push([]);
-    else runs.at(-1)?.push(partFlow(part));
+  const piecesAt = (roominess: number): Piece[] => {
+    const runs: Flow[][] = [[leading(masthead(document, letterhead))]];
+    for (const part of document.parts) {
+      if (part.kind === 'pageBreak') runs.push([]);
+      else runs.at(-1)?.push(partFlow(part, roominess));
+    }
+    return runs
+      .flatMap((flows) => paginate(column(flows, 17 + 5 * roominess)(width), foot.y - 12 - y))
+      .filter((piece, index) => index === 0 || piece.height > 0);
+  };
+  let pieces = piecesAt(0);
+  // A short record spreads out over its one page. Parts that draw themselves could not grow with the rest.
+  const canGrow = pieces.length === 1 && document.parts.every(({ kind }) => kind !== 'flow');
+  for (const roominess of canGrow ? [1, 0.75, 0.5, 0.25] : []) {
+    const roomier = piecesAt(roominess);
+    if (roomier.length > 1) continue;
+    pieces = roomier;
+    break;
   }
-  const pieces = runs
-    .flatMap((flows) => paginate(column(flows, 17)(width), foot.y - 12 - y))
-    .filter((piece, index) => index === 0 || piece.height > 0);
 
   return pieces.map((piece, index) => {
     const credit = [index > 0 && document.title, letterhead.serviceName, letterhead.educatorName];

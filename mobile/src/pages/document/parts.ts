@@ -42,14 +42,14 @@ function facts(all: Fact[]): Flow {
       120,
     ),
   );
-  return card(column(rows, 10), [12, 16], { fill: tint }, 10);
+  return card(column(rows, 10), [11, 16], { stroke: line, strokeWidth: 0.8 }, 10);
 }
 
-function bullet(text: string): Flow {
-  const dot = drawing(lineHeight(body), ({ x, y, height }) => [
+function bullet(text: string, style: TextStyle): Flow {
+  const dot = drawing(lineHeight(style), ({ x, y, height }) => [
     circle(x + 4, y + height / 2, 2, { fill: accent }),
   ]);
-  return row([{ flow: dot, width: 15 }, paragraph(text, body)]);
+  return row([{ flow: dot, width: 15 }, paragraph(text, style)]);
 }
 
 function table({ columns, rows }: Table): Flow {
@@ -91,23 +91,25 @@ function bars(all: Bar[]): Flow {
   return column(rows, 7);
 }
 
-function contentOf(part: ContentPart): Flow {
+/** Words and photos grow with the `roominess`, which runs from 0 to 1. */
+function contentOf(part: ContentPart, roominess: number): Flow {
+  const words = { ...body, size: body.size + 2.5 * roominess };
   switch (part.kind) {
     case 'heading':
       return leading(padded(paragraph(part.text, { ...heading, size: 18, colour: ink }), [6, 0, -6]));
     case 'paragraph':
-      return paragraph(part.text, body);
+      return paragraph(part.text, words);
     case 'facts':
       return facts(part.facts);
     case 'list':
-      return column(part.items.filter((item) => item.trim()).map(bullet), 3);
+      return column(part.items.filter((item) => item.trim()).map((item) => bullet(item, words)), 3);
     case 'table':
       return table(part);
     case 'tags':
       return chips(part.tags, cell, { fill: tint });
     case 'photos':
       return gallery(part.photos, {
-        height: part.photos.length > 3 ? 300 : 240,
+        height: Math.min(420, 220 + 20 * part.photos.length) + 150 * roominess,
         caption: { ...cell, colour: muted },
         paint: (frame, picture) => [rectangle(frame, { fill: tint }, 8), photoIn(frame, picture, 8)],
       });
@@ -118,6 +120,6 @@ function contentOf(part: ContentPart): Flow {
   }
 }
 
-export function partFlow(part: ContentPart): Flow {
-  return headed(paragraph(part.heading ?? '', heading), contentOf(part), 6);
+export function partFlow(part: ContentPart, roominess = 0): Flow {
+  return headed(paragraph(part.heading ?? '', heading), contentOf(part, roominess), 6);
 }

@@ -1,6 +1,6 @@
-import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
 import minBy from 'lodash/minBy';
+import range from 'lodash/range';
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 
@@ -12,7 +12,7 @@ import { column, narrowed, row } from './stacks';
 import { paragraph, type TextStyle } from './text';
 
 type GalleryStyle = {
-  /** The height to aim for, for up to six photos. */
+  /** The height to aim for, for up to twelve photos. */
   height: number;
   caption: TextStyle;
   paint: (frame: Box, picture: Picture) => Item[];
@@ -27,6 +27,8 @@ const CAPTION_GAP = 4;
 export const SIDE_CROP = 1.14;
 /** How much wider. There is usually more sky and floor to spare. */
 export const TOP_CROP = 1.25;
+/** Any smaller and a photo is a postage stamp. */
+const SMALLEST_SIDE = 110;
 /** Fits a landscape page. */
 const MAX_HEIGHT = 400;
 
@@ -42,6 +44,12 @@ function frame(picture: Picture, wanted: number, give: number, style: GallerySty
 
 function captionOf(picture: Picture, style: GalleryStyle): Flow {
   return paragraph(picture.caption ?? '', style.caption);
+}
+
+/** The list cut into rows of as near one length as can be, the longer ones first. */
+export function evenRows<T>(all: T[], count: number): T[][] {
+  const start = (index: number): number => Math.ceil((index * all.length) / count);
+  return range(count).map((index) => all.slice(start(index), start(index + 1)));
 }
 
 /** Every way to cut a list into rows, keeping its order. */
@@ -107,7 +115,8 @@ function featuring(first: Picture, others: Picture[], style: GalleryStyle): Arra
 
 function arranged(pictures: Picture[], style: GalleryStyle): Flow {
   const [first, ...others] = pictures;
-  const choices = cuts(pictures).map((rows) => inRows(rows, style));
+  const ways = pictures.length > 6 ? range(2, 6).map((count) => evenRows(pictures, count)) : cuts(pictures);
+  const choices = ways.map((rows) => inRows(rows, style));
   if (first && (others.length === 2 || others.length === 3)) choices.push(featuring(first, others, style));
   return (width) => {
     const best = minBy(choices, ({ height, areas }) => {
@@ -115,7 +124,8 @@ function arranged(pictures: Picture[], style: GalleryStyle): Flow {
       // One that is too tall has to be narrowed, which looks worse than being short.
       const misfit = Math.abs(Math.log(excess)) * (excess > 1.45 ? 2 : 1);
       const unevenness = Math.log(sum(areas) / areas.length / Math.min(...areas));
-      return misfit + 0.35 * unevenness;
+      const smallest = Math.sqrt(Math.min(...areas)) * width * Math.min(1, TOP_CROP / excess);
+      return misfit + 0.35 * unevenness + 3 * Math.max(0, 1 - smallest / SMALLEST_SIDE);
     });
     if (!best) return NOTHING;
     const used = Math.min(width, (style.height * TOP_CROP) / best.height);
@@ -128,9 +138,8 @@ function arranged(pictures: Picture[], style: GalleryStyle): Flow {
 
 /** Photos in the arrangement that best suits their number and shapes, each with its caption under it. */
 export function gallery(pictures: Picture[], style: GalleryStyle): Flow {
-  const perGroup = Math.ceil(pictures.length / Math.ceil(pictures.length / 6));
   return column(
-    chunk(pictures, perGroup).map((group) => arranged(group, style)),
+    evenRows(pictures, Math.ceil(pictures.length / 12)).map((group) => arranged(group, style)),
     GAP,
   );
 }

@@ -115,13 +115,36 @@ export function row(entries: (Cell | MaybeFlow)[], gap = 0): Flow {
 /** Side by side, unless one is empty or they are so unequal that they read better one under another. */
 export function beside(cells: Cell[], gap: number, tolerance = 1.5): Flow {
   return (width) => {
-    const present = cells.filter(({ flow }) => !isNothing(flow(width)));
-    const stacked = column(
-      present.map(({ flow }) => flow),
+    const present = cells
+      .map((cell) => ({ ...cell, whole: cell.flow(width) }))
+      .filter(({ whole }) => !isNothing(whole));
+    const stacked = stack(
+      present.map(({ whole }) => whole),
       gap,
-    )(width);
-    const abreast = row(present, gap)(width);
-    return present.length > 1 && abreast.height <= stacked.height * tolerance ? abreast : stacked;
+    );
+    if (present.length < 2) return stacked;
+    const sideBySide = row(present, gap)(width);
+    return sideBySide.height <= stacked.height * tolerance ? sideBySide : stacked;
+  };
+}
+
+/** Runs down the left half and on to the right, as in a newspaper. On its last page the halves end level. */
+export function twoColumns(flow: Flow, gap: number): Flow {
+  return (width) => {
+    const pair = (left: Piece, right: Piece): Piece =>
+      abreast([
+        { piece: left, left: 0 },
+        { piece: right, left: (width + gap) / 2 },
+      ]);
+    const halved = (piece: Piece): Piece => ({
+      ...pair(...(piece.split?.(piece.height / 2 + gap, true) ?? [piece, NOTHING])),
+      split: (room, force) => {
+        const [left, more] = piece.split?.(room, force) ?? [];
+        const [right, rest] = more?.split?.(Math.min(room, more.height - 1), force) ?? [];
+        return left && right && rest && [pair(left, right), halved(rest)];
+      },
+    });
+    return halved(flow((width - gap) / 2));
   };
 }
 

@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 import { ALIGNMENT, type Box, type FontName, type Item, type Paint, type TextLine } from '../page';
 import { rule } from '../shapes';
 import { card, middle, together } from './boxes';
@@ -14,7 +16,7 @@ export type TextStyle = {
   align?: TextLine['align'];
   /** Line height as a multiple of the size. */
   spacing?: number;
-  /** Evens out the lines, so that the last is not one lonely word. */
+  /** Evens out the lengths of the lines. */
   balanced?: boolean;
   /** The colour of a rule under every line, as on notepaper. */
   ruled?: string;
@@ -58,10 +60,11 @@ function lines(runs: Run[], style: TextStyle, room: number, rtl: boolean): Piece
   };
 }
 
-function wrapEvenly(text: string, font: FontName, room: number): Run[] {
+/** Narrows the lines as far as the given share of the room, so long as that takes no extra line. */
+function wrapEvenly(text: string, font: FontName, room: number, share = 0.5): Run[] {
   let best = wrap(text, font, room);
   if (best.length < 2 || best.length > 5) return best;
-  const least = Math.max(widestWord([text], font), room / 2);
+  const least = Math.max(widestWord([text], font), room * share);
   for (let narrower = room * 0.95; narrower > least; narrower *= 0.95) {
     const runs = wrap(text, font, narrower);
     if (runs.length > best.length) break;
@@ -70,9 +73,15 @@ function wrapEvenly(text: string, font: FontName, room: number): Run[] {
   return best;
 }
 
+/** Fills each line, unless that leaves a stub of a last one. */
+function wrapFully(text: string, font: FontName, room: number): Run[] {
+  const runs = wrap(text, font, room);
+  return (runs.at(-1)?.width ?? room) < room * 0.16 ? wrapEvenly(text, font, room, 0.9) : runs;
+}
+
 /** Text that wraps and runs on over pages. Each line that she typed is a paragraph. */
 export function paragraph(text: string, style: TextStyle): Flow {
-  const breakLines = style.balanced ? wrapEvenly : wrap;
+  const breakLines = style.balanced ? wrapEvenly : wrapFully;
   return (width) =>
     stack(
       paragraphsOf(text).map((each) =>
@@ -93,6 +102,12 @@ export function headline(text: string, style: TextStyle, height: number, least =
     while (size > least && at(size, false).height > height) size = Math.max(least, size * 0.94);
     return at(size, true);
   };
+}
+
+/** A few fixed words, made a little smaller sooner than run on to a second line. */
+export function oneLine(text: string, style: TextStyle): Flow {
+  const ems = measure(text, style.font) + 0.05;
+  return (width) => paragraph(text, { ...style, size: clamp(width / ems, MIN_BODY_SIZE, style.size) })(width);
 }
 
 /** Text halfway down a box that cannot grow, as small as it must be. */

@@ -1,59 +1,70 @@
 import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 
 import type { Box, Paint, Shape } from '../page';
 import { turned } from '../shapes';
 
-/** Paths here use only M, L, Q, C and Z, so every pair of numbers in one is a point that can be moved. */
-export type Art = (Paint & { path: string })[];
+/** A path taken apart so that it can be moved: its commands, and the x and y of each of their points. */
+type Part = { paint: Paint; commands: string; points: number[] };
 
-export type Spot = { x?: number; y?: number; turn?: number; scale?: number; mirror?: boolean };
+export type Art = Part[];
 
-export function filled(path: string, fill: string): Art {
-  return [{ path, fill }];
+type Spot = { x?: number; y?: number; turn?: number; scale?: number; mirror?: boolean };
+
+const NUMBERS_AFTER: Record<string, number> = { M: 2, L: 2, Q: 4, C: 6 };
+
+/** The path may use only M, L, Q, C and Z. */
+export function drawn(path: string, paint: Paint): Art {
+  const points = path.match(/-?\d[\d.e-]*/g) ?? [];
+  return [{ paint, commands: path.replace(/[^MLQCZ]/g, ''), points: points.map(Number) }];
+}
+
+export function filled(path: string, fill: string, opacity?: number): Art {
+  return drawn(path, { fill, opacity });
 }
 
 export function stroked(path: string, stroke: string, strokeWidth: number): Art {
-  return [{ path, stroke, strokeWidth }];
-}
-
-function withPoints(path: string, move: (x: number, y: number) => number[]): string {
-  return path.replace(/(-?\d[\d.e-]*) (-?\d[\d.e-]*)/g, (_pair, x: string, y: string) =>
-    move(Number(x), Number(y))
-      .map((value) => Math.round(value * 10) / 10)
-      .join(' '),
-  );
+  return drawn(path, { stroke, strokeWidth });
 }
 
 /** Squashes whatever lies outside the box on to its edge. */
-export function confined(art: Art, box: Box): Art {
-  const move = (x: number, y: number): number[] => [
-    clamp(x, box.x, box.x + box.width),
-    clamp(y, box.y, box.y + box.height),
-  ];
-  return art.map((part) => ({ ...part, path: withPoints(part.path, move) }));
+export function confined(art: Art, { x, y, width, height }: Box): Art {
+  return art.map((part) => ({
+    ...part,
+    points: part.points.map((value, index) => (index % 2 ? clamp(value, y, y + height) : clamp(value, x, x + width))),
+  }));
 }
 
 /** Mirrors left to right, scales, turns clockwise and then moves. */
 export function placed(art: Art, { x = 0, y = 0, turn = 0, scale = 1, mirror }: Spot): Art {
-  return art.map((part) => ({
-    ...part,
-    strokeWidth: part.strokeWidth && Math.max(0.5, Math.round(part.strokeWidth * scale * 4) / 4),
-    path: withPoints(part.path, (across, down) => {
-      const [dx, dy] = turned(across * (mirror ? -scale : scale), down * scale, turn);
-      return [x + dx, y + dy];
-    }),
-  }));
+  const [cos, sin] = turned(scale, 0, turn);
+  return art.map(({ paint, commands, points }) => {
+    const moved: number[] = [];
+    for (let index = 0; index < points.length; index += 2) {
+      const across = (points[index] ?? 0) * (mirror ? -1 : 1);
+      const down = points[index + 1] ?? 0;
+      moved.push(x + across * cos - down * sin, y + across * sin + down * cos);
+    }
+    // Widths are rounded so that more strokes can be merged.
+    const strokeWidth = paint.strokeWidth && Math.max(0.5, Math.round(paint.strokeWidth * scale * 2) / 2);
+    return { paint: { ...paint, strokeWidth }, commands, points: moved };
+  });
 }
 
-/** Joins the paths that share a paint, because a phone draws a few long paths much faster than many short ones. */
+/**
+ * Joins the paths that share a paint, because a phone draws a few long paths much faster than many short
+ * ones. Shading goes on last. Where a shape overlaps a mirrored one of its colour, they leave a hole.
+ */
 export function merged(...arts: Art[]): Art {
-  const groups = groupBy(arts.flat(), ({ fill, stroke, strokeWidth }) => `${fill} ${stroke} ${strokeWidth}`);
-  return Object.values(groups).map((parts) => ({
-    ...parts[0],
-    path: parts.map((part) => part.path).join(''),
+  const groups = groupBy(arts.flat(), ({ paint }) => `${paint.fill} ${paint.stroke} ${paint.strokeWidth}`);
+  const joined = Object.values(groups).map((parts) => ({
+    paint: parts[0]?.paint ?? {},
+    commands: parts.map((part) => part.commands).join(''),
+    points: ([] as number[]).concat(...parts.map((part) => part.points)),
   }));
+  return sortBy(joined, ({ paint }) => paint.opacity !== undefined);
 }
 
 export function repeated(count: number, draw: (index: number) => Art): Art {
@@ -62,7 +73,7 @@ export function repeated(count: number, draw: (index: number) => Art): Art {
 
 /** The art with its reflection, across a span that starts at the origin. */
 export function mirrored(art: Art, span = 0): Art {
-  return [...art, ...placed(art, { x: span, mirror: true })];
+  return art.flatMap((part) => merged(placed([part], {}), placed([part], { x: span, mirror: true })));
 }
 
 export function oval(x: number, y: number, across: number, down = across): string {
@@ -114,7 +125,20 @@ export function ring(count: number, radius: number, draw: (index: number) => Art
   );
 }
 
-/** Puts finished art on a page without redrawing its paths. */
+const paths = new WeakMap<Part, string>();
+
+function pathOf(part: Part): string {
+  let next = 0;
+  const written = (command: string): string => {
+    const numbers = part.points.slice(next, (next += NUMBERS_AFTER[command] ?? 0));
+    return command + numbers.map((value) => Math.round(value * 10) / 10).join(' ');
+  };
+  const path = paths.get(part) ?? part.commands.replace(/./g, written);
+  paths.set(part, path);
+  return path;
+}
+
+/** Puts finished art on a page. Its paths are written out once, however often it is used. */
 export function stamp(art: Art, x: number, y: number, scale = 1, tilt = 0): Shape[] {
-  return art.map((part) => ({ kind: 'shape', ...part, x, y, scale, tilt }));
+  return art.map((part) => ({ kind: 'shape', ...part.paint, path: pathOf(part), x, y, scale, tilt }));
 }

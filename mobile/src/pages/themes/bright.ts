@@ -1,4 +1,4 @@
-import { filled, mirrored, oval, placed, repeated, ring, star, stroked, wobble, type Art } from './art';
+import { drawn, filled, merged, mirrored, oval, placed, repeated, ring, star, stroked, wobble, type Art } from './art';
 import { onDemand, swatchAt, type Ornaments, type Theme } from './theme';
 
 const swatches: Theme['swatches'] = [
@@ -14,15 +14,15 @@ function colour(index: number): string {
 }
 
 function softStar(radius: number, fill: string): Art {
-  return [{ path: star(radius), fill, stroke: fill, strokeWidth: 2 }];
+  return drawn(star(radius), { fill, stroke: fill, strokeWidth: 2 });
 }
 
 function confetto(index: number, x = 0, y = 0): Art {
   const paint = colour(index);
   const kinds = [
     filled(oval(0, 0, 2.8), paint),
-    stroked('M-4 0L4 0', paint, 3),
-    softStar(4.5, paint),
+    stroked('M-4 0L4 0', paint, 2),
+    filled(star(5.5), paint),
     stroked('M-7 0Q-4 -6 0 0Q4 6 7 0', paint, 2),
     stroked(oval(0, 0, 3), paint, 2),
   ];
@@ -62,7 +62,7 @@ function balloon(index: number): Art {
 }
 
 function ornaments(): Ornaments {
-  const scatter = (spots: [number, number][]): Art => spots.flatMap(([x, y], index) => confetto(index, x, y));
+  const scatter = (spots: [number, number][]): Art => merged(...spots.map(([x, y], index) => confetto(index, x, y)));
   return {
     corner: [
       ...placed(bunting(178, 14), { x: -146, y: -6, turn: 30 }),
@@ -124,12 +124,12 @@ function ornaments(): Ornaments {
 
 export const bright: Theme = {
   name: 'Bright',
-  paper: '#FFFCF5',
+  paper: '#FFFAEF',
   ink: '#2A2550',
   muted: '#5A5578',
   line: '#D8D0F0',
   swatches,
-  fonts: { display: 'Grandstander_700Bold', body: 'Nunito_400Regular', strong: 'Nunito_700Bold' },
+  fonts: { display: 'Grandstander_700Bold', script: 'PatrickHand_400Regular', body: 'Nunito_400Regular', strong: 'Nunito_700Bold' },
   radius: 14,
   ornaments: onDemand(ornaments),
 };

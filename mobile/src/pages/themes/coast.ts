@@ -1,7 +1,9 @@
 import range from 'lodash/range';
 
 import {
+  drawn,
   filled,
+  merged,
   mirrored,
   oval,
   placed,
@@ -39,7 +41,7 @@ function starfish(): Art {
     return `Q${at(23, 0)} ${at(18, 7)}Q${at(4, 36)} ${at(18, 65)}`;
   });
   return [
-    { path: `M${polar(18, -7)}${arms.join('')}Z`, fill: '#F08A6B', stroke: '#F08A6B', strokeWidth: 1 },
+    ...drawn(`M${polar(18, -7)}${arms.join('')}Z`, { fill: '#F08A6B', stroke: '#F08A6B', strokeWidth: 1 }),
     ...ring(5, 0, () => filled(oval(0, -5, 1.2) + oval(0, -10, 1) + oval(0, -15, 0.8), '#FFE9DC')),
   ];
 }
@@ -84,9 +86,9 @@ function tide(width: number, depth: number, seed: number): string {
 function shore(width: number): Art {
   return [
     ...filled(tide(width, 60, 1), SAND),
-    { path: tide(width, 37, 5), fill: SHALLOWS, stroke: '#FFFFFF', strokeWidth: 4 },
+    ...drawn(tide(width, 37, 5), { fill: SHALLOWS, stroke: '#FFFFFF', strokeWidth: 4 }),
     ...filled(tide(width, 24, 9), SEA),
-    { path: tide(width, 10, 2), fill: DEEP, stroke: '#E9F8F8', strokeWidth: 1.25 },
+    ...drawn(tide(width, 10, 2), { fill: DEEP, stroke: '#E9F8F8', strokeWidth: 1.25 }),
   ];
 }
 
@@ -106,14 +108,14 @@ function ornaments(): Ornaments {
     ],
     garland: (width) => [
       ...shore(width),
-      ...[starfish(), scallop(), WHELK, starfish(), scallop(), WHELK, starfish()].flatMap((find, index) =>
+      ...merged(...[starfish(), scallop(), WHELK, starfish(), scallop(), WHELK, starfish()].map((find, index) =>
         placed(find, {
           x: (width * (index + 0.5)) / 7,
           y: 54 + 3 * wobble(index),
           turn: 50 * wobble(index + 4),
           scale: 0.68,
         }),
-      ),
+      )),
     ],
     ground: (width) => [
       ...swell(width, 46, 22, '#E4F4F5'),
@@ -143,7 +145,7 @@ function ornaments(): Ornaments {
 
 export const coast: Theme = {
   name: 'Coast',
-  paper: '#F7FBFA',
+  paper: '#F3FAFA',
   ink: '#1B3543',
   muted: '#48626F',
   line: '#BBD9DE',
@@ -153,7 +155,7 @@ export const coast: Theme = {
     { soft: '#F8EFD9', bright: '#EDCF90', deep: '#77571A' },
     { soft: '#DFF2E9', bright: '#8BCFB4', deep: '#1F6652' },
   ],
-  fonts: { display: 'Quicksand_700Bold', body: 'Nunito_400Regular', strong: 'Quicksand_700Bold' },
+  fonts: { display: 'Quicksand_700Bold', script: 'DancingScript_700Bold', body: 'Nunito_400Regular', strong: 'Quicksand_700Bold' },
   radius: 16,
   ornaments: onDemand(ornaments),
 };

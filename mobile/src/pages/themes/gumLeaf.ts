@@ -29,7 +29,7 @@ function leaf(index: number, bend: number): Art {
       `M9 0C24 ${-17 - bend * 0.25} 68 ${-11 + bend * 0.2} ${tip}${lower}`,
       GREENS[index % 4] ?? GREENS[0],
     ),
-    ...filled(midrib + lower, '#1E3A2C1A'),
+    ...filled(midrib + lower, '#1E3A2C', 0.1),
   ];
 }
 
@@ -71,61 +71,55 @@ function branch(length: number, droop: number, leaves: number, size: number, see
     );
     return placed(leaf(index + seed, side > 0 ? -13 : 15), spot);
   });
-  // Shading goes on last, so that it lies over every green.
-  return merged(
-    stroked(path, BARK, 1.5),
-    ...foliage.map((each) => each.slice(0, 2)),
-    ...foliage.map((each) => each.slice(2)),
-  );
+  return merged(stroked(path, BARK, 1), ...foliage);
 }
 
 function ornaments(): Ornaments {
+  const [nuts, flower] = [gumnuts(), blossom()];
   return {
     corner: [
-      ...placed(branch(98, 6, 6, 0.62, 1), { x: 6, y: 4, turn: -6, mirror: true }),
-      ...placed(branch(72, -10, 5, 0.6, 3), { x: -4, y: -6, turn: 104 }),
-      ...placed(branch(72, 16, 5, 0.66), { x: 4, y: -4, turn: -32, mirror: true }),
-      ...placed(gumnuts(), { x: -74, y: 14, turn: 212, scale: 0.8 }),
-      ...placed(blossom(), { x: -22, y: 30, turn: 195, scale: 0.95 }),
-      ...placed(blossom(), { x: -18, y: 18, turn: 262, scale: 0.8 }),
+      ...merged(
+        placed(branch(98, -6, 6, 0.62, 1), { x: 6, y: 4, turn: 174 }),
+        placed(branch(66, -10, 5, 0.58, 3), { x: -4, y: -6, turn: 104 }),
+        placed(branch(72, -16, 5, 0.66), { x: 4, y: -4, turn: 150 }),
+      ),
+      ...placed(nuts, { x: -74, y: 14, turn: 212, scale: 0.8 }),
+      ...merged(
+        placed(flower, { x: -22, y: 30, turn: 195, scale: 0.95 }),
+        placed(flower, { x: -18, y: 18, turn: 262, scale: 0.95 }),
+      ),
     ],
     garland: (width) => [
       ...mirrored(
         [
-          ...placed(branch(width * 0.27, -22, Math.round(width / 58), 0.52, 2), { x: -10, y: 6, turn: 13 }),
-          ...placed(branch(width * 0.22, -10, Math.round(width / 70), 0.5), {
-            x: width / 2,
-            y: 20,
-            turn: -6,
-            mirror: true,
-          }),
-          ...placed(branch(34, 6, 3, 0.5, 1), { x: 2, y: 0, turn: 62 }),
-          ...placed(gumnuts(), { x: width * 0.13, y: 22, turn: 175, scale: 0.75 }),
-          ...placed(blossom(), { x: width / 2 - 6, y: 18, turn: 245, scale: 0.8 }),
+          ...merged(
+            placed(branch(width * 0.27, -22, Math.round(width / 58), 0.56, 2), { x: -10, y: 6, turn: 13 }),
+            placed(branch(width * 0.22, 10, Math.round(width / 70), 0.56), { x: width / 2, y: 20, turn: 174 }),
+            placed(branch(34, 6, 3, 0.5, 1), { x: 2, y: 0, turn: 62 }),
+          ),
+          ...placed(nuts, { x: width * 0.13, y: 22, turn: 175, scale: 0.75 }),
         ],
         width,
       ),
-      ...placed(blossom(), { x: width / 2, y: 18, turn: 180 }),
+      ...repeated(3, (index) => placed(flower, { x: width / 2, y: 18, turn: 108 + 72 * index })),
     ],
     ground: (width) =>
       mirrored(
         [
           ...placed(branch(56, 10, 5, 0.46, 2), { x: -6, y: -2, turn: -22 }),
-          ...placed(gumnuts(), { x: 18, y: -10, turn: 15, scale: 0.7 }),
+          ...placed(nuts, { x: 18, y: -10, turn: 15, scale: 0.7 }),
         ],
         width,
       ),
     sprig: [
       ...mirrored(placed(branch(28, -2, 3, 0.36, 1), { y: 3 })),
-      ...placed(blossom(), { y: 14, scale: 0.75 }),
+      ...placed(flower, { y: 14, scale: 0.75 }),
     ],
     wreath: [
       ...stroked(oval(0, 0, 95), BARK, 1.25),
-      ...[0, 1, 2, 3, 4, 5, 6, 7].flatMap((index) =>
-        placed(placed(branch(58, 17, 7, 0.44, index), { y: -98 }), { turn: index * 45 }),
-      ),
-      ...ring(3, 88, () => placed(gumnuts(), { scale: 0.72 })),
-      ...ring(3, 87, () => placed(blossom(), { scale: 0.85 }), 60),
+      ...ring(8, 98, (index) => branch(58, 17, 7, 0.44, index)),
+      ...ring(3, 88, () => placed(nuts, { scale: 0.72 })),
+      ...ring(3, 87, () => placed(flower, { scale: 0.85 }), 60),
     ],
     emblem: [...placed(branch(62, -3, 4, 0.26, 1), { x: -40, y: 37 }), ...WREN],
   };
@@ -133,7 +127,7 @@ function ornaments(): Ornaments {
 
 export const gumLeaf: Theme = {
   name: 'Gum leaf',
-  paper: '#F8F6EF',
+  paper: '#F9F5EB',
   ink: '#26332C',
   muted: '#536158',
   line: '#C5CEBF',
@@ -143,7 +137,7 @@ export const gumLeaf: Theme = {
     { soft: '#F1E9D0', bright: '#D9BE7C', deep: '#735B1E' },
     { soft: '#DFEAEA', bright: '#94B5B8', deep: '#345F66' },
   ],
-  fonts: { display: 'Fraunces_600SemiBold', body: 'Nunito_400Regular', strong: 'Nunito_700Bold' },
+  fonts: { display: 'Fraunces_600SemiBold', script: 'DancingScript_700Bold', body: 'Nunito_400Regular', strong: 'Nunito_700Bold' },
   radius: 10,
   ornaments: onDemand(ornaments),
 };

@@ -1,5 +1,5 @@
 import { WHITE, type Item } from '../page';
-import { filled, mirrored, oval, placed, repeated, ring, stem, stroked, type Art } from './art';
+import { drawn, filled, mirrored, oval, placed, repeated, ring, stem, stroked, type Art } from './art';
 import { onDemand, type Ornaments, type Theme } from './theme';
 
 const INK = '#222222';
@@ -9,7 +9,7 @@ const PENCIL = '#777777';
 function flower(): Art {
   return [
     ...ring(10, 4, () => filled('M0 0C-5 -6 -4 -13 0 -19C4 -13 5 -6 0 0Z', WHITE)),
-    { path: oval(0, 0, 5.5), fill: WHITE, stroke: INK },
+    ...drawn(oval(0, 0, 5.5), { fill: WHITE, stroke: INK }),
     ...ring(5, 2.5, () => stroked('M0 0L0.3 0', INK, 1)),
   ];
 }
@@ -55,12 +55,12 @@ function ornaments(): Ornaments {
   };
 }
 
-/** Redraws a page with no areas of ink. See-through fills are only shading, so they go altogether. */
+/** Redraws a page with no areas of ink. */
 function outline(items: Item[]): Item[] {
   return items.flatMap((item): Item[] => {
     if (item.kind === 'text') return [{ ...item, colour: INK }];
     if (item.kind !== 'shape') return [item];
-    if (item.fill && item.fill.length > WHITE.length) return [];
+    if (item.opacity) return [];
     return [{ ...item, fill: item.fill && WHITE, stroke: PENCIL, strokeWidth: 0.7 / (item.scale ?? 1) }];
   });
 }
@@ -74,7 +74,7 @@ export const inkSaver: Theme = {
   muted: INK,
   line: PENCIL,
   swatches: [swatch, swatch, swatch, swatch],
-  fonts: { display: 'Lora_400Regular', body: 'Nunito_400Regular', strong: 'Lora_400Regular' },
+  fonts: { display: 'Lora_400Regular', script: 'DancingScript_700Bold', body: 'Nunito_400Regular', strong: 'Lora_400Regular' },
   radius: 8,
   finish: outline,
   ornaments: onDemand(ornaments),

@@ -71,16 +71,15 @@ function ornaments(): Ornaments {
   ];
   return {
     corner: [
-      ...placed(bough(148), { x: 6, y: 2, turn: -7, mirror: true }),
       ...placed(bough(112), { x: -6, y: -8, turn: 94 }),
-      ...placed(spray(118, 10), { x: 2, y: -2, turn: -36, mirror: true }),
+      ...placed(merged(bough(148), placed(spray(118, 10), { turn: 29 })), { x: 6, y: 2, turn: -7, mirror: true }),
     ],
     garland: (width) => {
       const count = Math.round(width / 170);
       const boughs = repeated(count, (index) =>
         placed(bough(112 - 6 * index), { x: (index * (width / 2 - 96)) / (count - 1) - 8, y: -2, turn: 12 }),
       );
-      return mirrored([...placed(bough(84), { x: -2, y: -4, turn: 58 }), ...boughs], width);
+      return mirrored(merged(placed(bough(84), { x: -2, y: -4, turn: 58 }), boughs), width);
     },
     ground: (width) => [
       ...filled(`M0 0L0 -7L${width} -7L${width} 0Z`, '#F9D95B'),
@@ -88,7 +87,7 @@ function ornaments(): Ornaments {
     ],
     sprig: [...mirrored(posy), ...puff(1, 0, 6)],
     wreath: [
-      ...ring(10, 96, (index) => placed(frond(62, 12, index % 2 ? '#A7B77A' : '#71873F'), { turn: -9 })),
+      ...ring(16, 96, (index) => placed(frond(56, 4, index % 2 ? '#A7B77A' : '#71873F'), { turn: -12, scale: 0.85 })),
       ...ring(10, 95, () => spray(64, 20), 14),
     ],
     emblem: [...placed(spray(84, -4), { x: -42, y: 38 }), ...WREN],
@@ -103,11 +102,11 @@ export const wattle: Theme = {
   line: '#DED4A6',
   swatches: [
     { soft: '#FCEFBB', bright: '#F5C838', deep: '#4F5B1C' },
-    { soft: '#EBF0D5', bright: '#AEBE72', deep: '#7D5700' },
-    { soft: '#FCE6CB', bright: '#F0A955', deep: '#8C4A12' },
+    { soft: '#EBF0D5', bright: '#AEBE72', deep: '#8A5200' },
+    { soft: '#FCE6CB', bright: '#F0A955', deep: '#9C4310' },
     { soft: '#E5EEE4', bright: '#9DBBA0', deep: '#3D6144' },
   ],
-  fonts: { display: 'Calistoga_400Regular', body: 'Lora_400Regular', strong: 'Nunito_700Bold' },
+  fonts: { display: 'Calistoga_400Regular', script: 'DancingScript_700Bold', body: 'Lora_400Regular', strong: 'Nunito_700Bold' },
   radius: 6,
   ornaments: onDemand(ornaments),
 };

@@ -2,19 +2,21 @@ import { backed, card, middle, padded, tappable, together } from '../../flow/box
 import { drawing, space, type Flow } from '../../flow/flow';
 import type { Picture } from '../../flow/photo';
 import { column, narrowed, row } from '../../flow/stacks';
-import { headline, paragraph } from '../../flow/text';
+import { headline, paragraph, type TextStyle } from '../../flow/text';
+import { inset, WHITE, type Box, type Item } from '../../page';
+import { rectangle, tilted } from '../../shapes';
 import { takeShot, type Content } from '../content';
-import { dateLine, eyebrow, ribbon, spread, title, writeOn } from '../elements';
+import { dateLine, eyebrow, ribbon, scriptTitle, spread, title, writeOn } from '../elements';
 import type { FrameName } from '../frames';
 import { centred, restyled, type Kit, type Layout, type Sheet } from '../kit';
-import { artIn, pictureIn, ROUND, sprig, wreathed } from '../pictures';
-import { envelope, pencils, rosette } from '../props';
+import { artIn, bordered, pictureIn, ROUND, sprig, wreathed } from '../pictures';
+import { chalkboard, envelope, rosette } from '../props';
 import { sectionFlows } from '../sections';
 
 /** The parts of one child's certificate, for a design to arrange. */
 type Award = {
   picture?: Picture;
-  name: (size: number) => Flow;
+  name: (size: number, style?: Partial<TextStyle>) => Flow;
   /** The award line, then any blocks. */
   citation: Flow[];
   /** Makes a tap on the flow edit this recipient. */
@@ -49,15 +51,15 @@ function batch(frame: FrameName, design: (kit: Kit, award: Award) => Flow): Layo
         tappable(person?.id ?? 'children', person?.firstName ?? 'children', flow);
       const compose = (plain: Kit): Flow => {
         const kit = centred(plain);
-        const name = (size: number): Flow =>
+        const name: Award['name'] = (size, style) =>
           theirs(
             person
               ? headline(
                   person.name,
-                  { ...plain.text.title, align: 'center', size, colour: kit.second.deep },
+                  { ...kit.text.script, size, ...style },
                   size * 1.3,
                 )
-              : narrowed(writeOn(kit, size), 340),
+              : narrowed(card(writeOn(kit, size * 0.8), 8, { fill: WHITE }, 6), 340),
           );
         const citation = [
           theirs(paragraph(person?.awardLine ?? '', kit.text.body)),
@@ -70,16 +72,19 @@ function batch(frame: FrameName, design: (kit: Kit, award: Award) => Flow): Layo
   };
 }
 
+function preamble(kit: Kit, words: string): Flow {
+  return paragraph(words, { ...kit.text.caption, size: kit.grow(13, 16) });
+}
+
 function achievement(kit: Kit, { picture, name, citation, theirs }: Award): Flow {
-  const medal = drawing(kit.grow(64, 104), (box) => artIn(box, rosette(kit.theme), 60));
-  const size = kit.grow(64, 124);
+  const medal = drawing(kit.grow(64, 78), (box) => artIn(box, rosette(kit.theme), 60));
+  const size = kit.grow(70, 96);
   const cameo = drawing(size, (box) => pictureIn(kit, box, picture, ROUND));
   return spread(kit, [
     picture
       ? theirs(narrowed(card(cameo, 5, { stroke: kit.main.bright, strokeWidth: 2 }, ROUND), size + 10))
       : sprig(kit, 50),
-    padded(title(kit, kit.grow(28, 40), 1.3), [0, 14]),
-    column([eyebrow(kit, 'Proudly presented to'), name(kit.grow(40, 68))], 2),
+    column([padded(title(kit, kit.grow(28, 42), 1.3), [0, 14, 8]), preamble(kit, 'Proudly presented to'), name(kit.grow(52, 80))]),
     ...citation,
     signatures(kit, medal),
   ]);
@@ -90,27 +95,31 @@ function endOfYear(kit: Kit, { picture, name, citation, theirs }: Award): Flow {
     title(kit, kit.grow(28, 42), 1.6),
     theirs(drawing(kit.grow(170, 330), (box) => wreathed(kit, box, picture), 30)),
     tappable('date', 'date', ribbon(kit.date.slice(0, 4), { ...kit.text.heading, size: 22 }, kit.main)),
-    name(kit.grow(38, 58)),
+    name(kit.grow(46, 76)),
     ...citation.map((flow) => padded(flow, [0, 24])),
     signatures(kit),
   ]);
 }
 
 function offToSchool(kit: Kit, { picture, name, citation, theirs }: Award): Flow {
-  const doorway = theirs(drawing(260, (box) => pictureIn(kit, box, picture, ROUND, kit.theme.radius), 90));
+  const schoolPhoto = (room: Box): Item[] => {
+    const box = inset(room, 10);
+    return [
+      ...tilted([rectangle(box, { fill: kit.second.bright }, 6)], box, 3),
+      ...tilted(bordered(kit, box, picture, 1, 1), box, -2.5),
+    ];
+  };
+  const chalk = { font: kit.text.hand.font, colour: WHITE };
+  const chalked = column([
+    title(restyled(kit, chalk), kit.grow(28, 48), 1.6),
+    name(kit.grow(38, 66), { font: kit.theme.fonts.display, colour: kit.theme.swatches[2].soft }),
+  ]);
   const words = spread(kit, [
-    column([title(kit, kit.grow(30, 48), 1.6), sprig(kit, kit.grow(24, 38))], 2),
-    column([eyebrow(kit, 'Congratulations to'), name(kit.grow(38, 62))], 2),
+    together(backed(chalked, [kit.grow(18, 34), 26], (box) => chalkboard(box, kit.theme))),
     ...citation,
     signatures(kit),
   ]);
-  return column(
-    [
-      row([{ flow: middle(doorway), width: 276 }, words], 30),
-      drawing(kit.grow(48, 64), (box) => pencils(box, kit.theme)),
-    ],
-    14,
-  );
+  return row([{ flow: middle(theirs(drawing(320, schoolPhoto))), width: 286 }, words], 24);
 }
 
 function thankYou(kit: Kit, { picture, name, citation, theirs }: Award): Flow {
@@ -118,7 +127,7 @@ function thankYou(kit: Kit, { picture, name, citation, theirs }: Award): Flow {
   const note = spread(kit, [
     theirs(drawing(kit.grow(100, 200), (box) => wreathed(kit, box, picture))),
     column(
-      [title(restyled(kit, { font: kit.text.hand.font }), kit.grow(46, 80), 1.3), name(kit.grow(28, 42))],
+      [scriptTitle(kit, kit.grow(50, 84), 1.3), name(kit.grow(28, 40), { font: kit.theme.fonts.display })],
       7,
     ),
     ...citation,
@@ -128,8 +137,8 @@ function thankYou(kit: Kit, { picture, name, citation, theirs }: Award): Flow {
 }
 
 export const CERTIFICATES = {
-  'certificate-achievement': batch('opposingCorners', achievement),
-  'certificate-end-of-year': batch('quiet', endOfYear),
-  'certificate-off-to-school': batch('empty', offToSchool),
-  'certificate-thank-you': batch('quiet', thankYou),
+  'certificate-achievement': batch('diploma', achievement),
+  'certificate-end-of-year': batch('scalloped', endOfYear),
+  'certificate-off-to-school': batch('pencils', offToSchool),
+  'certificate-thank-you': batch('dotted', thankYou),
 };

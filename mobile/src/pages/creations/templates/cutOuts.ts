@@ -14,8 +14,8 @@ import { graphemesOf } from '../../text/measure';
 import { stamp } from '../../themes/art';
 import { swatchAt } from '../../themes/theme';
 import { quoted, takeFirst, type Content, type Person, type Section } from '../content';
-import { dateLine, eyebrow, title, writeOn } from '../elements';
-import { centred, restyled, type Kit, type Sheet } from '../kit';
+import { dateLine, title, writeOn } from '../elements';
+import { centred, type Kit, type Sheet } from '../kit';
 import { artIn, portrait, sprig, wreathed } from '../pictures';
 import { withRemainder } from '../remainder';
 
@@ -61,10 +61,7 @@ function artworkLabels({ children, sections }: Content): Sheet[] {
     const { bright, deep } = swatchAt(kit.theme, index);
     const words = statements.filter((section) => section.child === child);
     const artist = column([
-      eyebrow(
-        restyled(kit, { colour: kit.theme.muted }),
-        child?.dob ? `Artist, ${ageOf(child.dob, kit.date)}` : 'Artist',
-      ),
+      paragraph(child?.dob ? `Artist, ${ageOf(child.dob, kit.date)}` : 'Artist', { ...kit.text.script, size: 17, colour: kit.theme.muted }),
       child
         ? headline(child.name, { ...kit.text.title, size: kit.grow(20, 30), colour: deep }, 38)
         : writeOn(kit, 34),

@@ -3,48 +3,52 @@ import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
 import { fromDay } from '../../../domain/dates';
-import { card, headed, middle, tappable, together } from '../../flow/boxes';
-import { drawing, space, type Flow } from '../../flow/flow';
-import { beside, column, grid, row } from '../../flow/stacks';
+import { backed, card, headed, middle, tappable, together } from '../../flow/boxes';
+import { drawing, NOTHING, space, type Flow, type MaybeFlow } from '../../flow/flow';
+import { evenRows } from '../../flow/gallery';
+import { beside, column, grid, narrowed, row } from '../../flow/stacks';
 import { headline, paragraph } from '../../flow/text';
-import { inset, WHITE } from '../../page';
-import { squareIn } from '../../shapes';
+import { inset, WHITE, type Box, type Item } from '../../page';
+import { rectangle } from '../../shapes';
+import { stamp } from '../../themes/art';
 import { swatchAt } from '../../themes/theme';
 import { takeAll, takeFirst, type Content, type Person, type Shot } from '../content';
-import { byline, dateLine, eyebrow, spread, title } from '../elements';
+import { byline, dateLine, eyebrow, panelAbove, spread, title } from '../elements';
 import { centred, restyled, type Kit, type Layout, type Sheet } from '../kit';
-import { artIn, flourish, pictureIn, portrait, ROUND, snapshotRow, sprig } from '../pictures';
+import { artIn, flourish, illustration, portrait, sprig } from '../pictures';
+import { snapshotRow } from '../snapshots';
+import { tagLine } from '../outcomes';
 import { cake } from '../props';
 import { withRemainder } from '../remainder';
-import { panel, sectionColumn, sectionFlows, tagLine } from '../sections';
+import { panel, sectionColumn, sectionFlows } from '../sections';
 
 function collage(plain: Kit): Flow {
   const kit = centred(plain);
   const [pictures, others] = takeAll(kit.sections, 'photos');
-  const [blurb, rest] = takeFirst(others, 'text', 140);
   const entries: (Shot | Flow)[] = pictures.flatMap((section) => section.shots);
-  const count = entries.length + 1;
-  const rows = count <= 3 ? 1 : Math.max(2, Math.ceil(count / 4.4));
-  const across = Math.ceil(count / rows);
-  const heading = column(
+  const rows = entries.length <= 3 ? Math.min(1, entries.length) : Math.ceil((entries.length + 1) / 4.4);
+  const [blurb, rest] = takeFirst(others, 'text', rows > 2 ? 0 : 140);
+  const isAmongPhotos = entries.length === 1 || rows > 1;
+  const words = column(
     [
-      sprig(kit, kit.grow(22, 44)),
+      isAmongPhotos && sprig(kit, kit.grow(22, 44)),
       title(kit, kit.grow(26, 54)),
       dateLine(kit),
-      rows < 3 && blurb && sectionColumn(kit, [blurb]),
+      blurb && sectionColumn(kit, [blurb]),
     ],
-    3,
+    4,
   );
-  // The title goes in the middle of the first page.
-  entries.splice((rows > 2 ? across : 0) + Math.floor((across - 1) / 2), 0, middle(heading));
-  const lines = range(rows).map((index) =>
-    entries.slice(Math.ceil((index * count) / rows), Math.ceil(((index + 1) * count) / rows)),
-  );
+  const { paper, radius } = kit.theme;
+  const heading = card(words, [12, 16], { fill: paper, stroke: kit.main.bright, strokeWidth: 2 }, radius);
+  if (isAmongPhotos) {
+    // The title goes in the middle of the first page.
+    const across = Math.ceil((entries.length + 1) / rows);
+    entries.splice((rows > 2 ? across : 0) + Math.floor((across - 1) / 2), 0, middle(heading));
+  }
   return spread(kit, [
-    ...(count > 1
-      ? lines.map((line, index) => snapshotRow(kit, line, kit.grow(84, rows > 1 ? 220 : 340), index * across))
-      : [heading]),
-    ...sectionFlows(kit, rows > 2 && blurb ? [blurb, ...rest] : rest),
+    !isAmongPhotos && narrowed(heading, 520),
+    ...evenRows(entries, rows).map((line, index) => snapshotRow(kit, line, kit.grow(84, rows > 1 ? 220 : 370), index * 5)),
+    panel(kit, sectionColumn(kit, rest), WHITE),
     flourish(kit),
   ]);
 }
@@ -53,40 +57,35 @@ function project(kit: Kit): Flow {
   const [pictures, others] = takeAll(kit.sections, 'photos');
   const [question, rest] = takeFirst(others, 'text', 520);
   const white = restyled(kit, { colour: WHITE });
+  const isDownSide = (width: number): boolean => width < kit.panel.width / 2;
+  const foot = kit.panel.y + kit.panel.height;
+  const tailArt = drawing(0, ({ y }) => stamp(kit.ornaments.corner, kit.panel.x, foot, Math.min(1.15, (foot - y) / 135), 180), 400);
   const cover = column(
     [
       eyebrow(white, 'We are exploring'),
       title(white, kit.grow(28, 42), 4),
-      question && sectionColumn(white, [question]),
-      drawing(
-        0,
-        (box) =>
-          pictures.length > 0 && box.height > 80
-            ? pictureIn(kit, squareIn(inset(box, 24, 8)), undefined, ROUND)
-            : [],
-        400,
-      ),
       byline(white),
+      question && sectionColumn(white, [question]),
+      (width) => (isDownSide(width) ? tailArt(width) : NOTHING),
     ],
     9,
   );
-  const gallery =
-    flourish(kit) ||
-    sectionColumn(kit, pictures, { photoHeight: kit.grow(300, 370) / Math.min(2, pictures.length) });
-  const findings = column(
-    [...sectionFlows(kit, rest, { titles: { learning: 'What we found out' } }), tagLine(kit)],
-    10,
-    { loose: 14, middle: true },
-  );
-  return beside(
-    [
-      { flow: panel(kit, cover, kit.main.deep) },
-      { flow: middle(gallery), share: 1.3 },
-      { flow: findings, share: 1.05 },
-    ],
-    14,
-    1.1,
-  );
+  // It runs down the whole side of the page or, when the lanes are stacked, right across the top.
+  const spine = ({ x, y, width, height }: Box): Item[] => {
+    const side = { ...inset(kit.panel, -2), width: x + width - kit.panel.x };
+    return [rectangle(isDownSide(width) ? side : panelAbove(kit, y + height), { fill: kit.main.deep })];
+  };
+  const gallery = illustration(kit, pictures, kit.grow(300, 390));
+  const notes = [...sectionFlows(kit, rest, { titles: { learning: 'What we found out' } }), tagLine(kit)];
+  const lane = (flows: MaybeFlow[]): Flow => column(flows, 10, { loose: 14, middle: true });
+  // Outcomes alone are too slight for a column of their own.
+  const lanes = rest.some(({ role }) => role !== 'outcomes')
+    ? [
+        { flow: lane([gallery]), share: 1.5 },
+        { flow: lane(notes), share: 1.15 },
+      ]
+    : [{ flow: lane([gallery, ...notes]), share: 1.9 }];
+  return beside([{ flow: backed(cover, [6, 22, 10, 0], spine) }, ...lanes], 16, 1.1);
 }
 
 /** A year in which every birthday falls. */
@@ -145,7 +144,7 @@ function birthdays({ sections }: Content): Sheet[] {
 }
 
 export const DISPLAYS = {
-  'display-collage': { frame: 'quiet', largestText: 18, compose: collage },
+  'display-collage': { frame: 'pinboard', largestText: 18, compose: collage },
   'display-project': { frame: 'quiet', largestText: 16, compose: project },
   'display-birthdays': birthdays,
 } satisfies Record<string, Layout>;

@@ -1,29 +1,30 @@
-import { headed, leading, middle } from '../../flow/boxes';
+import { headed, leading, middle, padded } from '../../flow/boxes';
 import { drawing, type Flow } from '../../flow/flow';
+import { frameAspect } from '../../flow/gallery';
 import { beside, column } from '../../flow/stacks';
 import { paragraph } from '../../flow/text';
 import { inset, WHITE, type Box, type Item } from '../../page';
-import { centreOf, circle, rectangle, squareIn } from '../../shapes';
+import { rectangle, squareIn } from '../../shapes';
 import type { Swatch } from '../../themes/theme';
 import { takeAll, takeFirst, takeShot, type Section } from '../content';
-import { cornerTitle, pill, spread, titleBlock } from '../elements';
+import { pill, spread, titleBlock } from '../elements';
 import { centred, type Kit, type Sheet } from '../kit';
-import { captioned, flourish, pictureIn, ROUND, tailpiece } from '../pictures';
-import { gingham } from '../props';
-import { markedList, panel, sectionColumn, sectionFlows, tagLine } from '../sections';
+import { captioned, illustration, pictureIn, ROUND, shapedFrame, sprig, tailpiece } from '../pictures';
+import { markedList, panel, sectionColumn, sectionFlows } from '../sections';
+import { tagLine } from '../outcomes';
 
 function experienceCard(kit: Kit): Flow {
-  const [pictures, afterPhotos] = takeFirst(kit.sections, 'photos');
-  const [aside, afterAside] = takeAll(afterPhotos, 'list', 'outcomes');
+  const [pictures, afterPhotos] = takeAll(kit.sections, 'photos');
+  const [aside, afterAside] = afterPhotos.some(({ role }) => role === 'list') ? takeAll(afterPhotos, 'list', 'outcomes') : [[], afterPhotos];
   const [method, rest] = takeAll(afterAside, 'heading', 'text', 'steps');
   const notes = sectionColumn(kit, aside, { titles: { list: 'You will need', outcomes: 'Learning links' } });
   const sidebar = panel(kit, column([notes, aside.length > 0 && tailpiece(kit)]), kit.main.soft);
   return spread(kit, [
-    pictures ? sectionColumn(kit, [pictures], { photoHeight: kit.grow(200, 320) }) : flourish(kit),
-    leading(titleBlock(kit, 'Experience')),
+    leading(titleBlock(kit, 'An experience')),
+    illustration(kit, pictures, kit.grow(180, 340)),
     beside(
       [
-        { flow: sidebar, share: 0.66 },
+        { flow: sidebar, share: 0.76 },
         { flow: sectionColumn(kit, method, { titles: { steps: 'What to do' } }) },
       ],
       20,
@@ -39,23 +40,18 @@ function didAndLearned(kit: Kit): Flow {
   const [comments, did] = takeAll(worded, 'family');
   const side = (name: string, sections: Section[], swatch: Swatch): Flow => {
     const body = sectionColumn(kit, sections, { open: true, titles: { learning: '' } });
-    const words = headed(pill(name, kit.text.heading, swatch), body, kit.size);
-    return panel(kit, column([words, sections.length > 0 && tailpiece(kit)]), swatch.soft);
+    const words = headed(pill(name, { ...kit.text.heading, size: Math.min(17, kit.text.heading.size) }, swatch), body, kit.size);
+    return panel(kit, column([words, sections.length > 0 && tailpiece(kit)]), WHITE);
   };
-  const between =
-    flourish(kit) ||
-    sectionColumn(kit, pictures, { photoHeight: kit.grow(260, 330) / Math.min(2, pictures.length) });
+  const between = illustration(kit, pictures, kit.grow(260, 320));
+  const [left, right] = [side('What we did', did, kit.main), side('What we learned', learned, kit.second)];
+  // A side with next to nothing to say goes under the other, and the photos take its place.
+  const lanes = [did, learned].every((sections) => sections.some(({ text }) => text))
+    ? [{ flow: left }, { flow: middle(between), share: 1.15 }, { flow: right }]
+    : [{ flow: middle(between), share: 1.15 }, { flow: column([left, right], 12) }];
   return spread(kit, [
-    cornerTitle(kit, 'Experience'),
-    beside(
-      [
-        { flow: side('What we did', did, kit.main) },
-        { flow: middle(between) },
-        { flow: side('What we learned', learned, kit.second) },
-      ],
-      14,
-      1.1,
-    ),
+    leading(padded(titleBlock(centred(kit), 'An experience'), [0, 96])),
+    beside(lanes, 14, 1.1),
     ...sectionFlows(kit, comments),
     tagLine(kit),
   ]);
@@ -65,20 +61,18 @@ function recipe(kit: Kit): Flow {
   const [shot, afterShot] = takeShot(kit.sections);
   const [intro, afterIntro] = takeFirst(afterShot, 'text', 300);
   const [needs, rest] = takeFirst(afterIntro, 'list');
-  const plate = (room: Box): Item[] => {
-    const box = squareIn(room);
-    return [
-      circle(...centreOf(box), box.width / 2 - 1, { fill: WHITE, stroke: kit.theme.line, strokeWidth: 1 }),
-      circle(...centreOf(box), box.width / 2 - 8, {
-        stroke: kit.second.bright,
-        strokeWidth: 3,
-        dash: '0.1 8',
-      }),
-      ...pictureIn(kit, inset(box, 15), shot, ROUND),
-    ];
-  };
+  const plate = (box: Box, radius: number): Item[] => [
+    rectangle(box, { fill: kit.main.bright }, radius + 14),
+    rectangle(inset(box, 7), { stroke: WHITE, strokeWidth: 3.5, dash: '0.1 8' }, radius + 7),
+    ...pictureIn(kit, inset(box, 14), shot, radius),
+  ];
+  // A round plate would cut off whoever stands at the sides of a wide photo, so that gets a tray.
+  const dish =
+    shot && frameAspect(shot) > 1.15
+      ? shapedFrame(frameAspect(shot) * 0.95, kit.grow(160, 300), (box) => plate(box, 14))
+      : drawing(kit.grow(160, 230), (box) => plate(squareIn(box), ROUND), needs ? 0 : 120);
   const tickBox = (box: Box): Item[] => [
-    rectangle(inset(box, box.width * 0.18), { stroke: kit.second.deep, strokeWidth: 1 }, 2),
+    rectangle(inset(box, box.width * 0.18), { fill: WHITE, stroke: kit.second.deep, strokeWidth: 1 }, 2),
   ];
   const tickList = (section: Section): Flow =>
     panel(
@@ -88,27 +82,26 @@ function recipe(kit: Kit): Flow {
         markedList(kit, section, tickBox),
         7,
       ),
-      WHITE,
+      kit.second.soft,
     );
   const look = { titles: { steps: 'What to do' }, draw: { list: tickList } };
   return spread(kit, [
-    drawing(kit.grow(30, 42), (box) => gingham(box, kit.second)),
-    titleBlock(centred(kit), 'Try this at home'),
+    column([sprig(kit, kit.grow(26, 40)), titleBlock(centred(kit), 'Try this at home')], 2),
     intro && sectionColumn(centred(kit), [intro]),
     beside(
       [
-        { flow: middle(captioned(kit, shot, drawing(kit.grow(160, 230), plate, needs ? 0 : 120))) },
+        { flow: middle(captioned(kit, shot, dish)) },
         { flow: middle(sectionColumn(kit, needs ? [needs] : [], look)) },
       ],
       20,
     ),
     ...sectionFlows(kit, rest, look),
-    tagLine(kit),
+    tagLine(centred(kit)),
   ]);
 }
 
 export const EXPERIENCES = {
-  'experience-card': { frame: 'quiet', largestText: 16, compose: experienceCard },
-  'experience-did-and-learned': { frame: 'corner', largestText: 18, compose: didAndLearned },
-  'experience-recipe': { frame: 'quiet', largestText: 17, compose: recipe },
+  'experience-card': { frame: 'clipboard', largestText: 16, compose: experienceCard },
+  'experience-did-and-learned': { frame: 'hillside', largestText: 18, compose: didAndLearned },
+  'experience-recipe': { frame: 'tablecloth', largestText: 17, compose: recipe },
 } satisfies Record<string, Sheet>;

@@ -1,18 +1,19 @@
 import zip from 'lodash/zip';
 
-import { backed, card, middle, padded, together } from '../../flow/boxes';
+import { backed, card, decorated, middle, together } from '../../flow/boxes';
 import { drawing, type Flow } from '../../flow/flow';
 import { column, row } from '../../flow/stacks';
 import { chips, headline, paragraph, textWidth } from '../../flow/text';
-import { WHITE } from '../../page';
-import { centreOf, circle, rule } from '../../shapes';
-import { filled, star } from '../../themes/art';
+import { WHITE, type Box, type Item } from '../../page';
+import { centreOf, circle, rule, tilted } from '../../shapes';
+import { filled, oval, stamp, star } from '../../themes/art';
 import { swatchAt } from '../../themes/theme';
 import { itemsOf, takeAll, type Section } from '../content';
-import { ribbon, spread, title } from '../elements';
+import { panelAbove, ribbon, spread, title } from '../elements';
 import { centred, type Kit, type Sheet } from '../kit';
+import { polkaDots } from '../patterns';
 import { artIn, flourish, lineUp, sprig } from '../pictures';
-import { clock, heart, rainbow } from '../props';
+import { clock, cloud, handprint, rainbow } from '../props';
 import { sectionFlows } from '../sections';
 import { stepCards } from '../stepCards';
 
@@ -31,7 +32,7 @@ function notice(plain: Kit): Flow {
   const draw = {
     heading: ({ text }: Section) =>
       together(ribbon(text, { ...kit.text.heading, size: kit.size * 1.05 }, kit.second)),
-    list: (section: Section) => chips(itemsOf(section), strong, { fill: kit.main.soft }),
+    list: (section: Section) => chips(itemsOf(section), strong, { fill: WHITE, stroke: kit.main.bright, strokeWidth: 2 }),
   };
   return spread(kit, [
     title(kit, kit.grow(44, 92), kit.title.length > 12 ? 2.4 : 1),
@@ -52,8 +53,17 @@ function welcome(plain: Kit): Flow {
     6,
     { middle: true, loose: 16 },
   );
+  const sky = (room: Box): Item[] => {
+    const arch = { ...room, height: room.height - 16 };
+    const puff = cloud(kit.theme.line);
+    return [
+      ...polkaDots(panelAbove(kit, arch.y + arch.height), kit.theme.swatches[3].bright),
+      ...rainbow(arch, kit.theme, 16),
+      ...[26, arch.width - 26].flatMap((x) => stamp(puff, arch.x + x, room.y + room.height, 0.85)),
+    ];
+  };
   return spread(kit, [
-    together(backed(doorway, [84, 82, 12], (box) => rainbow(box, kit.theme, 16))),
+    together(backed(doorway, [84, 84, 28], sky)),
     ...sectionFlows(kit, kit.sections, { open: true }),
     kit.children.length > 0 ? lineUp(kit, kit.grow(52, 104)) : sprig(kit, 48),
   ]);
@@ -115,7 +125,7 @@ function pictureSteps(plain: Kit): Flow {
     words,
   ).map(([shot, each]) => ({ shot, words: each }));
   return spread(kit, [
-    column([title(kit, kit.grow(36, 60), 1.6), sprig(kit, kit.grow(26, 40))], 2),
+    title(kit, kit.grow(36, 60), 1.6),
     stepCards(kit, steps),
     ...sectionFlows(kit, rest),
     isSparse(kit) && flourish(kit),
@@ -125,16 +135,16 @@ function pictureSteps(plain: Kit): Flow {
 function promises(kit: Kit, section: Section): Flow {
   const strips = itemsOf(section).map((item, index) => {
     const { soft, bright, deep } = swatchAt(kit.theme, index);
-    const size = kit.size * 1.5;
-    const mark = middle(drawing(size, (box) => artIn(box, heart(bright), 10)));
+    const size = kit.size * 2.5;
+    const mark = middle(drawing(size, (box) => artIn(box, [...filled(oval(0, 0, 15), bright), ...handprint(WHITE)], 15)));
     const words = middle(paragraph(item, { ...kit.text.hand, colour: deep, spacing: 1.1, balanced: true }));
     const strip = card(
       row([{ flow: mark, width: size }, words], 12),
-      [kit.size * 0.55, 18],
+      [kit.size * 0.35, 16, kit.size * 0.35, kit.size * 0.4],
       { fill: soft },
-      kit.size * 1.4,
+      kit.size * 1.6,
     );
-    return together(padded(strip, index % 2 ? [0, 0, 0, 26] : [0, 26, 0, 0]));
+    return together(decorated(strip, [3, 8], (box, items) => tilted(items, box, index % 2 ? 0.8 : -0.8)));
   });
   return column(strips, kit.size * 0.45, { loose: 12 });
 }
@@ -167,9 +177,9 @@ function agreements(kit: Kit): Flow {
 }
 
 export const POSTERS = {
-  'poster-notice': { frame: 'garland', largestText: 26, compose: notice },
+  'poster-notice': { frame: 'sunburst', largestText: 26, compose: notice },
   'poster-welcome': { frame: 'quiet', largestText: 23, compose: welcome },
   'poster-routine': { frame: 'garland', largestText: 26, compose: routine },
-  'poster-steps': { frame: 'quiet', largestText: 26, compose: pictureSteps },
+  'poster-steps': { frame: 'awning', largestText: 26, compose: pictureSteps },
   'poster-agreements': { frame: 'garland', largestText: 24, compose: agreements },
 } satisfies Record<string, Sheet>;

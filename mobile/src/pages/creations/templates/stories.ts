@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 
 import { joinWords } from '../../../domain/text';
 import { backed, card, leading, middle, padded, tappable, together } from '../../flow/boxes';
@@ -9,33 +10,28 @@ import { frameAspect } from '../../flow/gallery';
 import { beside, column, narrowed, row } from '../../flow/stacks';
 import { paragraph } from '../../flow/text';
 import { inset, WHITE, type Box, type Item } from '../../page';
-import { rule } from '../../shapes';
+import { rule, shape } from '../../shapes';
+import { stamp } from '../../themes/art';
 import { swatchAt } from '../../themes/theme';
-import { takeFirst, takeShot, type Person, type Section, type Shot } from '../content';
-import { badge, byline, cornerTitle, dateLine, spread, title, titleBlock } from '../elements';
+import { hasPhotos, solePicture, takeAll, takeShot, type Person, type Section, type Shot } from '../content';
+import { badge, byline, cornerTitle, dateLine, panelAbove, scriptTitle, spread, title, titleBlock } from '../elements';
 import { centred, restyled, type Kit, type Sheet } from '../kit';
-import {
-  captioned,
-  flourish,
-  lineUp,
-  photos,
-  pictureIn,
-  portrait,
-  ROUND,
-  snapshotRow,
-  shapedFrame,
-  sprig,
-} from '../pictures';
+import { tagLine } from '../outcomes';
+import { bordered, captioned, flourish, illustration, lineUp, pictureIn, portrait, ROUND, shapedFrame } from '../pictures';
 import { airmail, postage } from '../props';
-import { sectionColumn, sectionFlows, speech, tagLine } from '../sections';
-import { stepCards } from '../stepCards';
+import { BRIEF, panel, sectionColumn, sectionFlow, sectionFlows, speech } from '../sections';
+import { filmStrips, snapshotRow } from '../snapshots';
+
+function isBrief({ sections }: Kit): boolean {
+  return sections.every((section) => section.text.length <= BRIEF);
+}
 
 function classic(kit: Kit): Flow {
   return spread(kit, [
-    cornerTitle(kit, 'Learning story'),
+    cornerTitle(kit, 'A learning story'),
+    flourish(kit),
     ...sectionFlows(kit, kit.sections, { titles: { text: 'What happened' } }),
     tagLine(kit),
-    flourish(kit),
   ]);
 }
 
@@ -43,17 +39,17 @@ function letter(kit: Kit): Flow {
   const { children, theme, educatorName } = kit;
   const hand = { ...kit.text.hand, size: kit.size * 1.25, spacing: 1.42, ruled: theme.line };
   const written = { ...kit, text: { ...kit.text, body: hand, hand } };
-  const flourished = { ...kit.text.hand, size: kit.size * 1.8, colour: kit.second.deep };
+  const flourished = { ...kit.text.script, size: kit.size * 1.9 };
   const stampArt = (box: Box): Item[] => [
     ...postage(box, theme),
-    ...pictureIn(kit, inset(box, 7), children.length === 1 ? children[0]?.picture : undefined, 0),
+    ...pictureIn(kit, inset(box, 7), solePicture(kit), 0),
   ];
   const heading = middle(column([dateLine(kit), title(kit, kit.grow(26, 40))], 4));
   const opening = kit.sections.find((section) => section.role === 'text')?.text ?? '';
   const greeting = `Dear ${joinWords(children.map((child) => child.firstName))},`;
   const snapshots = ({ shots }: Section): Flow =>
     column(
-      chunk(shots, shots.length === 4 ? 2 : 3).map((some, index) =>
+      chunk(shots, shots.length > 4 ? 3 : 2).map((some, index) =>
         snapshotRow(kit, some, kit.grow(90, shots.length > 1 ? 230 : 290), index * 3),
       ),
       10,
@@ -69,8 +65,9 @@ function letter(kit: Kit): Flow {
       draw: { photos: snapshots },
     }),
     educatorName !== '' && paragraph(`From ${educatorName}`, { ...flourished, align: 'right' }),
+    // The child's portrait is already on the stamp.
+    flourish({ ...kit, children: [] }),
     tagLine(kit),
-    flourish(kit),
   ]);
   return backed(page, [26, 26], (box) => airmail(box, theme));
 }
@@ -78,19 +75,26 @@ function letter(kit: Kit): Flow {
 function moment(plain: Kit): Flow {
   const kit = centred(plain);
   const [shot, rest] = takeShot(kit.sections);
-  const aspect = shot ? frameAspect(shot) : 0.9;
-  const { radius } = kit.theme;
-  const hero = shapedFrame(aspect, kit.grow(220, 500), (box) =>
-    pictureIn(kit, box, shot, aspect < 1 ? ROUND : radius, radius),
+  const aspect = shot ? frameAspect(shot) : 0.8;
+  const isArched = aspect < 1;
+  const hero = shapedFrame(aspect, kit.grow(220, shot ? 480 : 370), (box) =>
+    bordered(kit, box, shot ?? solePicture(kit), isArched ? ROUND : undefined),
   );
-  const isBrief = rest.every((section) => section.text.length < 420);
+  const backdrop = ({ y, height }: Box): Item[] => {
+    const field = panelAbove(kit, y + height * 0.62);
+    const outline = `M0 0H${field.width}V${field.height}Q${field.width / 2} ${field.height + 90} 0 ${field.height}Z`;
+    return [
+      shape(outline, { fill: kit.main.deep }, field.x, field.y),
+      ...stamp(kit.ornaments.garland(kit.panel.width), kit.panel.x, kit.panel.y),
+    ];
+  };
   return spread(kit, [
-    captioned(kit, shot, hero),
-    leading(column([sprig(kit, kit.grow(30, 44)), title(kit), byline(kit)], 5)),
+    captioned(kit, shot, backed(hero, [isArched && shot ? 30 : 54, 0, 0], backdrop)),
+    leading(column([scriptTitle(kit, kit.grow(38, 62)), byline(kit)], 4)),
     ...sectionFlows(
-      isBrief ? kit : plain,
+      isBrief(kit) ? kit : plain,
       sortBy(rest, ({ role }) => role === 'photos'),
-      { open: true, photoHeight: kit.grow(90, 220) },
+      { open: true },
     ).map((flow) => padded(flow, [0, 16])),
     tagLine(kit),
   ]);
@@ -129,20 +133,13 @@ function sequence(kit: Kit): Flow {
   const isNarrated = all.filter((shot) => shot.caption).length * 2 >= all.length;
   const numbered = ({ shots }: Section): Flow => {
     const first = all.findIndex((shot) => shots.includes(shot));
-    if (all.length === 1) return photos(kit, shots, kit.grow(170, 360));
-    return isNarrated
-      ? path(kit, shots, first)
-      : stepCards(
-          kit,
-          shots.map((shot) => ({ shot })),
-          first,
-        );
+    return (isNarrated && all.length > 1 ? path : filmStrips)(kit, shots, first);
   };
   return spread(kit, [
-    cornerTitle(kit, 'A story in pictures'),
+    cornerTitle(kit, hasPhotos(kit) ? 'A story in pictures' : 'A learning story'),
+    flourish(kit),
     ...sectionFlows(kit, kit.sections, { draw: { photos: numbered } }),
     tagLine(kit),
-    flourish(kit),
   ]);
 }
 
@@ -151,17 +148,18 @@ function group(kit: Kit): Flow {
   const hasCard = (child: Person): boolean =>
     kit.sections.some((section) => section.role === 'child' && section.child === child);
   const showsFaces = kit.children.length > 1 && !kit.children.every(hasCard);
+  const inMiddle = (section: Section): Flow => sectionFlow(middled, section);
   return spread(kit, [
     column([title(middled), showsFaces ? dateLine(middled) : byline(middled)], 3),
     showsFaces && lineUp(kit, kit.grow(40, 66)),
-    ...sectionFlows(kit, kit.sections),
-    tagLine(middled),
     flourish(kit),
+    ...sectionFlows(kit, kit.sections, isBrief(kit) ? { draw: { heading: inMiddle, text: inMiddle, outcomes: inMiddle } } : {}),
+    tagLine(middled),
   ]);
 }
 
 function inMyWords(kit: Kit): Flow {
-  const [pictures, others] = takeFirst(kit.sections, 'photos');
+  const [pictures, others] = takeAll(kit.sections, 'photos');
   // A heading just before the child's words is the question that they answer.
   const [interview, rest] = partition(
     others,
@@ -177,20 +175,28 @@ function inMyWords(kit: Kit): Flow {
     ],
     14,
   );
+  const slant = ({ y, height }: Box): Item[] => {
+    const field = panelAbove(kit, y + height);
+    const wedge = (left: number, right: number, fill: string): Item =>
+      shape(`M0 0H${field.width}V${field.height - right}L0 ${field.height - left}Z`, { fill }, field.x, field.y);
+    return [wedge(12, 0, kit.theme.swatches[2].bright), wedge(0, 22, kit.main.deep)];
+  };
   const look = {
     titles: { next: 'My next challenge' },
     draw: {
-      voice: (section: Section) => speech(kit, section, swatchAt(kit.theme, others.indexOf(section) + 1)),
+      voice: (section: Section) => speech(kit, section, swatchAt(kit.theme, others.indexOf(section))),
+      text: (section: Section) => panel(kit, sectionFlow(kit, section), WHITE),
     },
   };
-  const picture = pictures
-    ? sectionColumn(kit, [pictures], { photoHeight: kit.grow(200, 370) })
-    : shapedFrame(1, kit.grow(110, 330), (box) => pictureIn(kit, box));
-  const isWide = pictures?.shots.every((shot) => frameAspect(shot) > 1);
+  const height = kit.grow(200, 360);
+  const shots = pictures.flatMap((section) => section.shots);
+  // The child's portrait is already in the masthead.
+  const picture = shots.length === 1 ? snapshotRow(kit, shots, height) : illustration({ ...kit, children: [] }, pictures, height);
+  const isWide = sumBy(shots, frameAspect) > 1;
   const talk = column(sectionFlows(kit, interview, look), kit.size * 0.8, { loose: 14, middle: true });
   return spread(kit, [
-    leading(card(masthead, [18, 22], { fill: kit.main.deep }, kit.theme.radius)),
-    beside([{ flow: middle(picture), share: isWide ? 1.6 : 1 }, { flow: talk }], 16),
+    leading(backed(masthead, [0, 0, 32], slant)),
+    beside([{ flow: middle(picture), share: isWide ? 1.5 : 1 }, { flow: talk }], 16),
     ...sectionFlows(kit, rest, look),
     tagLine(kit),
   ]);
@@ -198,9 +204,9 @@ function inMyWords(kit: Kit): Flow {
 
 export const STORIES = {
   'story-classic': { frame: 'corner', largestText: 18, compose: classic },
-  'story-letter': { frame: 'quiet', largestText: 18, compose: letter },
+  'story-letter': { frame: 'dotted', largestText: 18, compose: letter },
   'story-moment': { frame: 'quiet', largestText: 17, compose: moment },
   'story-sequence': { frame: 'corner', largestText: 18, compose: sequence },
-  'story-group': { frame: 'garland', largestText: 16, compose: group },
-  'story-in-my-words': { frame: 'quiet', largestText: 16, compose: inMyWords },
+  'story-group': { frame: 'paperChain', largestText: 18, compose: group },
+  'story-in-my-words': { frame: 'squared', largestText: 18, compose: inMyWords },
 } satisfies Record<string, Sheet>;
