@@ -25,7 +25,10 @@ const PIXELS_PER_POINT = 6;
 
 const openFont = memoize((bytes: Uint8Array) => create(bytes) as Font);
 
-function paintShape(pdf: Pdf, { path, scale = 1, fill, stroke, strokeWidth = 1, dash, opacity }: Shape): void {
+function paintShape(
+  pdf: Pdf,
+  { path, scale = 1, fill, stroke, strokeWidth = 1, dash, opacity }: Shape,
+): void {
   pdf.scale(scale).lineWidth(strokeWidth).lineCap('round').lineJoin('round');
   if (opacity) pdf.opacity(opacity);
   if (dash) pdf.addContent(`[${dash}] 0 d`);

@@ -2,7 +2,11 @@ import { PICTURES, type PictureName } from '../../dev/demo/pictureList';
 import type { PlainDocument } from '../../mobile/src/pages/document/layOutDocument';
 
 function observation(...names: PictureName[]): PlainDocument {
-  const facts = Object.entries({ Age: '4 years 7 months', Setting: 'Block corner', 'Observed by': 'Sarah Whitlock' });
+  const facts = Object.entries({
+    Age: '4 years 7 months',
+    Setting: 'Block corner',
+    'Observed by': 'Sarah Whitlock',
+  });
   return {
     label: 'Observation',
     title: 'Mia Green',
@@ -15,7 +19,11 @@ function observation(...names: PictureName[]): PlainDocument {
         text: 'Mia built a tower taller than the table. When it fell she laughed and started again with the big blocks at the bottom.',
       },
       { kind: 'photos', photos: names.map((id) => ({ photo: { id, ...PICTURES[id] } })) },
-      { kind: 'tags', heading: 'Learning outcomes', tags: ['EYLF 4.1 Curiosity and persistence', 'EYLF 3.2 Physical skills'] },
+      {
+        kind: 'tags',
+        heading: 'Learning outcomes',
+        tags: ['EYLF 4.1 Curiosity and persistence', 'EYLF 3.2 Physical skills'],
+      },
     ],
   };
 }

@@ -27,7 +27,13 @@ test('a document holds each photo once, and only the fonts that it uses', () => 
     printHtml(pages, assets, '')
       .match(/(?<=base64,)\w+/g)
       ?.sort(),
-  ).toEqual(['FACE', 'FILEFraunces_600SemiBold', 'FILENunito_400Regular', 'FILENunito_700Bold']);
+  ).toEqual([
+    'FACE',
+    'FILEDancingScript_700Bold',
+    'FILEFraunces_600SemiBold',
+    'FILENunito_400Regular',
+    'FILENunito_700Bold',
+  ]);
 });
 
 test('a photo that is not on this device leaves its frame empty', () => {

@@ -22,7 +22,7 @@ export function title(kit: Kit, size = kit.text.title.size, lines = 2): Flow {
 
 /** The title in the theme's script, which is a smaller face than the others. */
 export function scriptTitle(kit: Kit, size: number, lines = 2): Flow {
-  return title(restyled(kit, { font: kit.theme.fonts.script }), size, lines);
+  return title(restyled(kit, { font: kit.theme.scriptFont }), size, lines);
 }
 
 export function eyebrow(kit: Kit, words: string): Flow {

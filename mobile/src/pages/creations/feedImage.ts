@@ -10,7 +10,6 @@ import { contentBox, credit, frameArt, type FrameName } from './frames';
 import { centred, kitFor, type Kit } from './kit';
 import { photos, wreathed } from './pictures';
 import { paragraphsOf, wrap } from '../text/wrap';
-import { stamp } from '../themes/art';
 import type { Theme } from '../themes/theme';
 import { THEMES } from '../themes/themes';
 import { sheetsFor } from './templates/layouts';

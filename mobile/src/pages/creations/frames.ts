@@ -1,25 +1,18 @@
 import { logoSize, photoIn } from '../flow/photo';
 import { textIn, textWidth, type TextStyle } from '../flow/text';
-import {
-  CLEAR_EDGE,
-  inset,
-  WHITE,
-  type Box,
-  type Item,
-  type Letterhead,
-  type Size,
-} from '../page';
+import { CLEAR_EDGE, inset, WHITE, type Box, type Item, type Letterhead, type Size } from '../page';
 import { rectangle, roundedPath, shape } from '../shapes';
-import { stamp } from '../themes/art';
-import type { Theme } from '../themes/theme';
 import { awning, gingham, graphPaper, notched, polkaDots, scallops, sunburst } from './patterns';
 import { clipboard, paperChain, pencils } from './props';
+import { stamp } from '../themes/art';
+import type { Theme } from '../themes/theme';
 
 type Frame = {
   /** From the edge of the tinted panel to the content. */
   margins: [top: number, sides: number, bottom: number];
-  /** How far the footer rises to clear a border. */
+  /** How far the footer moves up to clear a border, and right to clear a spine. */
   lift?: number;
+  shift?: number;
   /** Its art is an opening, so later pages are quiet. */
   opens?: boolean;
   /** A frame with no art is bare paper, for things that are cut out. */
@@ -28,7 +21,8 @@ type Frame = {
 
 type Layer = (panel: Box, theme: Theme) => Item[];
 
-const ground: Layer = ({ x, y, width, height }, theme) => stamp(theme.ornaments().ground(width), x, y + height);
+const ground: Layer = ({ x, y, width, height }, theme) =>
+  stamp(theme.ornaments().ground(width), x, y + height);
 const garland: Layer = ({ x, y, width }, theme) => stamp(theme.ornaments().garland(width), x, y);
 const corner: Layer = ({ x, y, width }, theme) => [
   shape(WASH, { fill: theme.swatches[2].bright, opacity: 0.28 }, x + width, y),
@@ -50,7 +44,12 @@ const diploma: Layer = (panel, { swatches: [main, , gold], paper, ornaments }) =
 ];
 
 const hillside: Layer = ({ x, y, width, height }, { swatches: [main], ornaments }) => [
-  shape(`M0 ${height}V230Q${width / 4} 150 ${width / 2} 230T${width} 210V${height}Z`, { fill: main.bright, opacity: 0.45 }, x, y),
+  shape(
+    `M0 ${height}V230Q${width / 4} 150 ${width / 2} 230T${width} 210V${height}Z`,
+    { fill: main.bright, opacity: 0.45 },
+    x,
+    y,
+  ),
   ...stamp(ornaments().corner, x + width, y, 0.9),
   ...stamp(ornaments().corner, x, y, 0.85, -90),
 ];
@@ -61,6 +60,7 @@ const brights = ({ swatches }: Theme): string[] => swatches.map(({ bright }) => 
 const FRAMES = {
   bare: { margins: [1, 1, 1], art: [] },
   quiet: { margins: [28, 28, 64], art: [ground] },
+  spine: { margins: [28, 28, 58], shift: 96, art: [ground] },
   corner: { margins: [26, 28, 62], opens: true, art: [ground, corner] },
   garland: { margins: [82, 30, 64], opens: true, art: [ground, garland] },
   sunburst: {
@@ -68,24 +68,41 @@ const FRAMES = {
     opens: true,
     art: [(panel, { swatches }) => sunburst(panel, swatches[2].bright), ground, garland],
   },
-  awning: { margins: [68, 28, 64], opens: true, art: [ground, (panel, theme) => awning(panel, brights(theme))] },
+  awning: {
+    margins: [68, 28, 64],
+    opens: true,
+    art: [ground, (panel, theme) => awning(panel, brights(theme))],
+  },
   paperChain: {
     margins: [88, 28, 62],
     opens: true,
     art: [ground, (panel, theme) => paperChain({ ...panel, y: panel.y + 18, height: 60 }, theme)],
   },
-  dotted: { margins: [22, 24, 58], art: [(panel, { swatches }) => polkaDots(panel, swatches[1].bright), ground] },
-  pinboard: { margins: [16, 18, 54], art: [(panel, { swatches }) => polkaDots(panel, swatches[3].bright), ground] },
+  dotted: {
+    margins: [22, 24, 58],
+    art: [(panel, { swatches }) => polkaDots(panel, swatches[1].bright), ground],
+  },
+  pinboard: {
+    margins: [16, 18, 54],
+    art: [(panel, { swatches }) => polkaDots(panel, swatches[3].bright), ground],
+  },
   hillside: { margins: [16, 24, 58], opens: true, art: [hillside, ground] },
   squared: { margins: [26, 28, 64], art: [squared, ground] },
   tablecloth: { margins: [42, 48, 66], lift: 18, art: [tablecloth] },
   clipboard: { margins: [62, 36, 56], lift: 10, art: [clipboard] },
   diploma: { margins: [40, 120, 66], lift: 16, art: [diploma] },
-  scalloped: { margins: [40, 40, 62], lift: 12, art: [(panel, { swatches }) => scallops(panel, swatches[0].bright)] },
+  scalloped: {
+    margins: [40, 40, 62],
+    lift: 12,
+    art: [(panel, { swatches }) => scallops(panel, swatches[0].bright)],
+  },
   pencils: {
     margins: [26, 30, 92],
     lift: 50,
-    art: [squared, (panel, theme) => pencils({ ...panel, y: panel.y + panel.height - 62, height: 62 }, theme)],
+    art: [
+      squared,
+      (panel, theme) => pencils({ ...panel, y: panel.y + panel.height - 62, height: 62 }, theme),
+    ],
   },
 } satisfies Record<string, Frame>;
 
@@ -107,7 +124,7 @@ export function frameArt(name: FrameName, panel: Box, theme: Theme): Item[] {
 }
 
 /** White paper with the panel cut out of it, which trims the art that runs off the panel's edge. */
-function mat(paper: Size, panel: Box, radius: number): Shape {
+function mat(paper: Size, panel: Box, radius: number): Item {
   const outside = `M-50 -50V${paper.height}H${paper.width}V-50Z`;
   return shape(outside + roundedPath(panel, radius), { fill: WHITE }, panel.x, panel.y);
 }
@@ -128,11 +145,15 @@ type Setting = { paper: Size; theme: Theme; footer: string; logo: Letterhead['lo
 
 /** A page's content on its panel, among the theme's ornaments. */
 export function framed(name: FrameName, content: Item[], { paper, theme, footer, logo }: Setting): Item[] {
-  const { art, lift = 0 }: Frame = FRAMES[name];
+  const { art, lift = 0, shift = 0 }: Frame = FRAMES[name];
   const { finish = (items: Item[]): Item[] => items } = theme;
   if (art.length === 0) return finish(content);
   const panel = inset(paper, CLEAR_EDGE);
-  const foot = { ...inset(panel, 120), y: panel.y + panel.height - 38 - lift, height: 24 };
+  const foot = {
+    ...inset({ ...panel, x: panel.x + shift }, 120 + shift),
+    y: panel.y + panel.height - 38 - lift,
+    height: 24,
+  };
   const edge =
     theme.paper === WHITE ? [rectangle(panel, { stroke: theme.line, strokeWidth: 0.7 }, theme.radius)] : [];
   return [

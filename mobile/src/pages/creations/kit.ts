@@ -43,7 +43,7 @@ export function kitFor(
   const isAllWords = ['story', 'experience'].includes(content.template.kind) && !hasPhotos(content);
   const size = smallestText + (largestText * (isAllWords ? 1.25 : 1) - smallestText) * roominess ** 1.7;
   const [main, second] = theme.swatches;
-  const { display, script, body, strong } = theme.fonts;
+  const { display, body, strong } = theme.fonts;
   return {
     ...content,
     theme,
@@ -54,11 +54,16 @@ export function kitFor(
     grow,
     text: {
       title: { font: display, size: grow(30, 52), colour: main.deep },
-      script: { font: script, size: grow(19, 27), colour: second.deep, spacing: 1.2 },
+      script: { font: theme.scriptFont, size: grow(19, 27), colour: second.deep, spacing: 1.2 },
       heading: { font: display, size: size * 1.2, colour: main.deep, spacing: 1.25 },
       label: { font: strong, size: 6 + size * 0.42, colour: second.deep },
       body: { font: body, size, colour: theme.ink },
-      caption: { font: body, size: Math.max(smallestText, Math.min(15, size * 0.78)), colour: theme.muted, spacing: 1.25 },
+      caption: {
+        font: body,
+        size: Math.max(smallestText, Math.min(15, size * 0.78)),
+        colour: theme.muted,
+        spacing: 1.25,
+      },
       hand: { font: 'PatrickHand_400Regular', size: size * 1.35, colour: theme.ink, spacing: 1.2 },
     },
   };

@@ -12,7 +12,10 @@ export function outcomeList(kit: Kit): Flow {
   const { size, align } = kit.text.caption;
   const code: TextStyle = { ...kit.text.caption, align: undefined, balanced: false };
   const words = { ...code, font: kit.theme.fonts.strong, colour: kit.main.deep };
-  const tick = [...filled(oval(0, 0, 10), kit.main.deep), ...stroked('M-4.5 0.5L-1.5 3.5L4.5 -3.5', WHITE, 2.2)];
+  const tick = [
+    ...filled(oval(0, 0, 10), kit.main.deep),
+    ...stroked('M-4.5 0.5L-1.5 3.5L4.5 -3.5', WHITE, 2.2),
+  ];
   const [indent, after] = [size * 1.5, size * 0.8];
   const cells = kit.tags.map((tag) => {
     const label = { flow: paragraph(tag.label, words), width: textWidth(tag.label, words) + size * 0.4 };
@@ -27,5 +30,7 @@ export function outcomeList(kit: Kit): Flow {
 
 /** Tags that no outcomes block has printed. */
 export function tagLine(kit: Kit): Flow | false {
-  return kit.sections.every((section) => section.role !== 'outcomes') && tappable('tags', 'tags', outcomeList(kit));
+  return (
+    kit.sections.every((section) => section.role !== 'outcomes') && tappable('tags', 'tags', outcomeList(kit))
+  );
 }

@@ -14,7 +14,9 @@ function dotted(colour: string, size: number, pitch: number): Paint {
 }
 
 export function polkaDots(box: Box, colour: string, radius = 0): Shape[] {
-  const rows = range(12, box.height - 6, 17).map((y, index) => `M${index % 2 ? 25 : 8} ${y}H${box.width - 4}`);
+  const rows = range(12, box.height - 6, 17).map(
+    (y, index) => `M${index % 2 ? 25 : 8} ${y}H${box.width - 4}`,
+  );
   return [
     rectangle(box, { fill: colour, opacity: 0.45 }, radius),
     shape(rows.join(''), { ...dotted(WHITE, 5.5, 34), opacity: 0.7 }, box.x, box.y),
@@ -28,8 +30,13 @@ export function graphPaper(box: Box, colour: string): Shape[] {
 
 /** A checked tablecloth. */
 export function gingham({ x, y, width, height }: Box, colour: string): Shape[] {
-  const [wide, tall] = [width, height].map((side) => side / (2 * Math.round(side / 29) + 1)) as [number, number];
-  const warp = range(0, width, 2 * wide).map((left) => `M${left.toFixed(1)} 0h${wide.toFixed(1)}V${height}h-${wide.toFixed(1)}Z`);
+  const [wide, tall] = [width, height].map((side) => side / (2 * Math.round(side / 29) + 1)) as [
+    number,
+    number,
+  ];
+  const warp = range(0, width, 2 * wide).map(
+    (left) => `M${left.toFixed(1)} 0h${wide.toFixed(1)}V${height}h-${wide.toFixed(1)}Z`,
+  );
   const weft = range(0, height, 2 * tall).map((top) => `M0 ${top.toFixed(1)}H${width}v${tall.toFixed(1)}H0Z`);
   return [warp, weft].map((threads) => shape(threads.join(''), { fill: colour, opacity: 0.5 }, x, y));
 }
@@ -39,7 +46,9 @@ export function sunburst({ x, y, width, height }: Box, colour: string): Shape[] 
   const [across, down] = [width / 2, height / 2];
   const rays = [-1, 1].flatMap((side) => [
     ...range(-across, across - 1, width / 3.5).map((left) => `M0 0L${left} ${side * down}h${width / 7}Z`),
-    ...range(-down + height / 9, down - 1, height / 4.5).map((top) => `M0 0L${side * across} ${top}v${height / 9}Z`),
+    ...range(-down + height / 9, down - 1, height / 4.5).map(
+      (top) => `M0 0L${side * across} ${top}v${height / 9}Z`,
+    ),
   ]);
   return [shape(rays.join(''), { fill: colour, opacity: 0.2 }, x + across, y + down)];
 }
@@ -47,7 +56,10 @@ export function sunburst({ x, y, width, height }: Box, colour: string): Shape[] 
 /** Half discs all round the inside of the box. */
 export function scallops(box: Box, colour: string): Shape[] {
   const { x, y, width, height } = box;
-  const paint = (length: number): Paint => ({ ...dotted(colour, 31, length / Math.round(length / 30)), opacity: 1 });
+  const paint = (length: number): Paint => ({
+    ...dotted(colour, 31, length / Math.round(length / 30)),
+    opacity: 1,
+  });
   const beyond = { ...box, width: width + 1, height: height + 1 };
   return [
     shape(lines(beyond, [0, height], []), paint(width), x, y),

@@ -5,7 +5,7 @@ import { tappable, together } from '../flow/boxes';
 import { drawing, type Flow } from '../flow/flow';
 import { gallery, SIDE_CROP, TOP_CROP } from '../flow/gallery';
 import { photoIn, type Picture } from '../flow/photo';
-import { column, grid, narrowed, row } from '../flow/stacks';
+import { column, grid, narrowed } from '../flow/stacks';
 import { headline, paragraph, textIn } from '../flow/text';
 import { inset, WHITE, type Box, type Item } from '../page';
 import { centreOf, circle, rectangle, roundedPath, shape, squareIn, tilted } from '../shapes';
@@ -37,8 +37,19 @@ export function pictureIn(
 }
 
 /** A picture with a white border. */
-export function bordered(kit: Kit, box: Box, picture: Picture | undefined, top = kit.theme.radius, bottom = kit.theme.radius): Item[] {
-  const border = shape(roundedPath(box, Math.min(top + 5, box.width / 2), bottom + 5), { fill: WHITE }, box.x, box.y);
+export function bordered(
+  kit: Kit,
+  box: Box,
+  picture: Picture | undefined,
+  top = kit.theme.radius,
+  bottom = kit.theme.radius,
+): Item[] {
+  const border = shape(
+    roundedPath(box, Math.min(top + 5, box.width / 2), bottom + 5),
+    { fill: WHITE },
+    box.x,
+    box.y,
+  );
   return [border, ...pictureIn(kit, inset(box, 7), picture, top, bottom)];
 }
 
@@ -65,7 +76,9 @@ export function photos(kit: Kit, shots: Shot[], height: number): Flow {
       height,
       caption: kit.text.caption,
       paint: (box, picture) => [
-        ...(shots.length === 1 && width > 400 ? featured(kit, box, picture, width) : pictureIn(kit, box, picture)),
+        ...(shots.length === 1 && width > 400
+          ? featured(kit, box, picture, width)
+          : pictureIn(kit, box, picture)),
         ...shots
           .filter((shot) => shot === picture && shot.part !== shots[0]?.part)
           .map(({ part }): Item => ({ kind: 'region', part, name: 'photos', ...box })),
@@ -168,4 +181,3 @@ export function lineUp(
   );
   return tappable('children', 'children', narrowed(grid(cells, across, 8), across * (size + 24)));
 }
-

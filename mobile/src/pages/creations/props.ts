@@ -121,7 +121,12 @@ export function clipboard(box: Box, { swatches: [main], paper, ornaments }: Them
     rectangle(box, { fill: main.bright }),
     ...tilted([rectangle(sheet, { fill: main.soft }, 2)], sheet, -1),
     rectangle(sheet, { fill: WHITE }, 2),
-    shape('M-92 52V32q0 -12 12 -12H-26q8 0 11 -6a17 17 0 0 1 30 0q3 6 11 6H80q12 0 12 12V52Z', { fill: paper, stroke: main.deep, strokeWidth: 1.5 }, middle, box.y),
+    shape(
+      'M-92 52V32q0 -12 12 -12H-26q8 0 11 -6a17 17 0 0 1 30 0q3 6 11 6H80q12 0 12 12V52Z',
+      { fill: paper, stroke: main.deep, strokeWidth: 1.5 },
+      middle,
+      box.y,
+    ),
     circle(middle, box.y + 14, 3.5, { fill: main.deep }),
     ...stamp(ornaments().sprig, middle, box.y + 36, 0.75),
   ];
@@ -129,7 +134,9 @@ export function clipboard(box: Box, { swatches: [main], paper, ornaments }: Them
 
 /** A length of film that fills the box. */
 export function film(box: Box, { swatches: [main], paper }: Theme): Item[] {
-  const holes = range(6, box.width - 8, 18).flatMap((x) => [5, box.height - 12].map((y) => `M${x} ${y}h9v7h-9Z`));
+  const holes = range(6, box.width - 8, 18).flatMap((x) =>
+    [5, box.height - 12].map((y) => `M${x} ${y}h9v7h-9Z`),
+  );
   return [rectangle(box, { fill: main.deep }), shape(holes.join(''), { fill: paper }, box.x, box.y)];
 }
 
@@ -137,7 +144,11 @@ export function film(box: Box, { swatches: [main], paper }: Theme): Item[] {
 export function chalkboard(box: Box, { swatches: [main] }: Theme): Item[] {
   const slate = inset(box, 9);
   const chalk = { x: slate.x + slate.width - 64, y: slate.y + slate.height - 6, width: 32, height: 6 };
-  return [rectangle(box, { fill: '#DDB67F' }, 8), rectangle(slate, { fill: main.deep }, 3), rectangle(chalk, { fill: WHITE }, 2)];
+  return [
+    rectangle(box, { fill: '#DDB67F' }, 8),
+    rectangle(slate, { fill: main.deep }, 3),
+    rectangle(chalk, { fill: WHITE }, 2),
+  ];
 }
 
 /** Sits on the origin, 130 across and 50 high. */
@@ -152,7 +163,11 @@ export function cloud(edge: string): Art {
 export function handprint(colour: string): Art {
   return [
     ...filled('M-4.6 0C-3 -2 3 -2 5 0.5C6.5 5 4.5 9.5 0.5 9.5C-3.5 9.5 -5.8 5 -4.6 0Z', colour),
-    ...stroked('M-6.6 4L-9 1.2M-3.8 -3L-5.2 -7.4M-0.4 -3.6L-0.5 -9M2.8 -3.2L4 -7.8M5.8 -1.4L8 -4.4', colour, 2.5),
+    ...stroked(
+      'M-6.6 4L-9 1.2M-3.8 -3L-5.2 -7.4M-0.4 -3.6L-0.5 -9M2.8 -3.2L4 -7.8M5.8 -1.4L8 -4.4',
+      colour,
+      2.5,
+    ),
   ];
 }
 

@@ -37,7 +37,10 @@ const TITLES: Partial<Record<Role, string>> = {
 /** Each lies within 10 of the origin. */
 const ICONS: Partial<Record<Role, (colour: string) => Art>> = {
   learning: (colour) =>
-    filled('M-2 -7Q-1 1 7 2Q-1 3 -2 11Q-3 3 -11 2Q-3 1 -2 -7ZM6 -11Q6.5 -7 10.5 -6.5Q6.5 -6 6 -2Q5.5 -6 1.5 -6.5Q5.5 -7 6 -11Z', colour),
+    filled(
+      'M-2 -7Q-1 1 7 2Q-1 3 -2 11Q-3 3 -11 2Q-3 1 -2 -7ZM6 -11Q6.5 -7 10.5 -6.5Q6.5 -6 6 -2Q5.5 -6 1.5 -6.5Q5.5 -7 6 -11Z',
+      colour,
+    ),
   next: (colour) =>
     filled('M-1 10L-1 3C-8 3 -11 -1 -10 -6C-5 -6 -1 -4 0 -1C0 -7 4 -10 10 -10C11 -3 7 1 1 1L1 10Z', colour),
   family: heart,
@@ -129,8 +132,11 @@ export function sectionFlow(kit: Kit, section: Section, look: Look = {}): Flow {
     colour = heading.colour,
     name = look.titles?.[role] ?? TITLES[role] ?? '',
   ): Flow => {
-    const line = backed((icon ? oneLine : paragraph)(name, { ...heading, colour }), [0, 0, 0, icon ? heading.size * 1.3 : 0], ({ x, y }) =>
-      stamp(icon?.(colour) ?? [], x + heading.size / 2, y + heading.size * 0.6, heading.size / 22),
+    const line = backed(
+      (icon ? oneLine : paragraph)(name, { ...heading, colour }),
+      [0, 0, 0, icon ? heading.size * 1.3 : 0],
+      ({ x, y }) =>
+        stamp(icon?.(colour) ?? [], x + heading.size / 2, y + heading.size * 0.6, heading.size / 22),
     );
     return headed(line, flow, kit.size * 0.35);
   };

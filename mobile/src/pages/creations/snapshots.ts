@@ -7,7 +7,7 @@ import { badge } from './elements';
 import type { Kit } from './kit';
 import { pictureIn } from './pictures';
 import { film } from './props';
-import { backed, decorated, tappable, together } from '../flow/boxes';
+import { backed, decorated, middle, tappable, together } from '../flow/boxes';
 import { drawing, type Flow } from '../flow/flow';
 import { frameAspect, SIDE_CROP, TOP_CROP } from '../flow/gallery';
 import { column, narrowed, row } from '../flow/stacks';
@@ -55,13 +55,14 @@ function snapshot(kit: Kit, shot: Shot, index: number, height: number): Flow {
 
 /** Snapshots in a row, all of one height. Anything else among them takes about a third of the row. */
 export function snapshotRow(kit: Kit, entries: (Shot | Flow)[], tallest: number, firstIndex = 0): Flow {
-  const shareOf = (entry: Shot | Flow): number => (typeof entry === 'function' ? 0.4 * entries.length : frameAspect(entry));
+  const shareOf = (entry: Shot | Flow): number =>
+    typeof entry === 'function' ? 0.4 * entries.length : frameAspect(entry);
   return (width) => {
     const shares = sumBy(entries, shareOf);
     const borders = entries.length * 30 - 14;
     const height = Math.min(tallest, (width - borders) / shares);
     const cells = entries.map((entry, index) => ({
-      flow: typeof entry === 'function' ? entry : snapshot(kit, entry, firstIndex + index, height),
+      flow: typeof entry === 'function' ? entry : middle(snapshot(kit, entry, firstIndex + index, height)),
       share: shareOf(entry) + 16 / height,
     }));
     return narrowed(row(cells, 14), shares * height * TOP_CROP + borders)(width);
@@ -85,7 +86,14 @@ function filmStrip(kit: Kit, shots: Shot[], tallest: number, firstIndex: number)
     const frames = across((shot, offset) => {
       const draw = (box: Box): Item[] => [
         ...pictureIn(kit, box, shot, 3),
-        ...(isAlone ? [] : badge(kit, { x: box.x + 6, y: box.y + 6, width: 26, height: 26 }, firstIndex + offset + 1, kit.second)),
+        ...(isAlone
+          ? []
+          : badge(
+              kit,
+              { x: box.x + 6, y: box.y + 6, width: 26, height: 26 },
+              firstIndex + offset + 1,
+              kit.second,
+            )),
       ];
       return drawing(height, draw, height * (SIDE_CROP - 1));
     });
@@ -93,7 +101,10 @@ function filmStrip(kit: Kit, shots: Shot[], tallest: number, firstIndex: number)
       const whole = { ...box, x: kit.panel.x - 2, width: kit.panel.width + 4 };
       const blank = { ...inset(whole, 0, 17), width: (whole.width - used) / 2 - FRAME_GAP };
       const blanks = [blank, { ...blank, x: whole.x + whole.width - blank.width }];
-      return [...film(whole, kit.theme), ...blanks.map((each) => rectangle(each, { fill: kit.main.soft, opacity: 0.3 }, 3))];
+      return [
+        ...film(whole, kit.theme),
+        ...blanks.map((each) => rectangle(each, { fill: kit.main.soft, opacity: 0.3 }, 3)),
+      ];
     });
     const captions = across((shot) => paragraph(shot.caption ?? '', kit.text.caption));
     return together(column([strip, captions], 4))(width);

@@ -39,7 +39,14 @@ export function stepCards(kit: Kit, steps: Step[], firstIndex = 0): Flow {
       words && tappable(words.part, 'steps', headline(words.text, style, kit.size * 4)),
     ];
     const body = column(content, 8, { middle: !shot });
-    return together(card(body, shot ? 9 : [kit.size, 9], { fill: WHITE, stroke: swatch.bright, strokeWidth: 2.5 }, kit.theme.radius * 1.4));
+    return together(
+      card(
+        body,
+        shot ? 9 : [kit.size, 9],
+        { fill: WHITE, stroke: swatch.bright, strokeWidth: 2.5 },
+        kit.theme.radius * 1.4,
+      ),
+    );
   });
   return grid(cards, across || 1, 12);
 }

@@ -1,3 +1,5 @@
+import { partFlow, type ContentPart } from './parts';
+import { DOCUMENT_COLOURS, DOCUMENT_TEXT } from './style';
 import { backed, leading, middle } from '../flow/boxes';
 import { drawing, paginate, type Flow, type Piece } from '../flow/flow';
 import { logoSize, photoIn } from '../flow/photo';
@@ -16,8 +18,6 @@ import {
 import { centreOf, rectangle, rule } from '../shapes';
 import { stamp } from '../themes/art';
 import { gumLeaf } from '../themes/gumLeaf';
-import { partFlow, type ContentPart } from './parts';
-import { DOCUMENT_COLOURS, DOCUMENT_TEXT } from './style';
 
 export type DocumentPart = ContentPart | { kind: 'pageBreak' };
 

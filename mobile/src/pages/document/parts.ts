@@ -102,7 +102,10 @@ function contentOf(part: ContentPart, roominess: number): Flow {
     case 'facts':
       return facts(part.facts);
     case 'list':
-      return column(part.items.filter((item) => item.trim()).map((item) => bullet(item, words)), 3);
+      return column(
+        part.items.filter((item) => item.trim()).map((item) => bullet(item, words)),
+        3,
+      );
     case 'table':
       return table(part);
     case 'tags':

@@ -33,7 +33,9 @@ export function stroked(path: string, stroke: string, strokeWidth: number): Art 
 export function confined(art: Art, { x, y, width, height }: Box): Art {
   return art.map((part) => ({
     ...part,
-    points: part.points.map((value, index) => (index % 2 ? clamp(value, y, y + height) : clamp(value, x, x + width))),
+    points: part.points.map((value, index) =>
+      index % 2 ? clamp(value, y, y + height) : clamp(value, x, x + width),
+    ),
   }));
 }
 

@@ -1,4 +1,17 @@
-import { drawn, filled, merged, mirrored, oval, placed, repeated, ring, star, stroked, wobble, type Art } from './art';
+import {
+  drawn,
+  filled,
+  merged,
+  mirrored,
+  oval,
+  placed,
+  repeated,
+  ring,
+  star,
+  stroked,
+  wobble,
+  type Art,
+} from './art';
 import { onDemand, swatchAt, type Ornaments, type Theme } from './theme';
 
 const swatches: Theme['swatches'] = [
@@ -62,7 +75,8 @@ function balloon(index: number): Art {
 }
 
 function ornaments(): Ornaments {
-  const scatter = (spots: [number, number][]): Art => merged(...spots.map(([x, y], index) => confetto(index, x, y)));
+  const scatter = (spots: [number, number][]): Art =>
+    merged(...spots.map(([x, y], index) => confetto(index, x, y)));
   return {
     corner: [
       ...placed(bunting(178, 14), { x: -146, y: -6, turn: 30 }),
@@ -129,7 +143,8 @@ export const bright: Theme = {
   muted: '#5A5578',
   line: '#D8D0F0',
   swatches,
-  fonts: { display: 'Grandstander_700Bold', script: 'PatrickHand_400Regular', body: 'Nunito_400Regular', strong: 'Nunito_700Bold' },
+  scriptFont: 'PatrickHand_400Regular',
+  fonts: { display: 'Grandstander_700Bold', body: 'Nunito_400Regular', strong: 'Nunito_700Bold' },
   radius: 14,
   ornaments: onDemand(ornaments),
 };

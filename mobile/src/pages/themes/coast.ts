@@ -108,14 +108,16 @@ function ornaments(): Ornaments {
     ],
     garland: (width) => [
       ...shore(width),
-      ...merged(...[starfish(), scallop(), WHELK, starfish(), scallop(), WHELK, starfish()].map((find, index) =>
-        placed(find, {
-          x: (width * (index + 0.5)) / 7,
-          y: 54 + 3 * wobble(index),
-          turn: 50 * wobble(index + 4),
-          scale: 0.68,
-        }),
-      )),
+      ...merged(
+        ...[starfish(), scallop(), WHELK, starfish(), scallop(), WHELK, starfish()].map((find, index) =>
+          placed(find, {
+            x: (width * (index + 0.5)) / 7,
+            y: 54 + 3 * wobble(index),
+            turn: 50 * wobble(index + 4),
+            scale: 0.68,
+          }),
+        ),
+      ),
     ],
     ground: (width) => [
       ...swell(width, 46, 22, '#E4F4F5'),
@@ -155,7 +157,8 @@ export const coast: Theme = {
     { soft: '#F8EFD9', bright: '#EDCF90', deep: '#77571A' },
     { soft: '#DFF2E9', bright: '#8BCFB4', deep: '#1F6652' },
   ],
-  fonts: { display: 'Quicksand_700Bold', script: 'DancingScript_700Bold', body: 'Nunito_400Regular', strong: 'Quicksand_700Bold' },
+  scriptFont: 'DancingScript_700Bold',
+  fonts: { display: 'Quicksand_700Bold', body: 'Nunito_400Regular', strong: 'Quicksand_700Bold' },
   radius: 16,
   ornaments: onDemand(ornaments),
 };

@@ -94,7 +94,11 @@ function ornaments(): Ornaments {
         [
           ...merged(
             placed(branch(width * 0.27, -22, Math.round(width / 58), 0.56, 2), { x: -10, y: 6, turn: 13 }),
-            placed(branch(width * 0.22, 10, Math.round(width / 70), 0.56), { x: width / 2, y: 20, turn: 174 }),
+            placed(branch(width * 0.22, 10, Math.round(width / 70), 0.56), {
+              x: width / 2,
+              y: 20,
+              turn: 174,
+            }),
             placed(branch(34, 6, 3, 0.5, 1), { x: 2, y: 0, turn: 62 }),
           ),
           ...placed(nuts, { x: width * 0.13, y: 22, turn: 175, scale: 0.75 }),
@@ -137,7 +141,8 @@ export const gumLeaf: Theme = {
     { soft: '#F1E9D0', bright: '#D9BE7C', deep: '#735B1E' },
     { soft: '#DFEAEA', bright: '#94B5B8', deep: '#345F66' },
   ],
-  fonts: { display: 'Fraunces_600SemiBold', script: 'DancingScript_700Bold', body: 'Nunito_400Regular', strong: 'Nunito_700Bold' },
+  scriptFont: 'DancingScript_700Bold',
+  fonts: { display: 'Fraunces_600SemiBold', body: 'Nunito_400Regular', strong: 'Nunito_700Bold' },
   radius: 10,
   ornaments: onDemand(ornaments),
 };

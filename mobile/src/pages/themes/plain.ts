@@ -65,7 +65,8 @@ export const plain: Theme = {
   muted: '#555D6E',
   line: '#CFD5E0',
   swatches: [slate, stone, { ...slate, bright: '#CBD4E4' }, { ...stone, bright: '#E8D8BE' }],
-  fonts: { display: 'Inter_700Bold', script: 'Lora_400Regular', body: 'Inter_400Regular', strong: 'Inter_700Bold' },
+  scriptFont: 'Lora_400Regular',
+  fonts: { display: 'Inter_700Bold', body: 'Inter_400Regular', strong: 'Inter_700Bold' },
   radius: 2,
   ornaments: onDemand(ornaments),
 };

@@ -29,7 +29,9 @@ export type Theme = {
   muted: string;
   line: string;
   swatches: [main: Swatch, second: Swatch, Swatch, Swatch];
-  fonts: { display: FontName; script: FontName; body: FontName; strong: FontName };
+  /** The flourished face of names and of the words over a title. */
+  scriptFont: FontName;
+  fonts: { display: FontName; body: FontName; strong: FontName };
   radius: number;
   /** A last pass over everything drawn in this theme. */
   finish?: (items: Item[]) => Item[];

@@ -72,7 +72,12 @@ function ornaments(): Ornaments {
   return {
     corner: [
       ...placed(bough(112), { x: -6, y: -8, turn: 94 }),
-      ...placed(merged(bough(148), placed(spray(118, 10), { turn: 29 })), { x: 6, y: 2, turn: -7, mirror: true }),
+      ...placed(merged(bough(148), placed(spray(118, 10), { turn: 29 })), {
+        x: 6,
+        y: 2,
+        turn: -7,
+        mirror: true,
+      }),
     ],
     garland: (width) => {
       const count = Math.round(width / 170);
@@ -87,7 +92,9 @@ function ornaments(): Ornaments {
     ],
     sprig: [...mirrored(posy), ...puff(1, 0, 6)],
     wreath: [
-      ...ring(16, 96, (index) => placed(frond(56, 4, index % 2 ? '#A7B77A' : '#71873F'), { turn: -12, scale: 0.85 })),
+      ...ring(16, 96, (index) =>
+        placed(frond(56, 4, index % 2 ? '#A7B77A' : '#71873F'), { turn: -12, scale: 0.85 }),
+      ),
       ...ring(10, 95, () => spray(64, 20), 14),
     ],
     emblem: [...placed(spray(84, -4), { x: -42, y: 38 }), ...WREN],
@@ -106,7 +113,8 @@ export const wattle: Theme = {
     { soft: '#FCE6CB', bright: '#F0A955', deep: '#9C4310' },
     { soft: '#E5EEE4', bright: '#9DBBA0', deep: '#3D6144' },
   ],
-  fonts: { display: 'Calistoga_400Regular', script: 'DancingScript_700Bold', body: 'Lora_400Regular', strong: 'Nunito_700Bold' },
+  scriptFont: 'DancingScript_700Bold',
+  fonts: { display: 'Calistoga_400Regular', body: 'Lora_400Regular', strong: 'Nunito_700Bold' },
   radius: 6,
   ornaments: onDemand(ornaments),
 };

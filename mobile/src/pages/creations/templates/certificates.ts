@@ -6,7 +6,7 @@ import { headline, paragraph, type TextStyle } from '../../flow/text';
 import { inset, WHITE, type Box, type Item } from '../../page';
 import { rectangle, tilted } from '../../shapes';
 import { takeShot, type Content } from '../content';
-import { dateLine, eyebrow, ribbon, scriptTitle, spread, title, writeOn } from '../elements';
+import { dateLine, ribbon, scriptTitle, spread, title, writeOn } from '../elements';
 import type { FrameName } from '../frames';
 import { centred, restyled, type Kit, type Layout, type Sheet } from '../kit';
 import { artIn, bordered, pictureIn, ROUND, sprig, wreathed } from '../pictures';
@@ -54,11 +54,7 @@ function batch(frame: FrameName, design: (kit: Kit, award: Award) => Flow): Layo
         const name: Award['name'] = (size, style) =>
           theirs(
             person
-              ? headline(
-                  person.name,
-                  { ...kit.text.script, size, ...style },
-                  size * 1.3,
-                )
+              ? headline(person.name, { ...kit.text.script, size, ...style }, size * 1.3)
               : narrowed(card(writeOn(kit, size * 0.8), 8, { fill: WHITE }, 6), 340),
           );
         const citation = [
@@ -84,7 +80,11 @@ function achievement(kit: Kit, { picture, name, citation, theirs }: Award): Flow
     picture
       ? theirs(narrowed(card(cameo, 5, { stroke: kit.main.bright, strokeWidth: 2 }, ROUND), size + 10))
       : sprig(kit, 50),
-    column([padded(title(kit, kit.grow(28, 42), 1.3), [0, 14, 8]), preamble(kit, 'Proudly presented to'), name(kit.grow(52, 80))]),
+    column([
+      padded(title(kit, kit.grow(28, 42), 1.3), [0, 14, 8]),
+      preamble(kit, 'Proudly presented to'),
+      name(kit.grow(52, 80)),
+    ]),
     ...citation,
     signatures(kit, medal),
   ]);

@@ -61,7 +61,11 @@ function artworkLabels({ children, sections }: Content): Sheet[] {
     const { bright, deep } = swatchAt(kit.theme, index);
     const words = statements.filter((section) => section.child === child);
     const artist = column([
-      paragraph(child?.dob ? `Artist, ${ageOf(child.dob, kit.date)}` : 'Artist', { ...kit.text.script, size: 17, colour: kit.theme.muted }),
+      paragraph(child?.dob ? `Artist, ${ageOf(child.dob, kit.date)}` : 'Artist', {
+        ...kit.text.script,
+        size: 17,
+        colour: kit.theme.muted,
+      }),
       child
         ? headline(child.name, { ...kit.text.title, size: kit.grow(20, 30), colour: deep }, 38)
         : writeOn(kit, 34),

@@ -15,12 +15,12 @@ import { swatchAt } from '../../themes/theme';
 import { takeAll, takeFirst, type Content, type Person, type Shot } from '../content';
 import { byline, dateLine, eyebrow, panelAbove, spread, title } from '../elements';
 import { centred, restyled, type Kit, type Layout, type Sheet } from '../kit';
-import { artIn, flourish, illustration, portrait, sprig } from '../pictures';
-import { snapshotRow } from '../snapshots';
 import { tagLine } from '../outcomes';
+import { artIn, flourish, illustration, portrait, sprig } from '../pictures';
 import { cake } from '../props';
 import { withRemainder } from '../remainder';
 import { panel, sectionColumn, sectionFlows } from '../sections';
+import { snapshotRow } from '../snapshots';
 
 function collage(plain: Kit): Flow {
   const kit = centred(plain);
@@ -47,7 +47,9 @@ function collage(plain: Kit): Flow {
   }
   return spread(kit, [
     !isAmongPhotos && narrowed(heading, 520),
-    ...evenRows(entries, rows).map((line, index) => snapshotRow(kit, line, kit.grow(84, rows > 1 ? 220 : 370), index * 5)),
+    ...evenRows(entries, rows).map((line, index) =>
+      snapshotRow(kit, line, kit.grow(84, rows > 1 ? 220 : 370), index * 5),
+    ),
     panel(kit, sectionColumn(kit, rest), WHITE),
     flourish(kit),
   ]);
@@ -59,7 +61,11 @@ function project(kit: Kit): Flow {
   const white = restyled(kit, { colour: WHITE });
   const isDownSide = (width: number): boolean => width < kit.panel.width / 2;
   const foot = kit.panel.y + kit.panel.height;
-  const tailArt = drawing(0, ({ y }) => stamp(kit.ornaments.corner, kit.panel.x, foot, Math.min(1.15, (foot - y) / 135), 180), 400);
+  const tailArt = drawing(
+    0,
+    ({ y }) => stamp(kit.ornaments.corner, kit.panel.x, foot, Math.min(1.15, (foot - y) / 135), 180),
+    400,
+  );
   const cover = column(
     [
       eyebrow(white, 'We are exploring'),
@@ -145,6 +151,6 @@ function birthdays({ sections }: Content): Sheet[] {
 
 export const DISPLAYS = {
   'display-collage': { frame: 'pinboard', largestText: 18, compose: collage },
-  'display-project': { frame: 'quiet', largestText: 16, compose: project },
+  'display-project': { frame: 'spine', largestText: 16, compose: project },
   'display-birthdays': birthdays,
 } satisfies Record<string, Layout>;

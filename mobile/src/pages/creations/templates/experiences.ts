@@ -9,13 +9,15 @@ import type { Swatch } from '../../themes/theme';
 import { takeAll, takeFirst, takeShot, type Section } from '../content';
 import { pill, spread, titleBlock } from '../elements';
 import { centred, type Kit, type Sheet } from '../kit';
+import { tagLine } from '../outcomes';
 import { captioned, illustration, pictureIn, ROUND, shapedFrame, sprig, tailpiece } from '../pictures';
 import { markedList, panel, sectionColumn, sectionFlows } from '../sections';
-import { tagLine } from '../outcomes';
 
 function experienceCard(kit: Kit): Flow {
   const [pictures, afterPhotos] = takeAll(kit.sections, 'photos');
-  const [aside, afterAside] = afterPhotos.some(({ role }) => role === 'list') ? takeAll(afterPhotos, 'list', 'outcomes') : [[], afterPhotos];
+  const [aside, afterAside] = afterPhotos.some(({ role }) => role === 'list')
+    ? takeAll(afterPhotos, 'list', 'outcomes')
+    : [[], afterPhotos];
   const [method, rest] = takeAll(afterAside, 'heading', 'text', 'steps');
   const notes = sectionColumn(kit, aside, { titles: { list: 'You will need', outcomes: 'Learning links' } });
   const sidebar = panel(kit, column([notes, aside.length > 0 && tailpiece(kit)]), kit.main.soft);
@@ -40,7 +42,11 @@ function didAndLearned(kit: Kit): Flow {
   const [comments, did] = takeAll(worded, 'family');
   const side = (name: string, sections: Section[], swatch: Swatch): Flow => {
     const body = sectionColumn(kit, sections, { open: true, titles: { learning: '' } });
-    const words = headed(pill(name, { ...kit.text.heading, size: Math.min(17, kit.text.heading.size) }, swatch), body, kit.size);
+    const words = headed(
+      pill(name, { ...kit.text.heading, size: Math.min(17, kit.text.heading.size) }, swatch),
+      body,
+      kit.size,
+    );
     return panel(kit, column([words, sections.length > 0 && tailpiece(kit)]), WHITE);
   };
   const between = illustration(kit, pictures, kit.grow(260, 320));

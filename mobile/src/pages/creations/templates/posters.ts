@@ -32,7 +32,8 @@ function notice(plain: Kit): Flow {
   const draw = {
     heading: ({ text }: Section) =>
       together(ribbon(text, { ...kit.text.heading, size: kit.size * 1.05 }, kit.second)),
-    list: (section: Section) => chips(itemsOf(section), strong, { fill: WHITE, stroke: kit.main.bright, strokeWidth: 2 }),
+    list: (section: Section) =>
+      chips(itemsOf(section), strong, { fill: WHITE, stroke: kit.main.bright, strokeWidth: 2 }),
   };
   return spread(kit, [
     title(kit, kit.grow(44, 92), kit.title.length > 12 ? 2.4 : 1),
@@ -136,7 +137,9 @@ function promises(kit: Kit, section: Section): Flow {
   const strips = itemsOf(section).map((item, index) => {
     const { soft, bright, deep } = swatchAt(kit.theme, index);
     const size = kit.size * 2.5;
-    const mark = middle(drawing(size, (box) => artIn(box, [...filled(oval(0, 0, 15), bright), ...handprint(WHITE)], 15)));
+    const mark = middle(
+      drawing(size, (box) => artIn(box, [...filled(oval(0, 0, 15), bright), ...handprint(WHITE)], 15)),
+    );
     const words = middle(paragraph(item, { ...kit.text.hand, colour: deep, spacing: 1.1, balanced: true }));
     const strip = card(
       row([{ flow: mark, width: size }, words], 12),

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import { joinWords } from '../../../domain/text';
-import { backed, card, leading, middle, padded, tappable, together } from '../../flow/boxes';
+import { backed, leading, middle, padded, tappable, together } from '../../flow/boxes';
 import { drawing, type Flow } from '../../flow/flow';
 import { frameAspect } from '../../flow/gallery';
 import { beside, column, narrowed, row } from '../../flow/stacks';
@@ -14,12 +14,32 @@ import { rule, shape } from '../../shapes';
 import { stamp } from '../../themes/art';
 import { swatchAt } from '../../themes/theme';
 import { hasPhotos, solePicture, takeAll, takeShot, type Person, type Section, type Shot } from '../content';
-import { badge, byline, cornerTitle, dateLine, panelAbove, scriptTitle, spread, title, titleBlock } from '../elements';
+import {
+  badge,
+  byline,
+  cornerTitle,
+  dateLine,
+  panelAbove,
+  scriptTitle,
+  spread,
+  title,
+  titleBlock,
+} from '../elements';
 import { centred, restyled, type Kit, type Sheet } from '../kit';
 import { tagLine } from '../outcomes';
-import { bordered, captioned, flourish, illustration, lineUp, pictureIn, portrait, ROUND, shapedFrame } from '../pictures';
+import {
+  bordered,
+  captioned,
+  flourish,
+  illustration,
+  lineUp,
+  pictureIn,
+  portrait,
+  ROUND,
+  shapedFrame,
+} from '../pictures';
 import { airmail, postage } from '../props';
-import { BRIEF, panel, sectionColumn, sectionFlow, sectionFlows, speech } from '../sections';
+import { BRIEF, panel, sectionFlow, sectionFlows, speech } from '../sections';
 import { filmStrips, snapshotRow } from '../snapshots';
 
 function isBrief({ sections }: Kit): boolean {
@@ -153,7 +173,11 @@ function group(kit: Kit): Flow {
     column([title(middled), showsFaces ? dateLine(middled) : byline(middled)], 3),
     showsFaces && lineUp(kit, kit.grow(40, 66)),
     flourish(kit),
-    ...sectionFlows(kit, kit.sections, isBrief(kit) ? { draw: { heading: inMiddle, text: inMiddle, outcomes: inMiddle } } : {}),
+    ...sectionFlows(
+      kit,
+      kit.sections,
+      isBrief(kit) ? { draw: { heading: inMiddle, text: inMiddle, outcomes: inMiddle } } : {},
+    ),
     tagLine(middled),
   ]);
 }
@@ -178,7 +202,12 @@ function inMyWords(kit: Kit): Flow {
   const slant = ({ y, height }: Box): Item[] => {
     const field = panelAbove(kit, y + height);
     const wedge = (left: number, right: number, fill: string): Item =>
-      shape(`M0 0H${field.width}V${field.height - right}L0 ${field.height - left}Z`, { fill }, field.x, field.y);
+      shape(
+        `M0 0H${field.width}V${field.height - right}L0 ${field.height - left}Z`,
+        { fill },
+        field.x,
+        field.y,
+      );
     return [wedge(12, 0, kit.theme.swatches[2].bright), wedge(0, 22, kit.main.deep)];
   };
   const look = {
@@ -191,7 +220,10 @@ function inMyWords(kit: Kit): Flow {
   const height = kit.grow(200, 360);
   const shots = pictures.flatMap((section) => section.shots);
   // The child's portrait is already in the masthead.
-  const picture = shots.length === 1 ? snapshotRow(kit, shots, height) : illustration({ ...kit, children: [] }, pictures, height);
+  const picture =
+    shots.length === 1
+      ? snapshotRow(kit, shots, height)
+      : illustration({ ...kit, children: [] }, pictures, height);
   const isWide = sumBy(shots, frameAspect) > 1;
   const talk = column(sectionFlows(kit, interview, look), kit.size * 0.8, { loose: 14, middle: true });
   return spread(kit, [
