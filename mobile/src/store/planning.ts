@@ -109,7 +109,7 @@ function topicOf(state: RootState, reason: Reason | undefined): Pick<Plan, 'titl
   const cause = reason && selectCause(state, reason);
   if (!cause) return undefined;
   if (cause.kind === 'interest') return { title: `Exploring ${inSentence(cause.text)}`, kind: 'interest' };
-  const [topicId = ''] = subjectOfCause(selectNames(state), cause.kind, cause.text).topicIds;
+  const [topicId = ''] = subjectOfCause(selectNames(state), cause).topicIds;
   const name = TOPIC_NAMES[topicId];
   if (!name) return undefined;
   return topicId in GOAL_TOPICS

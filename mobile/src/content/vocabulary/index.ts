@@ -15,7 +15,13 @@ const DECOYS = `water bottle, drink of water, drink water, sip of water, glass o
   fish and chips, chicken sandwich, chicken nugget, chicken pox, eat … chicken, tummy bug, sausage roll, bread roll,
   toilet roll, roll eyes, a number of, sort of, sort out, all sorts, carry on, carried away, loads of, throw up,
   throw tantrum, chuck tanty, piece of cake, was raining, chicken … for lunch, fish … for lunch, eat … fish,
-  eat … cake, eat … soup, talk to, talk about, light up, had a ball, cotton ball, fair bit, fair while, mix up`;
+  eat … cake, eat … soup, talk to, talk about, light up, had a ball, cotton ball, fair bit, fair while, mix up,
+  after the rain, treasure basket, run finger, eat like horse, cheeky monkey, bit of monkey, little monkey, busy bee,
+  read room, doctor said, doctor appointment, to the doctor, come by bus, arrive by bus, in the car on, out of the car,
+  under tree, light blue, light green, light sleep, kick off, kick fence, kick and scream, skip sleep, skip nap,
+  jump in to help, hop in car, hop into bed, stay in shape, bowl of soup, no worries, let it crawl, catch cold,
+  catch up, line up for, line up to, wrap up for, wrap for lunch, key word, fill up on, twist ankle, stamp foot,
+  draw … through, draw … tight`;
 
 const GIVEN_NAMES = `Rose, Daisy, Lily, Poppy, Jasmine, Rosemary, Basil, Blossom, River, Ocean, Rain, Storm, Wren,
   Joey, Maggie, Kitty, Bunny, Jet, Dino, Prince`;

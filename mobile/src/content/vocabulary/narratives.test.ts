@@ -51,6 +51,12 @@ describe('interests', () => {
     ['They were up to their elbows in mud.', ['sand']],
     ['Isla ran through the sprinkler.', ['water']],
     ['He collected a big stick at the park.', ['nature']],
+    ['sang let it go at the top of her voice', ['music']],
+    ['Played with the dinasaurs and the catterpillar', ['dinosaurs', 'minibeasts']],
+    ['Ruby spotted a blue fairy-wren and a rainbow lorikeet.', ['wildlife']],
+    ['She loves rain.', ['weather']],
+    ['Ocean life', ['sea']],
+    ['Ball games', ['ballGames']],
   ])('hears “%s”', (text, topicIds) => expect(found('interest', text)).toEqual(topicIds));
 
   it.each([
@@ -114,6 +120,8 @@ describe('interests', () => {
     'He blocked the doorway and needed some space.',
     'Her face lit up and she said it was a piece of cake.',
     'It was raining so we stayed inside.',
+    'He was a bit of a monkey and ate like a horse.',
+    'She arrived in her dinosaur T-shirt.',
   ])('passes over the everyday words in “%s”', (text) => expect(found('interest', text)).toEqual([]));
 
   it.each(['Diggers ', 'digger', 'excavators'])('reads the interest “%s” as diggers', (label) => {

@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy';
 
+import { ideasOf, type Idea } from './idea';
 import { closeness } from './library';
-import { canSuggest, ideaOf, weigh, type Idea, type Setting } from './rank';
+import { canSuggest, weigh, type Setting } from './rank';
 import type { Subject } from './subject';
 
 /** Experiences on a subject for some of the children, or for all of them, the closest first. */
@@ -11,7 +12,5 @@ export function ideasAbout(subject: Subject, setting: Setting, childIds: readonl
     const fit = closeness(subject, candidate);
     return fit === 0 ? [] : { ...weigh(candidate, setting, invited), fit };
   });
-  return sortBy(matches.filter(canSuggest), [({ fit }) => -fit, ({ merit }) => -merit]).map((match) =>
-    ideaOf(match, setting),
-  );
+  return ideasOf(sortBy(matches.filter(canSuggest), [({ fit }) => -fit, ({ merit }) => -merit]), setting);
 }

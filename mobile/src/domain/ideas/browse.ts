@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy';
 
+import { ideasOf, type Idea } from './idea';
 import { closeness } from './library';
-import { canSuggest, ideaOf, varied, weighAll, type Idea, type Setting } from './rank';
+import { canSuggest, varied, weighAll, type Setting } from './rank';
 import type { Reader } from './reader';
 import type { Candidate } from './situation';
 import { subjectOf } from './subject';
@@ -68,7 +69,7 @@ export function browse(setting: Setting, { query, shelf, filters }: Browsing, re
 
   const candidates = setting.candidates
     .filter(({ own, favourite }) => ({ suggested: true, favourites: favourite, own })[shelf])
-    .filter(({ experience }) => relevance.get(experience) && passes(experience, filters));
+    .filter(({ experience }) => relevance.get(experience));
   const options = weighAll({ ...setting, candidates })
     .filter(({ joining }) => !childId || joining.some(({ id }) => id === childId))
     .filter(
@@ -79,8 +80,10 @@ export function browse(setting: Setting, { query, shelf, filters }: Browsing, re
       pulls: option.pulls.filter(({ lead }) => !childId || lead.reason.childId === childId),
     }));
 
-  return sortBy(varied(options), [
+  // Filtering comes last, so that it takes ideas away and never reorders them.
+  const listed = sortBy(varied(options).filter(({ experience }) => passes(experience, filters)), [
     (option) => !canSuggest(option),
     ({ experience }) => -(relevance.get(experience) ?? 0),
-  ]).map((option) => ideaOf(option, setting));
+  ]);
+  return ideasOf(listed, setting);
 }

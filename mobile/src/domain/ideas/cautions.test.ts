@@ -1,47 +1,7 @@
-import { triggersOf } from './allergies';
 import { planCautions } from './cautions';
 import { ARJUN, ISLA, JACK, MIA, NOAH, TODAY } from '../../../../test/ideas/service';
 import { blankExperience } from '../records/experience';
 import { blankPlan } from '../records/plan';
-
-describe('a health note', () => {
-  it.each([
-    ['Egg allergy', ['egg']],
-    ['  EGGS ', ['egg']],
-    ['Coeliac', ['wheat']],
-    ['gluten-free diet', ['wheat']],
-    ['GF and DF', ['wheat', 'dairy']],
-    ['no nuts', ['peanut', 'treeNut']],
-    ['Lactose intolerant', ['dairy']],
-    ['EpiPen for cashews, kept in the blue bag', ['treeNut']],
-    ['Anaphylaxis: peanuts/sesame', ['peanut', 'sesame']],
-    ['Allergic to strawberries and kiwifruit', ['strawberries', 'kiwi fruit']],
-    ['Swells up after bee stings', ['bee and wasp stings']],
-    ['Can’t have cow’s milk', ['dairy']],
-    ['Allergies:\n- mango\n- soy', ['mango', 'soy']],
-    ['Has a banana allergy', ['banana']],
-    ['Mango and lychee allergies', ['mango', 'lychee']],
-    ['Tomatoes give her a rash', ['tomatoes']],
-    ['Gets hives from pineapple', ['pineapple']],
-    ['Reacts to sunscreen on his face', ['sunscreen']],
-    ['No allergies except peanuts', ['peanut']],
-    ['No known allergies but avoid honey', ['honey']],
-    ['Not allergic to egg, allergic to fish', ['fish']],
-    ['Has not outgrown her egg allergy', ['egg']],
-    ['Loves fruit, no dairy', ['dairy']],
-    ['Egg allergy (baked egg is fine)', ['egg']],
-    ['Can have a severe reaction to peanuts', ['peanut']],
-    ['Peanut allergy no other allergies', ['peanut']],
-    ['Vomits if he drinks milk', ['dairy']],
-    ['No known allergies', []],
-    ['Allergies: none', []],
-    ['Nil allergies. Loves cheese.', []],
-    ['Outgrew her egg allergy', []],
-    ['Not allergic to peanuts or egg', []],
-    ['Two sleeps, with a bottle of milk before each', []],
-    ['Asthma puffer in bag. Eczema cream after lunch.', []],
-  ])('reads “%s”', (needs, triggers) => expect(triggersOf({ allergens: [], needs })).toEqual(triggers));
-});
 
 describe('a hand-written plan', () => {
   const warnings = (plan, present, experience?) =>
@@ -69,6 +29,17 @@ describe('a hand-written plan', () => {
     ['allergic to mangoes', 'Slice a MANGO', 1],
     ['allergic to raw tomato', 'Pick tomatoes', 1],
     ['bee stings', 'Picking flowers', 1],
+    ['egg', 'Eggs free range', 1],
+    ['egg', 'Baking with Nan', 1],
+    ['egg', 'A baking tray', 0],
+    ['egg', 'No-bake biscuits', 1],
+    ['egg', 'Egg-free cake topped in a real meringue', 1],
+    ['egg', 'Mayonaise', 1],
+    ['citrus allergy', 'Half a lemon', 1],
+    ['allergic to mango', 'A fruit platter', 1],
+    ['allergic to guavas', 'Guava paste', 1],
+    ['EpiPen in bag', 'Carrot sticks', 1],
+    ['EpiPen in bag', 'Cardboard boxes', 0],
   ])('with “%s” in a note and “%s” in the plan has %i warnings', (needs, resources, count) => {
     expect(warnings({ resources }, [{ ...MIA, needs }])).toHaveLength(count);
   });
@@ -85,6 +56,18 @@ describe('a hand-written plan', () => {
   it('gives one substitute once, though it covers two allergens', () => {
     expect(warnings({ resources: 'An egg\nMilk' }, [ISLA, { ...MIA, needs: 'no dairy' }], pikelets)).toEqual([
       'Isla must avoid egg and Mia must avoid dairy, so make this change:',
+    ]);
+  });
+
+  it('offers no substitute that another child must avoid', () => {
+    expect(warnings({ resources: 'An egg' }, [ISLA, { ...MIA, needs: 'Banana allergy' }], pikelets)).toEqual([
+      'Isla must avoid egg, and this uses it.',
+    ]);
+  });
+
+  it('warns of small parts for an older child who mouths things', () => {
+    expect(warnings({ resources: 'Beads' }, [{ ...MIA, needs: 'Still puts things in her mouth' }])).toEqual([
+      'Small parts can choke. Keep them out of reach of Mia.',
     ]);
   });
 

@@ -1,16 +1,17 @@
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
-import { ageBandOf, distinctName } from '../children';
+import { ageBandOf, ageInMonths, distinctName } from '../children';
 import type { Day } from '../dates';
 import { ALLERGEN_NAMES, ALLERGENS } from '../records/allergens';
 import type { Child } from '../records/child';
 import type { AgeBand, Experience } from '../records/experience';
 import type { Plan } from '../records/plan';
 import { joinWords } from '../text';
-import { sourceFinder, triggersOf } from './allergies';
+import { sourceFinder, triggersOf, UNREAD } from './allergies';
 import { listed, phraseFinder } from './phrases';
 import { wordsOf } from './words';
 
@@ -24,7 +25,9 @@ export type Caution = {
 };
 
 /** A child on a particular day, with what the checks need worked out once. */
-export type Attendee = { id: string; name: string; band: AgeBand; triggers: string[] };
+export type Attendee = { id: string; name: string; band: AgeBand; triggers: string[]; mouthsThings: boolean };
+
+const MOUTHING = /mouths|mouthing|in (his|her|their) mouth|\bpica\b|chok(es|ing)/i;
 
 export function attendeesOf(present: readonly Child[], day: Day): Attendee[] {
   return present.map((child) => ({
@@ -32,6 +35,7 @@ export function attendeesOf(present: readonly Child[], day: Day): Attendee[] {
     name: distinctName(child, present),
     band: ageBandOf(child, day),
     triggers: triggersOf(child),
+    mouthsThings: ageInMonths(child.dob, day) < 36 || MOUTHING.test(child.needs),
   }));
 }
 
@@ -45,7 +49,8 @@ const findSmallParts = phraseFinder(
   listed(`small parts, loose parts, bead, button, marble, pebble, gravel, gumnut, gum nut, acorn, seed, dried bean,
     lentil, dry pasta, dried pasta, popcorn, grape, sultana, shell, coin, dice, counters, bottle top, pom pom,
     pompom, sequin, googly eye, paperclip, screw, nail, bolt, magnet, battery, balloon, rubber band, loom band,
-    Lego, ice cube`).map((phrase) => [phrase, true] as const),
+    Lego, ice cube, Orbeez, gem, jewel, token, bottle cap, bottle lid, cork, drawing pin, split pin, small stone,
+    chickpea, macaroni, whole nut, marshmallow, lolly, cherry tomato, raisin`).map((phrase) => [phrase, true] as const),
 );
 
 function exposureIn(lines: string[], declared?: Experience): Exposure {
@@ -75,21 +80,37 @@ function names(attendees: Attendee[]): string {
   return joinWords(uniq(attendees).map(({ name }) => name));
 }
 
+const sourcesInSubstitute = memoize(sourceFinder);
+
+/** A substitute is no use if it brings in something else that a child here must avoid. */
+function usableSubstitute(trigger: string, { allergens }: Exposure, attendees: Attendee[]): string | undefined {
+  const substitute = allergens.find(({ allergen }) => allergen === trigger)?.substitute;
+  if (!substitute) return undefined;
+  const isReplaced = (other: string): boolean =>
+    allergens.some((one) => one.allergen === other && one.substitute === substitute);
+  const others = attendees.flatMap(({ triggers }) => triggers).filter((other) => !isReplaced(other));
+  return others.some((other) => sourcesInSubstitute(substitute)(other)) ? undefined : substitute;
+}
+
+function mustAvoid(trigger: string, attendees: Attendee[]): string {
+  if (trigger === UNREAD) return `The health note for ${names(attendees)} may rule out a food`;
+  const listedAs = ALLERGENS.find((allergen) => allergen === trigger);
+  return `${names(attendees)} must avoid ${listedAs ? ALLERGEN_NAMES[listedAs].toLowerCase() : trigger}`;
+}
+
 function allergenCautions(exposure: Exposure, attendees: Attendee[]): Caution[] {
   const clashes = attendees.flatMap((attendee) =>
     attendee.triggers.flatMap((trigger) => {
-      const declared = exposure.allergens.find(({ allergen }) => allergen === trigger);
+      const declared = exposure.allergens.some(({ allergen }) => allergen === trigger);
       const source = declared ? undefined : exposure.sourceOf(trigger);
       if (!declared && !source) return [];
-      const listedAs = ALLERGENS.find((allergen) => allergen === trigger);
-      const avoids = listedAs ? ALLERGEN_NAMES[listedAs].toLowerCase() : trigger;
-      return { attendee, avoids, source, substitute: declared?.substitute || undefined };
+      return { attendee, trigger, source, substitute: usableSubstitute(trigger, exposure, attendees) };
     }),
   );
   // One substitute can stand in for several allergens, and is said once.
-  return Object.values(groupBy(clashes, ({ substitute, avoids }) => substitute ?? avoids)).map((group) => {
-    const who = Object.entries(groupBy(group, 'avoids')).map(
-      ([avoids, alike]) => `${names(alike.map(({ attendee }) => attendee))} must avoid ${avoids}`,
+  return Object.values(groupBy(clashes, ({ substitute, trigger }) => substitute ?? trigger)).map((group) => {
+    const who = Object.entries(groupBy(group, 'trigger')).map(([trigger, alike]) =>
+      mustAvoid(trigger, alike.map(({ attendee }) => attendee)),
     );
     const { substitute, source } = group[0] ?? {};
     const ending = substitute
@@ -102,7 +123,7 @@ function allergenCautions(exposure: Exposure, attendees: Attendee[]): Caution[] 
 /** Allergens and small parts, checked against everyone in the house, whoever the experience is for. */
 export function cautionsFor(exposure: Exposure, attendees: Attendee[]): Caution[] {
   const cautions = allergenCautions(exposure, attendees);
-  const little = attendees.filter(({ band }) => band === 'baby' || band === 'toddler');
+  const little = attendees.filter(({ mouthsThings }) => mouthsThings);
   if (!exposure.smallParts || little.length === 0) return cautions;
   const text = `Small parts can choke. Keep them out of reach of ${names(little)}.`;
   return [...cautions, { kind: 'smallParts', text, rulesOut: false }];
@@ -119,13 +140,7 @@ export function ageCautions(experience: Experience, invited: Attendee[]): Cautio
   return [{ kind: 'age', text, rulesOut: false }];
 }
 
-/** An empty list means that nothing was noticed, which is no promise. */
-export function experienceCautions(experience: Experience, present: readonly Child[], day: Day): Caution[] {
-  const attendees = attendeesOf(present, day);
-  return [...cautionsFor(exposureOf(experience, true), attendees), ...ageCautions(experience, attendees)];
-}
-
-/** Reads the plan's own words, as well as what the experience it was made from declares. */
+/** Reads the plan's own words, and what its experience declares. No cautions is no promise. */
 export function planCautions(
   plan: Pick<Plan, 'title' | 'experiences' | 'resources' | 'childIds'>,
   experience: Experience | undefined,

@@ -1,44 +1,56 @@
+import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
-import sortBy from 'lodash/sortBy';
 
 import { weekdayOf, type Day } from '../dates';
-import { bestFirst, ideaOf, scoreOf, weighForSlot, type Idea, type Setting, type Weighed } from './rank';
+import { ideaOf, ideasOf, type Idea } from './idea';
+import { bestFirst, scaled, scoreOf, weighForSlot, type Setting, type Weighed } from './rank';
 import { isAfterSchool } from './slots';
 import { WEIGHTS } from './weights';
+import type { Experience } from '../records/experience';
 import type { Plan } from '../records/plan';
 
 export type Proposal = { date: Day; slotId: string; idea: Idea; alternatives: Idea[] };
 
-type Taken = Pick<Plan, 'childIds' | 'reasons' | 'experienceId'>;
+type Taken = Pick<Plan, 'childIds' | 'reasons' | 'plannedDate'> & { experience?: Experience };
 type Place = { setting: Setting; slotId: string; options: Weighed[] };
 
 const ALTERNATIVES = 8;
 
-/** Makes a function that weighs options again in the light of what the week already holds. */
-function inLightOf(taken: Taken[]): (options: Weighed[]) => Weighed[] {
-  const used = new Set(taken.map(({ experienceId }) => experienceId));
+function isTooAlike(one: Experience, other: Experience): boolean {
+  const topics = other.topicIds.slice(0, 2);
+  return (one.mess === 'lots' && other.mess === 'lots') || one.topicIds.slice(0, 2).some((id) => topics.includes(id));
+}
+
+/** Makes a function that weighs a place's options again in the light of what the week already holds. */
+function inLightOf(taken: Taken[]): (place: Place) => Weighed[] {
+  const used = new Set(taken.map(({ experience }) => experience?.id));
+  const topics = countBy(taken.flatMap(({ experience }) => experience?.topicIds[0] ?? []));
   const served = new Set(taken.flatMap(({ childIds }) => childIds));
   const reasons = taken.flatMap((plan) => plan.reasons);
   const heard = new Set(reasons.map(({ childId }) => childId));
-  const uses = new Map<string, number>();
-  for (const { sourceId } of reasons) uses.set(sourceId, (uses.get(sourceId) ?? 0) + 1);
+  const uses = countBy(reasons, 'sourceId');
 
-  return (options) =>
-    options
+  return ({ setting, options }) => {
+    const thatDay = taken.flatMap(({ plannedDate, experience }) => (plannedDate === setting.day && experience) || []);
+    return options
       .filter(({ experience }) => !used.has(experience.id))
-      .map((option) => ({
-        ...option,
-        merit: option.merit + WEIGHTS.unserved * option.joining.filter(({ id }) => !served.has(id)).length,
-        pulls: option.pulls
-          .map(({ lead, strength }) => ({
-            lead,
-            strength:
-              strength *
-              WEIGHTS.usedLead ** (uses.get(lead.reason.sourceId) ?? 0) *
-              (heard.has(lead.reason.childId) ? 1 : WEIGHTS.unheard),
-          }))
+      .map(({ experience, joining, cautions, merit, pulls }) => ({
+        experience,
+        joining,
+        cautions,
+        merit:
+          merit +
+          WEIGHTS.unserved * joining.filter(({ id }) => !served.has(id)).length +
+          WEIGHTS.sameTopic * (topics[experience.topicIds[0] ?? ''] ?? 0) +
+          WEIGHTS.sameDay * thatDay.filter((other) => isTooAlike(experience, other)).length,
+        pulls: pulls
+          .map((pull) => {
+            const { sourceId, childId } = pull.lead.reason;
+            return scaled(pull, WEIGHTS.usedLead ** (uses[sourceId] ?? 0) * (heard.has(childId) ? 1 : WEIGHTS.unheard));
+          })
           .sort((a, b) => b.strength - a.strength),
       }));
+  };
 }
 
 function emptyPlaces(days: Setting[], plans: readonly Plan[]): Place[] {
@@ -67,32 +79,33 @@ function emptyPlaces(days: Setting[], plans: readonly Plan[]): Place[] {
  */
 export function fillWeek(days: Setting[], plans: readonly Plan[]): Proposal[] {
   const places = emptyPlaces(days, plans);
-  const taken: Taken[] = [...plans];
-  const chosen = new Map<Place, Idea>();
+  const taken: Taken[] = plans.map((plan) => ({
+    ...plan,
+    experience: days[0]?.candidates.find(({ experience }) => experience.id === plan.experienceId)?.experience,
+  }));
+  const chosen = new Map<Place, Weighed>();
 
   while (chosen.size < places.length) {
     const reweigh = inLightOf(taken);
     const pairings = places
       .filter((place) => !chosen.has(place))
-      .flatMap((place) => reweigh(place.options).map((option) => ({ place, option })));
+      .flatMap((place) => reweigh(place).map((option) => ({ place, option })));
     const best = maxBy(pairings, ({ option }) => scoreOf(option));
     if (!best) break;
-    const idea = ideaOf(best.option, best.place.setting);
-    chosen.set(best.place, idea);
-    taken.push({ ...idea, experienceId: idea.experience.id });
+    chosen.set(best.place, best.option);
+    taken.push({ ...ideaOf(best.option, best.place.setting), plannedDate: best.place.setting.day });
   }
 
   const reweigh = inLightOf(taken);
-  return sortBy([...chosen], ([place]) => places.indexOf(place)).map(
-    ([{ setting, slotId, options }, idea]) => ({
-      date: setting.day,
-      slotId,
-      idea,
-      alternatives: bestFirst(reweigh(options))
-        .slice(0, ALTERNATIVES)
-        .map((option) => ideaOf(option, setting)),
-    }),
-  );
+  const said = new Set<string>();
+  return places.flatMap((place) => {
+    const { setting, slotId } = place;
+    const option = chosen.get(place);
+    if (!option) return [];
+    const idea = ideaOf(option, setting, said);
+    const alternatives = ideasOf(bestFirst(reweigh(place)).slice(0, ALTERNATIVES), setting, new Set(said));
+    return { date: setting.day, slotId, idea, alternatives };
+  });
 }
 
 /** Puts in the next alternative that is not proposed elsewhere. Swapping on comes back round to the first. */

@@ -16,6 +16,12 @@ export function currentFocuses(child: Child): KindedFocus[] {
   return focusesOf(child).filter(({ restingSince }) => !restingSince);
 }
 
+/** One on each line: the interests and goals that are linked to or, with no links, all that are current. */
+export function focusLabels(child: Child, linkedIds: readonly string[] = []): string {
+  const linked = focusesOf(child).filter(({ id }) => linkedIds.includes(id));
+  return (linked.length > 0 ? linked : currentFocuses(child)).map(({ label }) => label).join('\n');
+}
+
 export function withFocus(child: Child, { kind, ...focus }: KindedFocus): Child {
   return { ...child, [`${kind}s`]: upserted(child[`${kind}s`], focus) };
 }

@@ -4,9 +4,9 @@ import sortBy from 'lodash/sortBy';
 
 import { distinctName } from '../children';
 import { daysBetween, type Day } from '../dates';
-import { currentFocuses } from './focuses';
+import { currentFocuses, focusLabels } from './focuses';
 import type { FollowUp } from './followUps';
-import { closeness, type Listing } from './library';
+import { closeness, isAside, type Listing } from './library';
 import { sentenceFor, type Cause } from './sentences';
 import type { Lead, Pull } from './situation';
 import type { Subject } from './subject';
@@ -62,9 +62,12 @@ export function leadsOf(
   );
   const open = Object.values(groupBy(followUps, ({ kind, childIds }) => kind + childIds[0]))
     .flatMap((alike) => (alike[0]?.kind === 'observation' ? alike.slice(0, OBSERVATIONS_EACH) : alike))
-    .flatMap(({ kind, id, childIds: [childId], text, date }) =>
-      kind === 'overdue' || kind === 'done' ? [] : leadOf(id, { kind, childId, text, date }),
-    );
+    .flatMap(({ kind, id, childIds: [childId], text, date, filed }) => {
+      if (kind === 'overdue' || kind === 'done') return [];
+      const child = children.find((one) => one.id === childId);
+      const linkedIds = filed.collection === 'observations' ? filed.record.focusIds : [];
+      return leadOf(id, { kind, childId, text, date, focuses: child && focusLabels(child, linkedIds) });
+    });
   return [...focuses, ...open];
 }
 
@@ -72,7 +75,7 @@ export function pullsOn(listing: Listing, leads: Lead[]): Pull[] {
   const pulls: Pull[] = [];
   for (const lead of leads) {
     const fit = closeness(lead.subject, listing);
-    if (fit > 0) pulls.push({ lead, strength: lead.weight * fit });
+    if (fit > 0) pulls.push({ lead, strength: lead.weight * fit, aside: isAside(fit, lead.reason.kind) });
   }
   return sortBy(pulls, [({ strength }) => -strength, ({ lead }) => lead.reason.sourceId]);
 }

@@ -6,6 +6,7 @@ import type { Reader } from './reader';
 import { isNamedIn, keywordsOf, subjectOf, type Subject } from './subject';
 import { wordsOf, type Word } from './words';
 import type { Experience } from '../records/experience';
+import type { Reason } from '../records/plan';
 
 /** An experience as ranking sees it. Its longer texts are read only if they are asked for, and then once. */
 export type Listing = {
@@ -20,10 +21,10 @@ export type Listing = {
 };
 
 export function listingOf(experience: Experience, own: boolean, read: Reader): Listing {
-  const { title, summary, intention, materials, steps, variations, topicIds } = experience;
+  const { title, summary, intention, materials, steps, topicIds } = experience;
   const gist = once(() => subjectOf([title, summary, intention].join('\n'), read));
   const detail = once(() =>
-    subjectOf([...materials, ...steps, ...Object.values(variations)].join('\n'), read),
+    subjectOf([...materials, ...steps].join('\n'), read),
   );
   return {
     experience,
@@ -38,19 +39,36 @@ export function listingOf(experience: Experience, own: boolean, read: Reader): L
   };
 }
 
-const CLOSENESS = { aboutIt: 1, mainTopic: 0.8, usesIt: 0.6, neighbour: 0.4, sideTopic: 0.35 };
+const CLOSENESS = { aboutIt: 1, mainTopic: 0.8, usesIt: 0.6, sideTopic: 0.35, neighbour: 0.3, wholeTitle: 0.6 };
+/** An experience only touches on any topic after its main one and this many more. */
+const SIDE_TOPICS = 2;
 
-/** From 0 to 1: how closely an experience follows a subject. */
-export function closeness(wanted: Subject, { topicIds, keywords, mainThings, allThings }: Listing): number {
-  if (wanted.topicIds.length === 0)
-    return isNamedIn(wanted, { keywords, things: [] }) ? CLOSENESS.aboutIt : 0;
+function closenessOfTopic(wanted: Subject, { topicIds, keywords, mainThings, allThings }: Listing): number {
+  if (wanted.topicIds.length === 0) return isNamedIn(wanted, { keywords, things: [] }) ? CLOSENESS.aboutIt : 0;
   if (!topicIds.some((id) => wanted.topicIds.includes(id))) return 0;
   const [mainTopic = ''] = topicIds;
-  if (isNamedIn(wanted, { keywords, things: mainThings() })) return CLOSENESS.aboutIt;
+  const hasThings = wanted.things.length > 0;
+  if (isNamedIn(wanted, { keywords, things: hasThings ? mainThings() : [] })) return CLOSENESS.aboutIt;
   if (wanted.wholeTopicIds.includes(mainTopic)) return CLOSENESS.mainTopic;
-  if (wanted.things.some((thing) => allThings().includes(thing))) return CLOSENESS.usesIt;
-  if (wanted.openTopicIds.includes(mainTopic)) return CLOSENESS.neighbour;
-  return topicIds.some((id) => wanted.wholeTopicIds.includes(id)) ? CLOSENESS.sideTopic : 0;
+  const isUsed = wanted.things.some((thing) => allThings().includes(thing));
+  if (isUsed && wanted.topicIds.includes(mainTopic)) return CLOSENESS.usesIt;
+  const side = topicIds.findIndex((id) => wanted.wholeTopicIds.includes(id));
+  if (side > 0 && side <= SIDE_TOPICS) return CLOSENESS.sideTopic;
+  return isUsed || side > 0 || wanted.openTopicIds.includes(mainTopic) ? CLOSENESS.neighbour : 0;
+}
+
+/** How closely an experience follows a subject. 0 is not at all, and 1 or more is the very thing. */
+export function closeness(wanted: Subject, listing: Listing): number {
+  const fit = closenessOfTopic(wanted, listing);
+  if (fit < CLOSENESS.usesIt) return fit;
+  // Among experiences on one topic, "write the house rules" points to "House rules handball".
+  const shared = listing.keywords.filter((word) => wanted.keywords.includes(word));
+  return fit + (CLOSENESS.wholeTitle * shared.length) / Math.max(1, listing.keywords.length);
+}
+
+/** Whether an experience that close only branches out from a lead. One event needs a closer answer than a liking. */
+export function isAside(fit: number, kind: Reason['kind']): boolean {
+  return fit < (kind === 'interest' || kind === 'goal' ? CLOSENESS.sideTopic : CLOSENESS.usesIt);
 }
 
 export function hasMatch(subject: Subject, library: readonly Listing[]): boolean {

@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import type { Child } from '../records/child';
 import type { Observation } from '../records/observation';
 import { tagIdsFor } from '../tags';
+import { enthusiasmsIn } from './enthusiasms';
 import { focusesOf, type KindedFocus } from './focuses';
 import type { MentionKind, Reader } from './reader';
 import { byEmphasis, isNamedIn, subjectOf } from './subject';
@@ -34,7 +35,7 @@ export function notice(
     const subject = subjectOf(focus.label, read, { names, readAs: focus.kind });
     const isShown =
       isNamedIn(subject, story) || subject.wholeTopicIds.some((id) => story.topicIds.includes(id));
-    return isShown ? { focus, topicId: subject.topicIds[0] } : [];
+    return isShown ? { focus, subject, topicId: subject.topicIds[0] } : [];
   });
 
   const byTopic = (['interest', 'schema', 'goal'] as const).flatMap((kind) =>
@@ -45,9 +46,14 @@ export function notice(
     }),
   );
   const inOwnWords = shown.map(({ focus }) => ({ kind: focus.kind, label: focus.label, focus }));
+  const unlisted = enthusiasmsIn(narrative, names).flatMap((label): Offer[] => {
+    const named = subjectOf(label, read, { names });
+    const isCovered = named.topicIds.length > 0 || shown.some(({ subject }) => isNamedIn(subject, named));
+    return isCovered ? [] : [{ kind: 'interest', label }];
+  });
 
   return {
-    offers: uniqBy([...byTopic, ...inOwnWords], ({ focus, label }) => focus?.id ?? label),
+    offers: uniqBy([...byTopic, ...inOwnWords, ...unlisted], ({ focus, label }) => focus?.id ?? label),
     tagIds: tagIdsFor(child, date, idsOf('outcome')).slice(0, MOST.outcome),
   };
 }

@@ -1,4 +1,6 @@
+import leven from 'leven';
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 
 import { isPastTense, wordSet, wordsOf, type Span, type Word } from './words';
 
@@ -8,6 +10,8 @@ type Part = { stem: string; slack: number; isNoun: boolean };
 
 const FILLERS = wordSet('a an the his her their its my our own some');
 const LONGEST_GAP = 3;
+/** Shorter words are too often one letter from another real word, as "floor" is from "flour". */
+const SHORTEST_RESPELT = 7;
 
 /** The items of a comma-separated word list. */
 export function listed(words: string): string[] {
@@ -15,7 +19,7 @@ export function listed(words: string): string[] {
 }
 
 function partsOf(phrase: string): Part[] {
-  const isNoun = /^\w+([^s]s|ing)$/.test(phrase.trim());
+  const isNoun = /^(\w+[^s]s|\w{3,}ing)$/.test(phrase.trim());
   return phrase.split('…').flatMap((run, gaps) =>
     wordsOf(run)
       .filter(({ plain }) => !FILLERS.has(plain))
@@ -35,6 +39,16 @@ function endOf(parts: Part[], words: Word[], start: number): number {
   return next;
 }
 
+/** Makes a function that reads a long word with one letter wrong as the known word. */
+function respeller(known: Set<string>): (word: Word) => Word {
+  const long = groupBy([...known].filter(({ length }) => length >= SHORTEST_RESPELT), 0);
+  const nearest = memoize((stem: string) => long[stem.charAt(0)]?.find((other) => leven(stem, other) === 1));
+  return (word) => {
+    const stem = word.stem.length >= SHORTEST_RESPELT && !known.has(word.stem) && nearest(word.stem);
+    return stem ? { ...word, stem } : word;
+  };
+}
+
 /**
  * Makes a search for phrases in any inflection, with or without words such as "the" and "her". A word listed
  * as "rocks" or "running" is a noun, so it is not "rocked" or "ran". "Line … up" allows a few words between.
@@ -49,8 +63,10 @@ export function phraseFinder<T>(
     meanings,
   }));
   const byFirstStem = new Map(Object.entries(groupBy(entries, ({ parts }) => parts[0]?.stem)));
+  const respelt = respeller(new Set(entries.flatMap(({ parts }) => parts.map(({ stem }) => stem))));
 
-  return (words) => {
+  return (typed) => {
+    const words = typed.map(respelt);
     const kept = words.filter(({ plain }) => !FILLERS.has(plain));
     const found: Found<T>[] = [];
     let next = 0;

@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
@@ -7,24 +6,12 @@ import uniqBy from 'lodash/uniqBy';
 import { daysBetween, WEEKDAY_NAMES, weekdayOf, type Day } from '../dates';
 import type { Child } from '../records/child';
 import type { Experience } from '../records/experience';
-import type { Reason } from '../records/plan';
 import type { Tag } from '../records/tag';
-import { joinWords } from '../text';
 import { ageCautions, attendeesOf, cautionsFor, suits, type Attendee, type Caution } from './cautions';
-import { isOverlooked, overlookedSentence } from './learners';
+import { isOverlooked } from './learners';
 import type { Candidate, Lead, Pull, Situation } from './situation';
 import { invitedTo, isAfterSchool, type Slot } from './slots';
 import { DAYS, WEIGHTS } from './weights';
-
-export type Idea = {
-  experience: Experience;
-  /** The children who are there at that time of day, and whose age it suits. */
-  childIds: string[];
-  reasons: Reason[];
-  /** For the educator only: it can name goals. */
-  why: string;
-  cautions: Caution[];
-};
 
 /** A day, with what every experience is weighed against worked out once. */
 export type Setting = Situation & {
@@ -57,7 +44,7 @@ export type Weighed = Pick<Candidate, 'experience' | 'pulls'> & {
   merit: number;
 };
 
-function quietOutcome({ tagIds }: Experience, { id }: Attendee, { learners }: Setting): Tag | undefined {
+export function quietOutcome({ tagIds }: Experience, { id }: Attendee, { learners }: Setting): Tag | undefined {
   return learners[id]?.quietOutcomes.find((outcome) => tagIds.some((tagId) => tagId.startsWith(outcome.id)));
 }
 
@@ -66,17 +53,21 @@ function seasonWeight({ seasons }: Experience, { season }: Setting): number {
   return seasons.includes(season) ? WEIGHTS.inSeason : WEIGHTS.outOfSeason;
 }
 
+export function scaled(pull: Pull, factor: number): Pull {
+  return { ...pull, strength: pull.strength * factor };
+}
+
 export function weigh(candidate: Candidate, setting: Setting, invited: Attendee[]): Weighed {
   const { experience, plannedOn } = candidate;
   const joining = invited.filter((attendee) => suits(experience, attendee));
-  const pulls = candidate.pulls.flatMap(({ lead, strength }) => {
-    const { childId } = lead.reason;
+  const here = candidate.pulls.flatMap((pull) => {
+    const { childId } = pull.lead.reason;
     if (childId && !joining.some(({ id }) => id === childId)) return [];
-    return {
-      lead,
-      strength: strength * (isOverlooked(setting.learners[childId ?? '']) ? WEIGHTS.overlooked : 1),
-    };
+    return isOverlooked(setting.learners[childId ?? '']) ? scaled(pull, WEIGHTS.overlooked) : pull;
   });
+  // Two loose connections do not add up to a good reason.
+  const direct = here.filter(({ aside }) => !aside);
+  const pulls = direct.length > 0 ? direct : here.slice(0, 1);
   const cautions = [
     ...cautionsFor(candidate.exposure, setting.attendees),
     ...ageCautions(experience, invited),
@@ -87,6 +78,10 @@ export function weigh(candidate: Candidate, setting: Setting, invited: Attendee[
     WEIGHTS.wholeGroup * share(joining),
     WEIGHTS.quietOutcome * share(joining.filter((attendee) => quietOutcome(experience, attendee, setting))),
     WEIGHTS.overlooked * share(joining.filter(({ id }) => isOverlooked(setting.learners[id]))),
+    (WEIGHTS.ownAges * uniqBy(joining, 'band').length) / Object.keys(experience.variations).length,
+    candidate.favourite ? WEIGHTS.favourite : 0,
+    experience.noPreparation ? WEIGHTS.noPreparation : 0,
+    experience.kind === 'need' && pulls.length === 0 ? WEIGHTS.unneeded : 0,
     seasonWeight(experience, setting),
     WEIGHTS.justPlanned * (1 - gap / DAYS.variety),
     cautions.some(({ substitute }) => substitute) ? WEIGHTS.substitute : 0,
@@ -140,48 +135,21 @@ export function bestFirst(options: Weighed[]): Weighed[] {
   return sortBy(options, [(option) => -scoreOf(option), ({ experience }) => experience.id]);
 }
 
-/** Best first, but a lead counts for less each time it has been used higher up, so no child fills the list. */
+/** Best first, but a lead or a topic counts for less each time it has come higher up, so none fills the list. */
 export function varied(options: Weighed[]): Weighed[] {
-  const uses = new Map<Lead, number>();
-  const spent = ({ lead, strength }: Pull): Pull => {
-    const before = uses.get(lead) ?? 0;
-    uses.set(lead, before + 1);
-    return { lead, strength: strength * WEIGHTS.listedLead ** before };
+  const uses = new Map<Lead | string, number>();
+  const earlierUses = (used: Lead | string): number => {
+    const before = uses.get(used) ?? 0;
+    uses.set(used, before + 1);
+    return before;
   };
-  return bestFirst(bestFirst(options).map((option) => ({ ...option, pulls: option.pulls.map(spent) })));
-}
-
-const MOST_SENTENCES = 3;
-
-function explain({ experience, joining }: Weighed, leads: Lead[], setting: Setting): string {
-  const named = joining.filter(({ id }) => leads.some(({ reason }) => reason.childId === id));
-  const overlooked = (named.length > 0 ? named : joining)
-    .map(({ id, name }) => overlookedSentence(name, setting.learners[id]))
-    .find(Boolean);
-  const [quiet] = joining.flatMap((attendee) => {
-    const outcome = quietOutcome(experience, attendee, setting);
-    return outcome ? `The ${outcome.label} outcome has not come up lately for ${attendee.name}.` : [];
-  });
-  return compact([
-    ...leads.map(({ sentence }) => sentence),
-    named.length > 1 && `${named.length === 2 ? 'Both' : 'All three'} are here ${setting.dayName}.`,
-    overlooked,
-    leads.length === 0 && (quiet ?? `Suits ${joinWords(joining.map(({ name }) => name))}.`),
-    experience.seasons.includes(setting.season) && `Good in ${setting.season}.`,
-  ]).join(' ');
-}
-
-export function ideaOf(weighed: Weighed, setting: Setting): Idea {
-  const leads = weighed.pulls.map(({ lead }) => lead);
-  const spoken = uniqBy(leads, ({ reason }) => reason.childId).slice(0, MOST_SENTENCES);
-  return {
-    experience: weighed.experience,
-    childIds: weighed.joining.map(({ id }) => id),
-    // Only what she was told about is linked, since a link closes a follow-up.
-    reasons: spoken.map(({ reason }) => reason),
-    why: canSuggest(weighed) ? explain(weighed, spoken, setting) : '',
-    cautions: weighed.cautions,
-  };
+  return bestFirst(
+    bestFirst(options).map((option) => ({
+      ...option,
+      merit: option.merit + WEIGHTS.sameTopic * earlierUses(option.experience.topicIds[0] ?? option.experience.id),
+      pulls: option.pulls.map((pull) => scaled(pull, WEIGHTS.listedLead ** earlierUses(pull.lead))),
+    })),
+  );
 }
 
 /** Every experience, each weighed for the children who are there at its time of day. */
@@ -191,12 +159,4 @@ export function weighAll(setting: Setting): Weighed[] {
     const invited = invitedTo(candidate.experience.slotId, attendees, schoolChildrenJoinIn);
     return weigh(candidate, setting, invited.length > 0 ? invited : attendees);
   });
-}
-
-/** Suggestions for a day, or for one slot of it, best first. The same situation always gives the same list. */
-export function rankIdeas(setting: Setting, slotId?: string): Idea[] {
-  const slot = setting.slots.find(({ id }) => id === slotId);
-  const inSlot = slot ? weighForSlot(setting, slot) : [];
-  const options = inSlot.length > 0 ? inSlot : weighAll(setting).filter(canSuggest);
-  return varied(options).map((option) => ideaOf(option, setting));
 }

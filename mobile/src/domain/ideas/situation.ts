@@ -8,8 +8,8 @@ import type { Tag } from '../records/tag';
 /** Something worth responding to: an interest, a goal or an open follow-up. */
 export type Lead = { reason: Reason; subject: Subject; weight: number; sentence: string };
 
-/** How strongly a lead draws one experience up the list. */
-export type Pull = { lead: Lead; strength: number };
+/** How strongly a lead draws one experience up the list. An `aside` only branches out from the lead. */
+export type Pull = { lead: Lead; strength: number; aside: boolean };
 
 export type Learner = {
   /** Days attended since they were last observed or planned for. */

@@ -43,23 +43,27 @@ export function byEmphasis(mentions: Mention[]): string[] {
 
 type Options = {
   names?: readonly string[];
-  /** "Pouring" is self-help as a goal and water play as an interest. An observation has one main topic. */
+  /** "Pouring" is self-help as a goal and water play as an interest. Longer texts have one main topic. */
   readAs?: Reason['kind'];
+  /** The child's interests and goals. One that the text mentions becomes its main topic. */
+  focuses?: string;
 };
 
-function preferred(topics: Mention[], readAs: Options['readAs']): Mention[] {
-  const [main] = byEmphasis(topics);
+function preferred(topics: Mention[], readAs: Options['readAs'], shown: Mention[]): Mention[] {
+  const ids = byEmphasis(topics);
+  const main = ids.find((id) => shown.some((mention) => mention.id === id)) ?? ids[0];
   const kept = topics.filter(({ id, kind }) => {
-    if (readAs === 'observation') return id === main;
-    return readAs === 'goal' ? kind === 'goal' : readAs === 'interest' && kind !== 'goal';
+    if (readAs === 'goal' || readAs === 'interest') return (kind === 'goal') === (readAs === 'goal');
+    return readAs && id === main;
   });
   return kept.length > 0 ? kept : topics;
 }
 
-export function subjectOf(text: string, read: Reader, { names, readAs }: Options = {}): Subject {
+export function subjectOf(text: string, read: Reader, { names, readAs, focuses }: Options = {}): Subject {
   const mentions = preferred(
     read(text, names).filter(({ kind }) => kind !== 'outcome'),
     readAs,
+    focuses ? read(focuses, names) : [],
   );
   return {
     topicIds: byEmphasis(mentions),

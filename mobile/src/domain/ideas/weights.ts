@@ -1,4 +1,4 @@
-/** What suggestions weigh. docs/ideas.md explains each. */
+/** What suggestions weigh. docs/planning.md explains them. */
 export const WEIGHTS = {
   lead: { observation: 5, evaluation: 4, suggestion: 4, interest: 4, goal: 3.5 },
   /** Each further lead of the same child counts this much of the one before. */
@@ -8,6 +8,14 @@ export const WEIGHTS = {
   overlooked: 1.5,
   quietOutcome: 0.6,
   wholeGroup: 3,
+  /** For the share of an experience's ages that are here, so a baby alone gets what was written for babies. */
+  ownAges: 1,
+  favourite: 0.8,
+  noPreparation: 0.2,
+  /** An experience for a need that no child here has. */
+  unneeded: -0.8,
+  /** For each experience on the same topic higher up a list, or already in the week. */
+  sameTopic: -0.7,
   inSeason: 0.6,
   outOfSeason: -4,
   justPlanned: -8,
@@ -19,6 +27,8 @@ export const WEIGHTS = {
   unserved: 20,
   unheard: 2,
   usedLead: 0.3,
+  /** A second messy experience in a day, or a second on one topic. */
+  sameDay: -2,
 } as const;
 
 export const DAYS = {

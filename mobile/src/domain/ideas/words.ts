@@ -18,13 +18,15 @@ const IRREGULAR_PAST = wordPairs(`built>build drew>draw threw>throw took>take ma
   hid>hide ran>run rode>ride spun>spin swung>swing swam>swim flew>fly blew>blow grew>grow wrote>write
   told>tell gave>give got>get went>go kept>keep caught>catch fed>feed held>hold sat>sit stood>stand
   chose>choose spoke>speak taught>teach clung>cling found>find brought>bring ate>eat drank>drink said>say
-  wore>wear wove>weave swept>sweep spent>spend began>begin came>come fell>fall retold>retell`);
+  wore>wear wove>weave swept>sweep spent>spend began>begin came>come fell>fall retold>retell
+  stuck>stick slid>slide shook>shake tore>tear hung>hang slept>sleep rang>ring broke>break bought>buy sold>sell`);
 
 /** Forms that the stemmer would keep apart, or would run together, as it does training and trains. */
 const OWN_STEMS = wordPairs(`leaves>leaf mice>mouse geese>goose teeth>tooth feet>foot buses>bus
   herself>self himself>self themself>self themselves>self myself>self training>training trained>training
   animated>animated animatedly>animated watered>watering watering>watering lightly>lightly hugely>hugely
-  positive>positive naturally>naturally shopping>shopping gardening>gardening parked>parked parking>parked`);
+  positive>positive naturally>naturally shopping>shopping gardening>gardening parked>parked parking>parked
+  experience>experience experiences>experience experienced>experience counter>counter`);
 
 const readWord = memoize((typed: string): Pick<Word, 'plain' | 'stem'> => {
   const plain = fold(typed).replace(/'s$/, '').replace("'", '');

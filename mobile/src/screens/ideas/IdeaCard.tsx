@@ -13,7 +13,7 @@ import { Inline, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Day } from '../../domain/dates';
-import type { Idea } from '../../domain/ideas/rank';
+import type { Idea } from '../../domain/ideas/idea';
 import { useGo } from '../../hooks/useGo';
 
 /** What an experience is, why it is suggested and what to watch for that day. */

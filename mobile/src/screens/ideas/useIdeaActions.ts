@@ -1,6 +1,6 @@
 import type { Action } from '../../components/Button';
 import type { Day } from '../../domain/dates';
-import type { Idea } from '../../domain/ideas/rank';
+import type { Idea } from '../../domain/ideas/idea';
 import { toggled } from '../../domain/lists';
 import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';

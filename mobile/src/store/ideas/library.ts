@@ -29,5 +29,5 @@ export function selectHasMatch(
   state: RootState,
   { kind, label }: Pick<KindedFocus, 'kind' | 'label'>,
 ): boolean {
-  return matches(subjectOfCause(selectNames(state), kind, label), selectLibrary(state));
+  return matches(subjectOfCause(selectNames(state), { kind, text: label }), selectLibrary(state));
 }

@@ -6,8 +6,9 @@ import { shiftDay, type Day } from '../../domain/dates';
 import { ideasAbout } from '../../domain/ideas/about';
 import { attendingOn } from '../../domain/ideas/attendance';
 import { fillWeek, type Proposal } from '../../domain/ideas/fillWeek';
+import { rankIdeas, type Idea } from '../../domain/ideas/idea';
 import { leadsOf, pullsOn } from '../../domain/ideas/leads';
-import { rankIdeas, settingOf, type Idea, type Setting } from '../../domain/ideas/rank';
+import { settingOf, type Setting } from '../../domain/ideas/rank';
 import type { Situation } from '../../domain/ideas/situation';
 import { slotsOf } from '../../domain/ideas/slots';
 import type { Child } from '../../domain/records/child';
@@ -23,8 +24,7 @@ import { selectPapers, selectRecentPapers, selectToday } from './recent';
 const selectLeads = createSelector(
   [selectActiveChildren, selectFollowUps, selectRecentPapers, selectNames, selectToday],
   (children, followUps, { observations }, names, today) =>
-    leadsOf({ children, followUps, observations, today }, ({ kind, text }) =>
-      subjectOfCause(names, kind, text),
+    leadsOf({ children, followUps, observations, today }, (cause) => subjectOfCause(names, cause)
     ),
 );
 
@@ -66,7 +66,7 @@ export function selectIdeas(state: RootState, today: Day, day: Day, slotId?: str
 }
 
 const about = weakMapMemoize((setting: Setting, names: string[], text: string, ...childIds: string[]) =>
-  ideasAbout(subjectOfCause(names, 'observation', text), setting, childIds),
+  ideasAbout(subjectOfCause(names, { kind: 'observation', text }), setting, childIds),
 );
 
 /** The library's matches for the words of an observation, an interest or a title. */

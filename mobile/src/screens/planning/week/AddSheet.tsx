@@ -9,7 +9,7 @@ import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { Inline } from '../../../components/Stack';
 import { formatDay } from '../../../domain/dates';
-import type { Idea } from '../../../domain/ideas/rank';
+import type { Idea } from '../../../domain/ideas/idea';
 import type { Opening } from '../../../domain/planning/board';
 import { childrenOf, dayName, groupIn, namesOf } from '../../../domain/planning/calendar';
 import { startPlan, type PlanStart } from '../../../domain/planning/startPlan';

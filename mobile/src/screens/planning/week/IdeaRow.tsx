@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, IconDisc } from '../../../components/Icon';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import type { Idea } from '../../../domain/ideas/rank';
+import type { Idea } from '../../../domain/ideas/idea';
 import type { Slot } from '../../../domain/planning/calendar';
 import { SPACE } from '../../../theme/tokens';
 import { Cautions } from '../../ideas/Cautions';
