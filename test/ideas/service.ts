@@ -1,11 +1,15 @@
 import type { Filed } from '../../mobile/src/domain/collections';
+import type { Idea } from '../../mobile/src/domain/ideas/idea';
 import { newId } from '../../mobile/src/domain/ids';
 import { blankChild, type Child, type Focus } from '../../mobile/src/domain/records/child';
 import { dailyRecordId } from '../../mobile/src/domain/records/dailyRecord';
 import { blankEvaluation, type Evaluation } from '../../mobile/src/domain/records/evaluation';
+import { blankExperience, type Experience } from '../../mobile/src/domain/records/experience';
 import { blankObservation, type Observation } from '../../mobile/src/domain/records/observation';
 import { blankPlan, type Plan } from '../../mobile/src/domain/records/plan';
+import { DEFAULT_PROFILE, type Profile } from '../../mobile/src/domain/records/profile';
 import { revise } from '../../mobile/src/domain/stored';
+import { selectCalendar } from '../../mobile/src/store/planning';
 import { entriesPut } from '../../mobile/src/store/records';
 import { rootReducer } from '../../mobile/src/store/state';
 
@@ -87,6 +91,17 @@ export function attended(childId: string, date: string): Filed {
   };
 }
 
+export function profile(changes: Partial<Profile>): Filed {
+  return { collection: 'profile', record: { ...DEFAULT_PROFILE, ...changes } };
+}
+
+export function own(changes: Partial<Experience>): Filed {
+  return { collection: 'experiences', record: { ...blankExperience(), id: 'own', ...changes } };
+}
+
+export const idsOf = (ideas: Idea[]) => ideas.map(({ experience }) => experience.id);
+export const find = (ideas: Idea[], id: string) => ideas.find(({ experience }) => experience.id === id);
+
 /** The store of a service that opened in 2026. */
 export function stateOf(children: Child[], ...records: Filed[]) {
   const writer = { deviceId: 'test', now: Date.UTC(2026, 5) };
@@ -101,3 +116,5 @@ export function stateOf(children: Child[], ...records: Filed[]) {
     ),
   );
 }
+
+export const calendarOf = (children: Child[]) => selectCalendar(stateOf(children), TODAY);

@@ -56,7 +56,9 @@ test.describe('on Sunday night', () => {
     await tap(page, 'Undo');
     await expect(button(page, /^Options for /)).toHaveCount(0);
 
-    await tap(page, 'Carry over');
+    await tap(page, 'Sort out');
+    await tick(page, /^The teddies’ classroom/);
+    await tap(page, 'Carry over 1');
     await expect(button(group(page, 'Tuesday'), /^Options for /)).toHaveCount(1);
     await tap(page, 'More');
     await tap(page, 'Copy last week');

@@ -21,6 +21,9 @@ test('planning with no children', async ({ emptyPage: page }) => {
 test('filling and printing a week', async ({ demoPage: page }) => {
   await openTab(page, 'Planning');
   await lookAt(page, 'week');
+  await tap(page, 'Wall program');
+  await savePdf(page, 'wall-program-light-week');
+  await goBack(page);
   await tap(page, 'Next week');
   await lookAt(page, 'week-empty');
   await tap(page, 'Add to Tuesday');
@@ -43,6 +46,9 @@ test('filling and printing a week', async ({ demoPage: page }) => {
 
 test('the coordinator pack', async ({ demoPage: page }) => {
   await openTab(page, 'Planning');
+  await tap(page, 'It just happened');
+  await lookAt(page, 'plan-just-happened');
+  await goBack(page);
   await tap(page, /^Family input/);
   await lookAt(page, 'week-family-input');
   await goBack(page);
@@ -70,6 +76,10 @@ test('a plan from start to finish', async ({ demoPage: page }) => {
   await tap(page, 'Move');
   await tick(page, /^Mon/);
   await lookAt(page, 'plan-move');
+  await tap(page, 'Close');
+  await tap(page, 'More');
+  await tap(page, 'Repeat');
+  await lookAt(page, 'plan-repeat');
   await tap(page, 'Close');
   await tap(page, 'Share');
   await savePdf(page, 'plan');

@@ -49,6 +49,8 @@ export function demoPlans(today: Day, children: Child[]): Plan[] {
   const calendar: Calendar = {
     ...DEFAULT_PROFILE,
     today,
+    openFrom: today,
+    slots: DEFAULT_PROFILE.slots.map((slot) => ({ ...slot, purpose: slot.id })),
     children,
     presentOn: (day) => children.filter(({ usualDays }) => usualDays.includes(weekdayOf(day))),
     experienceOf: (id) => EXPERIENCES.find((experience) => experience.id === id),

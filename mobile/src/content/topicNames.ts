@@ -52,6 +52,18 @@ export const GOAL_TOPICS = {
   moving: 'Moving with confidence',
 } as const;
 
+/** What a plan for each goal is called at first. A title goes on the wall, so it names the play. */
+export const GOAL_TITLES: Record<string, string> = {
+  settling: 'A cosy start to the day',
+  turnTaking: 'Games to play together',
+  feelings: 'Calm and cosy play',
+  talking: 'Songs, stories and chats',
+  selfHelp: 'Real jobs for little hands',
+  school: 'Playing schools',
+  hands: 'Busy fingers',
+  moving: 'On the move',
+} satisfies Record<keyof typeof GOAL_TOPICS, string>;
+
 export type TopicId = keyof typeof INTEREST_TOPICS | keyof typeof SCHEMA_TOPICS | keyof typeof GOAL_TOPICS;
 
 export const TOPIC_NAMES: Record<string, string> = { ...INTEREST_TOPICS, ...SCHEMA_TOPICS, ...GOAL_TOPICS };

@@ -63,6 +63,10 @@ export function weekdayOf(day: Day): Weekday {
   return getISODay(fromDay(day)) as Weekday;
 }
 
+export function dayName(day: Day): string {
+  return WEEKDAY_NAMES[weekdayOf(day)];
+}
+
 export function mondayOf(day: Day): Day {
   return shiftDay(day, 1 - weekdayOf(day));
 }

@@ -4,13 +4,11 @@ import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 
 import { EXPERIENCES } from '../content/experiences';
-import { GOAL_TOPICS, TOPIC_NAMES } from '../content/topicNames';
-import { mentionsIn } from '../content/vocabulary';
+import { GOAL_TITLES, TOPIC_NAMES } from '../content/topicNames';
 import { shiftDay, type Day } from '../domain/dates';
 import { attendingOn } from '../domain/ideas/attendance';
 import { planCautions } from '../domain/ideas/cautions';
 import { inSentence } from '../domain/ideas/sentences';
-import { slotsOf } from '../domain/ideas/slots';
 import { boardOf, place, type Board, type CautionsOf, type Placed } from '../domain/planning/board';
 import type { Calendar } from '../domain/planning/calendar';
 import { startPlan, type PlanSource, type PlanStart } from '../domain/planning/startPlan';
@@ -19,11 +17,10 @@ import type { Experience } from '../domain/records/experience';
 import type { Plan, Reason } from '../domain/records/plan';
 import { blankWeek, type Week } from '../domain/records/week';
 import type { Stored } from '../domain/stored';
-import { selectRoll } from './ideas/attendance';
+import { selectRoll, selectSlots } from './ideas/attendance';
 import { selectExperience } from './ideas/library';
 import { selectCause, selectNames, subjectOfCause } from './ideas/reasons';
 import { selectPapers } from './ideas/recent';
-import { selectProfile } from './people';
 import { createIndex, selectAll, selectRecord } from './selectors';
 import type { RootState } from './state';
 
@@ -55,15 +52,16 @@ export function selectWeek(state: RootState, monday: Day): Week {
   return selectRecord(state, 'weeks', monday) ?? unwrittenWeek(monday);
 }
 
-const selectSlots = createSelector([selectProfile], (profile) => {
-  const purposes = slotsOf(profile, mentionsIn);
-  return profile.slots.map((slot, index) => ({ ...slot, purpose: purposes[index]?.purpose }));
-});
-
-export const selectCalendar: (state: RootState, today: Day) => Calendar = createSelector(
-  [selectRoll, selectSlots, (state: RootState) => selectAll(state, 'experiences')],
-  (roll, slots, own): Calendar => ({
+export const selectCalendar: (state: RootState, today: Day, openFrom?: Day) => Calendar = createSelector(
+  [
+    (state: RootState, today: Day) => selectRoll(state, today),
+    (_state: RootState, today: Day, openFrom?: Day) => openFrom ?? today,
+    selectSlots,
+    (state: RootState) => selectAll(state, 'experiences'),
+  ],
+  (roll, openFrom, slots, own): Calendar => ({
     ...roll,
+    openFrom,
     slots,
     presentOn: memoize((day: Day) => attendingOn(day, roll)),
     experienceOf: (id) => [...own, ...EXPERIENCES].find((experience) => experience.id === id),
@@ -112,8 +110,9 @@ function topicOf(state: RootState, reason: Reason | undefined): Pick<Plan, 'titl
   const [topicId = ''] = subjectOfCause(selectNames(state), cause).topicIds;
   const name = TOPIC_NAMES[topicId];
   if (!name) return undefined;
-  return topicId in GOAL_TOPICS
-    ? { title: name, kind: 'need' }
+  const goalTitle = GOAL_TITLES[topicId];
+  return goalTitle
+    ? { title: goalTitle, kind: 'need' }
     : { title: `Exploring ${inSentence(name)}`, kind: cause.kind === 'goal' ? 'need' : 'interest' };
 }
 

@@ -93,6 +93,7 @@ export const OUTCOME_WORDS: Record<string, string> = {
   'eylf-5.2': 'book, story, read, rhyme, sing, song, turn page, retell, comic',
   'eylf-5.3':
     'draw, paint, pretend, role play, dress up, act out, collage, clay, make up, design, dance, perform',
-  'eylf-5.4': 'count, number, letters, write, pattern, sort, shapes, alphabet, symbol, tally, recognise name, bigger than, taller than',
+  'eylf-5.4':
+    'count, number, letters, write, pattern, sort, shapes, alphabet, symbol, tally, recognise name, bigger than, taller than',
   'eylf-5.5': 'ipad, tablet, camera, take photo, computer, laptop, video, stop motion, coding',
 };

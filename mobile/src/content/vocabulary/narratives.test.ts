@@ -5,7 +5,8 @@ import { mentionsIn } from '.';
 import { subjectOf } from '../../domain/ideas/subject';
 import { BUILT_IN_TAGS } from '../frameworks';
 import { GOAL_TOPICS, TOPIC_NAMES } from '../topicNames';
-import { OUTCOME_WORDS } from './learning';
+import { INTEREST_WORDS } from './interests';
+import { GOAL_WORDS, OUTCOME_WORDS, SCHEMA_WORDS } from './learning';
 
 const NAMES = [
   'Rose Ball',
@@ -165,6 +166,22 @@ it.each([
 
 it('offers no outcome for what the child did not do', () => {
   expect(found('outcome', 'He wouldn’t share and refused to wash his hands.')).toEqual([]);
+});
+
+it.each([
+  ['interest', INTEREST_WORDS],
+  ['schema', SCHEMA_WORDS],
+  ['goal', GOAL_WORDS],
+  ['outcome', OUTCOME_WORDS],
+])('finds every listed %s word', (kind, topics) => {
+  const unheard = Object.entries(topics).flatMap(([id, words]) =>
+    words
+      .split(/[,/]\s*/)
+      .filter(
+        (phrase) => !mentionsIn(phrase.replace('…', 'it')).some((one) => one.kind === kind && one.id === id),
+      ),
+  );
+  expect(unheard).toEqual([]);
 });
 
 it('has words only for outcomes that exist', () => {

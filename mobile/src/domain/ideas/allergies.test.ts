@@ -69,11 +69,24 @@ describe('a health note', () => {
   ])('reads “%s”', (needs, triggers) => expect(triggersOf({ allergens: [], needs })).toEqual(triggers));
 
   it('misses no allergen, however the warning is worded and whatever else the note says', () => {
-    const things = { eggs: 'egg', 'cow’s milk': 'dairy', cashews: 'treeNut', lemons: 'citrus', honey: 'honey' };
+    const things = {
+      eggs: 'egg',
+      'cow’s milk': 'dairy',
+      cashews: 'treeNut',
+      lemons: 'citrus',
+      honey: 'honey',
+    };
     const warnings = `_|_!!|severe _ allergy|allergic: _|NO _ PLEASE|keep _ well away|went to hospital after _|
       _ = ambulance|mum says _ disagrees with him|face puffs up near _|doctor is testing for _|_?|
       no known allergies other than _|loves _ but can’t have it|not allergic to nuts, just _ at the moment`;
-    const asides = ['', 'Two sleeps.', 'No dummy\n', 'Loves pasta.', 'Outgrew his reflux;', 'Bananas are fine.'];
+    const asides = [
+      '',
+      'Two sleeps.',
+      'No dummy\n',
+      'Loves pasta.',
+      'Outgrew his reflux;',
+      'Bananas are fine.',
+    ];
     fc.assert(
       fc.property(
         fc.constantFrom(...Object.entries(things)),
@@ -82,7 +95,9 @@ describe('a health note', () => {
         fc.boolean(),
         ([thing, trigger], warning, [before, after], shouted) => {
           const note = `${before} ${warning.trim().replace('_', thing)}. ${after}`;
-          expect(triggersOf({ allergens: [], needs: shouted ? note.toUpperCase() : note })).toContain(trigger);
+          expect(triggersOf({ allergens: [], needs: shouted ? note.toUpperCase() : note })).toContain(
+            trigger,
+          );
         },
       ),
       { seed: 7, numRuns: 500 },

@@ -72,7 +72,9 @@ function withRespellings(thing: string): string[] {
   const near = Object.entries(ALLERGY_WORDS).filter(([, { named = '' }]) =>
     listed(named)
       .slice(0, 2)
-      .some((name) => name[0] === thing[0] && leven(name, thing.replace(/s$/, '')) <= (name.length > 4 ? 2 : 1)),
+      .some(
+        (name) => name[0] === thing[0] && leven(name, thing.replace(/s$/, '')) <= (name.length > 4 ? 2 : 1),
+      ),
   );
   return thing ? [thing, ...near.map(([trigger]) => trigger)] : [];
 }
@@ -103,7 +105,11 @@ function partsOf(sentence: string): Part[] {
       .map(({ meaning }) => meaning)
       .filter((trigger) => !(isInPassing && ALLERGY_WORDS[trigger]?.everyday));
     const thing = thingIn(opening ?? FOLLOWS_NAME.exec(part)?.[1] ?? (list === 'avoided' ? part : ''));
-    return { triggers: known.length > 0 ? known : withRespellings(thing), forbids: list === 'avoided' || REACTS.test(part), isRoutine: list === 'routine' };
+    return {
+      triggers: known.length > 0 ? known : withRespellings(thing),
+      forbids: list === 'avoided' || REACTS.test(part),
+      isRoutine: list === 'routine',
+    };
   });
 }
 
@@ -135,7 +141,8 @@ const readNote = memoize((note: string): { triggers: string[]; isUnread: boolean
   const onAllergy = sentences.filter((sentence) => ALLERGY.test(sentence.replace(DENIES, '')));
   const isForeign = (note.normalize().match(/[^\P{L}a-zA-Z]/gu)?.length ?? 0) > 1;
   const namesAThing =
-    triggers.some((trigger) => Object.hasOwn(ALLERGY_WORDS, trigger)) || onAllergy.flatMap(triggersInSentence).length > 0;
+    triggers.some((trigger) => Object.hasOwn(ALLERGY_WORDS, trigger)) ||
+    onAllergy.flatMap(triggersInSentence).length > 0;
   return { triggers, isUnread: (onAllergy.length > 0 || isForeign) && !namesAThing };
 });
 
@@ -169,7 +176,9 @@ export function sourceFinder(text: string): (trigger: string) => string | undefi
           /^[ -]free(?![ -](play|time|choice|range)\b)/i.test(part.slice(words[last]?.end)) ||
           (/^(no|without)$/.test(words[first - 1]?.plain ?? '') && words[first]?.stem !== 'bake'),
       );
-      const source = found.find(({ first }) => leftOut.every((out) => Math.abs(out.first - first) > FREE_REACH));
+      const source = found.find(({ first }) =>
+        leftOut.every((out) => Math.abs(out.first - first) > FREE_REACH),
+      );
       if (source) return typedBetween(part, words, source).toLowerCase();
     }
     return undefined;

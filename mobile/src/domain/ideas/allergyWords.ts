@@ -16,7 +16,8 @@ export type AllergyWords = {
 const BAKED = `bake, batter, pikelet, pancake, crepe, waffle, cake, cupcake, cheesecake, muffin, lamington, brownie,
   doughnut, donut, biscuit, bikkie, bickie, biccie, cookie, gingerbread, shortbread, scone, pastry, bun, fritter`;
 const BREAD = 'bread, toast, toastie, sandwich, sanga';
-const MIXED_NUTS = 'birdseed, bird seed, bird feeder, muesli, granola, trail mix, scroggin, bliss ball, chocolate';
+const MIXED_NUTS =
+  'birdseed, bird seed, bird feeder, muesli, granola, trail mix, scroggin, bliss ball, chocolate';
 
 const LISTED: Record<Allergen, AllergyWords> = {
   egg: {
@@ -47,7 +48,10 @@ const LISTED: Record<Allergen, AllergyWords> = {
       cornflour, oobleck, goop, papier mache, paper mache, birdseed, bird seed`,
   },
   soy: { named: 'soy, soya, soy milk, soybean, tofu, edamame, miso', hiddenIn: `${BREAD}, margarine, sushi` },
-  sesame: { named: 'sesame, tahini, hummus, hommus, halva', hiddenIn: `${BREAD}, birdseed, bird seed, sushi` },
+  sesame: {
+    named: 'sesame, tahini, hummus, hommus, halva',
+    hiddenIn: `${BREAD}, birdseed, bird seed, sushi`,
+  },
   fish: {
     named: 'fish, seafood, tuna, salmon, sardine, anchovy, barramundi, cod',
     hiddenIn: 'sushi, Worcestershire',
@@ -99,13 +103,25 @@ const OTHER_FOODS: Record<string, AllergyWords> = {
   fruit: { named: 'fruit', called: 'fructose', hiddenIn: `${wordsIn(FRUITS)}, ${ANY_FRUIT}` },
   ...each(VEGETABLES, ANY_VEGETABLE),
   ...each(PANTRY),
-  tomato: { named: 'tomato, cherry tomato', called: 'nightshade', hiddenIn: `${ANY_VEGETABLE}, pizza, passata` },
+  tomato: {
+    named: 'tomato, cherry tomato',
+    called: 'nightshade',
+    hiddenIn: `${ANY_VEGETABLE}, pizza, passata`,
+  },
   potato: { named: 'potato', called: 'nightshade', hiddenIn: ANY_VEGETABLE },
-  'peas and beans': { named: 'legume, pea, bean, lentil, chickpea, dhal', called: 'G6PD', hiddenIn: 'hummus' },
+  'peas and beans': {
+    named: 'legume, pea, bean, lentil, chickpea, dhal',
+    called: 'G6PD',
+    hiddenIn: 'hummus',
+  },
   corn: { named: 'corn, maize, popcorn, cornflour, polenta', hiddenIn: 'oobleck, goop, cornflakes' },
   rice: { named: 'rice, rice flour, rice milk', hiddenIn: 'fried rice, sushi' },
   coconut: { named: 'coconut, coconut milk', hiddenIn: 'lamington, bliss ball, Anzac' },
-  meat: { named: 'meat, beef, pork, ham, bacon, sausage, gelatine', called: 'vegetarian, vegan', hiddenIn: 'jelly' },
+  meat: {
+    named: 'meat, beef, pork, ham, bacon, sausage, gelatine',
+    called: 'vegetarian, vegan',
+    hiddenIn: 'jelly',
+  },
 };
 
 const NOT_EATEN: Record<string, AllergyWords> = {
@@ -117,7 +133,10 @@ const NOT_EATEN: Record<string, AllergyWords> = {
   'ant bites': { named: 'ant', called: 'insect, jack jumper', hiddenIn: 'minibeast, bug hunt' },
   pollen: { named: 'pollen, flower, blossom, wattle', called: 'hay fever, hayfever', hiddenIn: 'petal, hay' },
   grass: { named: 'grass, lawn', hiddenIn: 'hay' },
-  'food colouring': { named: 'food colouring, food coloring, dye, artificial colours', hiddenIn: 'sprinkles' },
+  'food colouring': {
+    named: 'food colouring, food coloring, dye, artificial colours',
+    hiddenIn: 'sprinkles',
+  },
   soap: {
     named: 'soap, detergent, bubble bath, dishwashing liquid, shampoo',
     called: 'fragrance, perfume',

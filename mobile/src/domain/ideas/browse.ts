@@ -81,9 +81,9 @@ export function browse(setting: Setting, { query, shelf, filters }: Browsing, re
     }));
 
   // Filtering comes last, so that it takes ideas away and never reorders them.
-  const listed = sortBy(varied(options).filter(({ experience }) => passes(experience, filters)), [
-    (option) => !canSuggest(option),
-    ({ experience }) => -(relevance.get(experience) ?? 0),
-  ]);
+  const listed = sortBy(
+    varied(options).filter(({ experience }) => passes(experience, filters)),
+    [(option) => !canSuggest(option), ({ experience }) => -(relevance.get(experience) ?? 0)],
+  );
   return ideasOf(listed, setting);
 }

@@ -50,7 +50,9 @@ const findSmallParts = phraseFinder(
     lentil, dry pasta, dried pasta, popcorn, grape, sultana, shell, coin, dice, counters, bottle top, pom pom,
     pompom, sequin, googly eye, paperclip, screw, nail, bolt, magnet, battery, balloon, rubber band, loom band,
     Lego, ice cube, Orbeez, gem, jewel, token, bottle cap, bottle lid, cork, drawing pin, split pin, small stone,
-    chickpea, macaroni, whole nut, marshmallow, lolly, cherry tomato, raisin`).map((phrase) => [phrase, true] as const),
+    chickpea, macaroni, whole nut, marshmallow, lolly, cherry tomato, raisin`).map(
+    (phrase) => [phrase, true] as const,
+  ),
 );
 
 function exposureIn(lines: string[], declared?: Experience): Exposure {
@@ -83,7 +85,11 @@ function names(attendees: Attendee[]): string {
 const sourcesInSubstitute = memoize(sourceFinder);
 
 /** A substitute is no use if it brings in something else that a child here must avoid. */
-function usableSubstitute(trigger: string, { allergens }: Exposure, attendees: Attendee[]): string | undefined {
+function usableSubstitute(
+  trigger: string,
+  { allergens }: Exposure,
+  attendees: Attendee[],
+): string | undefined {
   const substitute = allergens.find(({ allergen }) => allergen === trigger)?.substitute;
   if (!substitute) return undefined;
   const isReplaced = (other: string): boolean =>
@@ -110,7 +116,10 @@ function allergenCautions(exposure: Exposure, attendees: Attendee[]): Caution[] 
   // One substitute can stand in for several allergens, and is said once.
   return Object.values(groupBy(clashes, ({ substitute, trigger }) => substitute ?? trigger)).map((group) => {
     const who = Object.entries(groupBy(group, 'trigger')).map(([trigger, alike]) =>
-      mustAvoid(trigger, alike.map(({ attendee }) => attendee)),
+      mustAvoid(
+        trigger,
+        alike.map(({ attendee }) => attendee),
+      ),
     );
     const { substitute, source } = group[0] ?? {};
     const ending = substitute

@@ -1,10 +1,9 @@
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 
-import { weekdayOf, type Day } from '../dates';
+import type { Day } from '../dates';
 import { ideaOf, ideasOf, type Idea } from './idea';
 import { bestFirst, scaled, scoreOf, weighForSlot, type Setting, type Weighed } from './rank';
-import { isAfterSchool } from './slots';
 import { WEIGHTS } from './weights';
 import type { Experience } from '../records/experience';
 import type { Plan } from '../records/plan';
@@ -18,7 +17,10 @@ const ALTERNATIVES = 8;
 
 function isTooAlike(one: Experience, other: Experience): boolean {
   const topics = other.topicIds.slice(0, 2);
-  return (one.mess === 'lots' && other.mess === 'lots') || one.topicIds.slice(0, 2).some((id) => topics.includes(id));
+  return (
+    (one.mess === 'lots' && other.mess === 'lots') ||
+    one.topicIds.slice(0, 2).some((id) => topics.includes(id))
+  );
 }
 
 /** Makes a function that weighs a place's options again in the light of what the week already holds. */
@@ -31,7 +33,9 @@ function inLightOf(taken: Taken[]): (place: Place) => Weighed[] {
   const uses = countBy(reasons, 'sourceId');
 
   return ({ setting, options }) => {
-    const thatDay = taken.flatMap(({ plannedDate, experience }) => (plannedDate === setting.day && experience) || []);
+    const thatDay = taken.flatMap(
+      ({ plannedDate, experience }) => (plannedDate === setting.day && experience) || [],
+    );
     return options
       .filter(({ experience }) => !used.has(experience.id))
       .map(({ experience, joining, cautions, merit, pulls }) => ({
@@ -44,9 +48,13 @@ function inLightOf(taken: Taken[]): (place: Place) => Weighed[] {
           WEIGHTS.sameTopic * (topics[experience.topicIds[0] ?? ''] ?? 0) +
           WEIGHTS.sameDay * thatDay.filter((other) => isTooAlike(experience, other)).length,
         pulls: pulls
+          .filter(({ aside, lead }) => !aside || !uses[lead.reason.sourceId])
           .map((pull) => {
             const { sourceId, childId } = pull.lead.reason;
-            return scaled(pull, WEIGHTS.usedLead ** (uses[sourceId] ?? 0) * (heard.has(childId) ? 1 : WEIGHTS.unheard));
+            return scaled(
+              pull,
+              WEIGHTS.usedLead ** (uses[sourceId] ?? 0) * (heard.has(childId) ? 1 : WEIGHTS.unheard),
+            );
           })
           .sort((a, b) => b.strength - a.strength),
       }));
@@ -56,9 +64,6 @@ function inLightOf(taken: Taken[]): (place: Place) => Weighed[] {
 function emptyPlaces(days: Setting[], plans: readonly Plan[]): Place[] {
   return days.flatMap((setting) =>
     setting.slots
-      .filter(
-        ({ purpose }) => !isAfterSchool(purpose) || weekdayOf(setting.day) <= 5 || setting.slots.length === 1,
-      )
       .filter(
         ({ id }) => !plans.some(({ plannedDate, slotId }) => plannedDate === setting.day && slotId === id),
       )

@@ -6,7 +6,7 @@ import type { Day } from '../dates';
 import type { Child } from '../records/child';
 import type { Evaluation } from '../records/evaluation';
 import type { Observation } from '../records/observation';
-import type { Plan } from '../records/plan';
+import { isOverdue, type Plan } from '../records/plan';
 import type { Week } from '../records/week';
 
 export type FollowUp = {
@@ -64,10 +64,7 @@ function everythingOpen({ observations, evaluations, plans, weeks }: Papers, tod
         })),
     ),
     ...plans
-      .filter(
-        ({ status, plannedDate = today, letGoOn }) =>
-          !letGoOn && (status === 'planned' ? plannedDate < today : status === 'done'),
-      )
+      .filter((plan) => isOverdue(plan, today) || (plan.status === 'done' && !plan.letGoOn))
       .map((record): FollowUp => ({
         kind: record.status === 'done' ? 'done' : 'overdue',
         id: record.id,
@@ -79,7 +76,11 @@ function everythingOpen({ observations, evaluations, plans, weeks }: Papers, tod
   ];
 }
 
-/** What still waits on her for these children, latest first. It is derived, so there is no list to keep. */
+function isAboutPlan({ filed }: FollowUp): boolean {
+  return filed.collection === 'plans';
+}
+
+/** What still waits on her for these children: the latest first, and plans last. There is no list to keep. */
 export function followUpsIn(papers: Papers, children: readonly Child[], today: Day): FollowUp[] {
   const answered = new Set(
     papers.plans.flatMap(({ evaluationId, reasons }) => [
@@ -91,7 +92,7 @@ export function followUpsIn(papers: Papers, children: readonly Child[], today: D
     ({ id, childIds }) =>
       !answered.has(id) && (childIds.length === 0 || children.some((child) => childIds.includes(child.id))),
   );
-  return orderBy(waiting, ['date', 'id'], ['desc', 'desc']);
+  return orderBy(waiting, [isAboutPlan, 'date', 'id'], ['asc', 'desc', 'desc']);
 }
 
 /** The records, marked so that these items wait no longer. Nothing is deleted. */

@@ -15,6 +15,7 @@ export type Listing = {
   topicIds: string[];
   keywords: string[];
   exposure: Exposure;
+  /** The things that it is about, and those that its steps use. */
   mainThings: () => string[];
   allThings: () => string[];
   searchWords: () => Word[];
@@ -23,9 +24,7 @@ export type Listing = {
 export function listingOf(experience: Experience, own: boolean, read: Reader): Listing {
   const { title, summary, intention, materials, steps, topicIds } = experience;
   const gist = once(() => subjectOf([title, summary, intention].join('\n'), read));
-  const detail = once(() =>
-    subjectOf([...materials, ...steps].join('\n'), read),
-  );
+  const detail = once(() => subjectOf((own ? [...materials, ...steps] : steps).join('\n'), read));
   return {
     experience,
     own,
@@ -39,12 +38,20 @@ export function listingOf(experience: Experience, own: boolean, read: Reader): L
   };
 }
 
-const CLOSENESS = { aboutIt: 1, mainTopic: 0.8, usesIt: 0.6, sideTopic: 0.35, neighbour: 0.3, wholeTitle: 0.6 };
+const CLOSENESS = {
+  aboutIt: 1,
+  mainTopic: 0.8,
+  usesIt: 0.6,
+  sideTopic: 0.35,
+  neighbour: 0.3,
+  wholeTitle: 0.6,
+};
 /** An experience only touches on any topic after its main one and this many more. */
 const SIDE_TOPICS = 2;
 
 function closenessOfTopic(wanted: Subject, { topicIds, keywords, mainThings, allThings }: Listing): number {
-  if (wanted.topicIds.length === 0) return isNamedIn(wanted, { keywords, things: [] }) ? CLOSENESS.aboutIt : 0;
+  if (wanted.topicIds.length === 0)
+    return isNamedIn(wanted, { keywords, things: [] }) ? CLOSENESS.aboutIt : 0;
   if (!topicIds.some((id) => wanted.topicIds.includes(id))) return 0;
   const [mainTopic = ''] = topicIds;
   const hasThings = wanted.things.length > 0;

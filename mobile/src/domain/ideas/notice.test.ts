@@ -4,7 +4,11 @@ import { TOPIC_NAMES } from '../../content/topicNames';
 import { mentionsIn } from '../../content/vocabulary';
 
 const noticed = (one, narrative) =>
-  notice({ narrative, date: TODAY }, one, { read: mentionsIn, names: [one.firstName], topicNames: TOPIC_NAMES });
+  notice({ narrative, date: TODAY }, one, {
+    read: mentionsIn,
+    names: [one.firstName],
+    topicNames: TOPIC_NAMES,
+  });
 const labels = (one, narrative) => noticed(one, narrative).offers.map(({ label }) => label);
 
 it('offers a goal that the child has in its own words, beside a new interest', () => {

@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 
 import { ageBandOf } from '../children';
 import { today } from '../dates';
+import { resourcesOf } from '../planning/resources';
 import type { Child } from '../records/child';
 import { AGE_BANDS, AGE_NAMES, blankExperience, type Experience } from '../records/experience';
 import type { Plan } from '../records/plan';
@@ -27,7 +28,7 @@ export function experienceFromPlan(
     title: plan.title,
     kind: plan.kind,
     slotId: source?.slotId ?? DEFAULT_PROFILE.slots.find(({ id }) => id === plan.slotId)?.id ?? blank.slotId,
-    materials: compact(plan.resources.split('\n')),
+    materials: resourcesOf(plan),
     steps,
     variations: Object.keys(variations).length > 0 ? variations : blank.variations,
     intention: plan.rationale,

@@ -20,11 +20,14 @@ export function listed(words: string): string[] {
 
 function partsOf(phrase: string): Part[] {
   const isNoun = /^(\w+[^s]s|\w{3,}ing)$/.test(phrase.trim());
-  return phrase.split('…').flatMap((run, gaps) =>
-    wordsOf(run)
-      .filter(({ plain }) => !FILLERS.has(plain))
-      .map(({ stem }, place) => ({ stem, isNoun, slack: gaps > 0 && place === 0 ? LONGEST_GAP : 0 })),
-  );
+  return phrase
+    .trim()
+    .split('…')
+    .flatMap((run, gaps) =>
+      wordsOf(run)
+        .filter(({ plain }) => !FILLERS.has(plain))
+        .map(({ stem }, place) => ({ stem, isNoun, slack: gaps > 0 && place === 0 ? LONGEST_GAP : 0 })),
+    );
 }
 
 /** The place just after a phrase that starts here, or 0 if it does not. */
@@ -41,7 +44,10 @@ function endOf(parts: Part[], words: Word[], start: number): number {
 
 /** Makes a function that reads a long word with one letter wrong as the known word. */
 function respeller(known: Set<string>): (word: Word) => Word {
-  const long = groupBy([...known].filter(({ length }) => length >= SHORTEST_RESPELT), 0);
+  const long = groupBy(
+    [...known].filter(({ length }) => length >= SHORTEST_RESPELT),
+    0,
+  );
   const nearest = memoize((stem: string) => long[stem.charAt(0)]?.find((other) => leven(stem, other) === 1));
   return (word) => {
     const stem = word.stem.length >= SHORTEST_RESPELT && !known.has(word.stem) && nearest(word.stem);

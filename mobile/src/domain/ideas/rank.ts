@@ -3,15 +3,15 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { daysBetween, WEEKDAY_NAMES, weekdayOf, type Day } from '../dates';
-import type { Child } from '../records/child';
-import type { Experience } from '../records/experience';
-import type { Tag } from '../records/tag';
+import { dayName, daysBetween, type Day } from '../dates';
 import { ageCautions, attendeesOf, cautionsFor, suits, type Attendee, type Caution } from './cautions';
 import { isOverlooked } from './learners';
 import type { Candidate, Lead, Pull, Situation } from './situation';
-import { invitedTo, isAfterSchool, type Slot } from './slots';
+import { invitedTo, isAfterSchool, isSchoolDay, type Slot } from './slots';
 import { DAYS, WEIGHTS } from './weights';
+import type { Child } from '../records/child';
+import type { Experience } from '../records/experience';
+import type { Tag } from '../records/tag';
 
 /** A day, with what every experience is weighed against worked out once. */
 export type Setting = Situation & {
@@ -19,20 +19,19 @@ export type Setting = Situation & {
   dayName: string;
   season: Experience['seasons'][number];
   attendees: Attendee[];
-  schoolChildrenJoinIn: boolean;
+  schoolDay: boolean;
 };
 
 const SOUTHERN_SEASONS = ['summer', 'autumn', 'winter', 'spring'] as const;
 
 export function settingOf(situation: Situation, day: Day, present: readonly Child[]): Setting {
-  const weekday = weekdayOf(day);
   return {
     ...situation,
     day,
-    dayName: day === situation.today ? 'today' : `on ${WEEKDAY_NAMES[weekday]}`,
+    dayName: day === situation.today ? 'today' : `on ${dayName(day)}`,
     season: SOUTHERN_SEASONS[Math.floor(Number(day.slice(5, 7)) / 3)] ?? 'summer',
     attendees: attendeesOf(present, day),
-    schoolChildrenJoinIn: weekday > 5 || !situation.slots.some(({ purpose }) => isAfterSchool(purpose)),
+    schoolDay: isSchoolDay(day, situation.slots),
   };
 }
 
@@ -44,7 +43,11 @@ export type Weighed = Pick<Candidate, 'experience' | 'pulls'> & {
   merit: number;
 };
 
-export function quietOutcome({ tagIds }: Experience, { id }: Attendee, { learners }: Setting): Tag | undefined {
+export function quietOutcome(
+  { tagIds }: Experience,
+  { id }: Attendee,
+  { learners }: Setting,
+): Tag | undefined {
   return learners[id]?.quietOutcomes.find((outcome) => tagIds.some((tagId) => tagId.startsWith(outcome.id)));
 }
 
@@ -102,13 +105,13 @@ function belongsIn({ purpose }: Slot, { slotId, place }: Experience): boolean {
 
 /** What could be suggested for one of her slots. */
 export function weighForSlot(setting: Setting, slot: Slot): Weighed[] {
-  const invited = invitedTo(slot.purpose, setting.attendees, setting.schoolChildrenJoinIn);
+  const invited = invitedTo(slot.purpose, setting);
   const allAtSchool = invited.every(({ band }) => band === 'school');
   return setting.candidates
     .filter(({ experience }) => allAtSchool || belongsIn(slot, experience))
     .map((candidate) => {
       const weighed = weigh(candidate, setting, invited);
-      const onTopic = candidate.topicIds.slice(0, 2).some((id) => slot.topicIds.includes(id));
+      const onTopic = candidate.topicIds.slice(0, 2).some((id) => slot.topicIds?.includes(id));
       const atHome = candidate.experience.slotId === slot.purpose;
       return {
         ...weighed,
@@ -146,7 +149,8 @@ export function varied(options: Weighed[]): Weighed[] {
   return bestFirst(
     bestFirst(options).map((option) => ({
       ...option,
-      merit: option.merit + WEIGHTS.sameTopic * earlierUses(option.experience.topicIds[0] ?? option.experience.id),
+      merit:
+        option.merit + WEIGHTS.sameTopic * earlierUses(option.experience.topicIds[0] ?? option.experience.id),
       pulls: option.pulls.map((pull) => scaled(pull, WEIGHTS.listedLead ** earlierUses(pull.lead))),
     })),
   );
@@ -154,9 +158,8 @@ export function varied(options: Weighed[]): Weighed[] {
 
 /** Every experience, each weighed for the children who are there at its time of day. */
 export function weighAll(setting: Setting): Weighed[] {
-  const { attendees, schoolChildrenJoinIn } = setting;
   return setting.candidates.map((candidate) => {
-    const invited = invitedTo(candidate.experience.slotId, attendees, schoolChildrenJoinIn);
-    return weigh(candidate, setting, invited.length > 0 ? invited : attendees);
+    const invited = invitedTo(candidate.experience.slotId, setting);
+    return weigh(candidate, setting, invited.length > 0 ? invited : setting.attendees);
   });
 }

@@ -71,7 +71,11 @@ function namesAmong(words: Word[], fullNames: readonly string[], possible?: Set<
 }
 
 /** A text's words with names blanked out, and those of them that tell of dislikes, fears and refusals. */
-export function sift(text: string, fullNames: readonly string[], possibleNames?: Set<string>): { words: Word[]; unwelcome: Set<Word> } {
+export function sift(
+  text: string,
+  fullNames: readonly string[],
+  possibleNames?: Set<string>,
+): { words: Word[]; unwelcome: Set<Word> } {
   const typed = wordsOf(text);
   const names = namesAmong(typed, fullNames, possibleNames);
   const words = typed.map((word) => (names.has(word) ? { ...word, stem: '#name' } : word));
@@ -101,7 +105,8 @@ export function createReader(vocabulary: Vocabulary): Reader {
         const word = words[found.first];
         // A struggle shows a goal as much as a success does: "didn't want to share".
         if (!word || (found.meaning.kind !== 'goal' && unwelcome.has(word))) return [];
-        if (found.meaning.kind === 'interest' && BELONGINGS.has(words[found.last + 1]?.plain ?? '')) return [];
+        if (found.meaning.kind === 'interest' && BELONGINGS.has(words[found.last + 1]?.plain ?? ''))
+          return [];
         return {
           ...found.meaning,
           typed: typedBetween(text, words, found),

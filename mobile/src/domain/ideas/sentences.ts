@@ -1,7 +1,7 @@
 import inRange from 'lodash/inRange';
 import lowerFirst from 'lodash/lowerFirst';
 
-import { daysBetween, formatDay, WEEKDAY_NAMES, weekdayOf, type Day } from '../dates';
+import { dayName, daysBetween, formatDay, type Day } from '../dates';
 import type { Reason } from '../records/plan';
 import { excerpt } from '../text';
 import type { Subject } from './subject';
@@ -24,8 +24,7 @@ function when(date: Day, today?: Day): string {
   if (!today) return `on ${formatDay(date)}`;
   const ago = daysBetween(date, today);
   if (ago === 0) return 'today';
-  if (ago === 1) return 'yesterday';
-  if (ago > 0 && ago < 7) return `on ${WEEKDAY_NAMES[weekdayOf(date)]}`;
+  if (ago > 0 && ago < 7) return `on ${dayName(date)}`;
   return `on ${formatDay(date, ago < 300 ? 'short' : 'medium')}`;
 }
 
@@ -51,7 +50,8 @@ function quoted(text: string): string {
 }
 
 const SENTENCE_ENDS = /[.!?\n]/;
-const PHRASE_ENDS = wordSet(`, ; and but then so for while when as because after before until during today this
+const PHRASE_ENDS =
+  wordSet(`, ; and but then so for while when as because after before until during today this
   yesterday again all that which who`);
 /** A retelling that ended on one of these would trip over "on Tuesday". */
 const LOOSE_ENDS = wordSet('on in at by with to of from a an the ages');
@@ -61,7 +61,11 @@ const PRONOUNS = wordSet('she he they');
 const LONGEST_RETELLING = 14;
 
 /** Retells the child's deed in her words when the sentence is a plain one, and otherwise quotes it. */
-function observed({ text, childName = 'A child' }: Cause, { highlight = 1, topicIds }: Subject, time: string): string {
+function observed(
+  { text, childName = 'A child' }: Cause,
+  { highlight = 1, topicIds }: Subject,
+  time: string,
+): string {
   const all = wordsOf(text);
   const ends = all.filter(({ typed }) => SENTENCE_ENDS.test(typed));
   const from = ends.findLast(({ end }) => end < highlight)?.end ?? 0;
@@ -86,7 +90,8 @@ function observed({ text, childName = 'A child' }: Cause, { highlight = 1, topic
     inRange(span.last - span.first, 1, LONGEST_RETELLING) &&
     !LOOSE_ENDS.has(words[span.last]?.plain ?? '') &&
     !/["“”‘(]/.test(deed);
-  if (verb && (isPastTense(verb) || PLAIN_PASTS.has(verb.plain)) && isPlain) return `${childName} ${deed} ${time}.`;
+  if (verb && (isPastTense(verb) || PLAIN_PASTS.has(verb.plain)) && isPlain)
+    return `${childName} ${deed} ${time}.`;
 
   const who = words.some(({ plain }) => plain === name?.plain) ? '' : ` of ${childName}`;
   return `Noted${who} ${time}: ${quoted(text.slice(words[0]?.start, to))}`;

@@ -1,3 +1,4 @@
+import { weekdayOf, type Day } from '../dates';
 import type { Profile } from '../records/profile';
 import { fold } from '../text';
 import type { Attendee } from './cautions';
@@ -13,13 +14,12 @@ const PURPOSES = Object.entries({
   together: /together|group|circle|\bmat\b/,
 });
 
-/** One of her slots, and what belongs in it. */
-export type Slot = {
-  id: string;
+/** A part of her day, and what belongs in it. */
+export type Slot = Profile['slots'][number] & {
   /** The library's slot that it stands for, if any. */
   purpose?: string;
   /** What a name such as "Art and craft" asks for. */
-  topicIds: string[];
+  topicIds?: string[];
 };
 
 /** A slot is read from its name first, since she can rename any of them and add her own. */
@@ -28,7 +28,7 @@ export function slotsOf(profile: Pick<Profile, 'slots'>, read: Reader): Slot[] {
     const named = PURPOSES.find(([, words]) => words.test(fold(name)));
     const topicIds = named ? [] : subjectOf(name, read).topicIds;
     const original = topicIds.length > 0 ? undefined : PURPOSES.find(([purpose]) => purpose === id);
-    return { id, purpose: (named ?? original)?.[0], topicIds };
+    return { id, name, purpose: (named ?? original)?.[0], topicIds };
   });
 }
 
@@ -36,12 +36,15 @@ export function isAfterSchool(purpose: string | undefined): boolean {
   return purpose === AFTER_SCHOOL;
 }
 
-/** Who a part of the day is for. School children join the rest at weekends, or if they have no slot. */
+/** Whether school children have a part of the day to themselves. Otherwise they join the rest. */
+export function isSchoolDay(day: Day, slots: readonly Slot[]): boolean {
+  return weekdayOf(day) <= 5 && slots.some(({ purpose }) => isAfterSchool(purpose));
+}
+
+/** Who a part of the day is for. It may be nobody, as after school is at a weekend. */
 export function invitedTo(
   purpose: string | undefined,
-  attendees: Attendee[],
-  schoolChildrenJoinIn: boolean,
+  { attendees, schoolDay }: { attendees: Attendee[]; schoolDay: boolean },
 ): Attendee[] {
-  if (isAfterSchool(purpose)) return attendees.filter(({ band }) => band === 'school');
-  return attendees.filter(({ band }) => band !== 'school' || schoolChildrenJoinIn);
+  return attendees.filter(({ band }) => isAfterSchool(purpose) === (schoolDay && band === 'school'));
 }

@@ -1,17 +1,9 @@
 import sortBy from 'lodash/sortBy';
 
 import { weekdayOf, type Day } from '../dates';
-import {
-  ANY_TIME,
-  childrenOf,
-  invitedIn,
-  slotFor,
-  slotOf,
-  workedDays,
-  type Calendar,
-  type Slot,
-} from './calendar';
+import { ANY_TIME, childrenOf, invitedIn, slotFor, slotOf, workedDays, type Calendar } from './calendar';
 import type { Caution } from '../ideas/cautions';
+import type { Slot } from '../ideas/slots';
 import type { Child } from '../records/child';
 import type { Plan } from '../records/plan';
 
@@ -101,7 +93,7 @@ export type Opening = { date: Day; slotId?: string; childId?: string };
 /** The places still to come that have children and no plan. */
 export function openPlaces({ days }: Board, calendar: Calendar): (Opening & { invited: Child[] })[] {
   return days
-    .filter(({ day }) => day >= calendar.today && calendar.workingDays.includes(weekdayOf(day)))
+    .filter(({ day }) => day >= calendar.openFrom && calendar.workingDays.includes(weekdayOf(day)))
     .flatMap(({ day, placed }) =>
       calendar.slots
         .filter((slot) => !placed.some((each) => each.slot === slot))

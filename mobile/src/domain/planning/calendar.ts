@@ -2,21 +2,19 @@ import intersectionBy from 'lodash/intersectionBy';
 import range from 'lodash/range';
 
 import { distinctName, isSchoolAge } from '../children';
-import { mondayOf, shiftDay, WEEKDAY_NAMES, weekdayOf, type Day, type Weekday } from '../dates';
+import { mondayOf, shiftDay, toDay, weekdayOf, type Day, type Weekday } from '../dates';
 import { attendeesOf } from '../ideas/cautions';
-import { invitedTo, isAfterSchool } from '../ideas/slots';
+import { invitedTo, isAfterSchool, isSchoolDay, type Slot } from '../ideas/slots';
 import type { Child } from '../records/child';
 import type { Experience } from '../records/experience';
 import type { Plan } from '../records/plan';
-import type { Profile } from '../records/profile';
 import { joinWords } from '../text';
-
-/** A part of the day. Its `purpose` is the library's name for it, whatever she calls it. */
-export type Slot = Profile['slots'][number] & { purpose?: string };
 
 /** What planning needs to know of her service. */
 export type Calendar = {
   today: Day;
+  /** The first day that there is still time to plan for. */
+  openFrom: Day;
   workingDays: readonly Weekday[];
   slots: Slot[];
   children: readonly Child[];
@@ -27,12 +25,15 @@ export type Calendar = {
 /** Where a plan shows when it has no part of the day, or she has removed the one it had. */
 export const ANY_TIME: Slot = { id: 'any', name: 'Any time' };
 
-export function dayName(day: Day): string {
-  return WEEKDAY_NAMES[weekdayOf(day)];
-}
-
 export function daysFrom(first: Day, count: number): Day[] {
   return range(count).map((offset) => shiftDay(first, offset));
+}
+
+const DAY_ENDS_AT = 17;
+
+/** Today or, once the children have gone home, tomorrow. */
+export function firstOpenDay(now = new Date()): Day {
+  return shiftDay(toDay(now), now.getHours() < DAY_ENDS_AT ? 0 : 1);
 }
 
 /** This week or, on a weekend when her work is done, the coming one. */
@@ -87,14 +88,15 @@ export function childrenOf(childIds: readonly string[], { children }: Pick<Calen
   return children.filter(({ id }) => childIds.includes(id));
 }
 
-/** Who a part of the day is for. It may be nobody, as after school is on a day with no school children. */
 export function invitedIn(slotId: string | undefined, day: Day, { slots, presentOn }: Calendar): Child[] {
   const present = presentOn(day);
   const slot = slotOf(slotId, slots);
-  const allTogether =
-    slot === ANY_TIME || weekdayOf(day) > 5 || !slots.some(({ purpose }) => isAfterSchool(purpose));
-  if (isAfterSchool(slot.purpose) && weekdayOf(day) > 5) return [];
-  return intersectionBy(present, invitedTo(slot.purpose, attendeesOf(present, day), allTogether), 'id');
+  if (slot === ANY_TIME) return present;
+  const invited = invitedTo(slot.purpose, {
+    attendees: attendeesOf(present, day),
+    schoolDay: isSchoolDay(day, slots),
+  });
+  return intersectionBy(present, invited, 'id');
 }
 
 /** Who a plan in that place would be for. */

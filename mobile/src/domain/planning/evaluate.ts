@@ -1,3 +1,4 @@
+import type { Day } from '../dates';
 import type { Calendar } from './calendar';
 import type { Plan } from '../records/plan';
 
@@ -15,11 +16,16 @@ export function withVerdict(note: string, sentence: string): string {
   return `${sentence} ${own}`;
 }
 
-/** What evaluating starts from: its children who were there, on a day that is not in the future. */
+/** A plan that was still to come, or had no day, happened today. */
+export function asDone(plan: Plan, today: Day): Plan & { plannedDate: Day } {
+  const plannedDate = plan.plannedDate && plan.plannedDate < today ? plan.plannedDate : today;
+  return { ...plan, plannedDate, status: 'done' };
+}
+
+/** What evaluating starts from: those of its children who were there. */
 export function asEvaluated(plan: Plan, calendar: Calendar): Plan {
   if (plan.status === 'evaluated') return plan;
-  const plannedDate =
-    plan.plannedDate && plan.plannedDate < calendar.today ? plan.plannedDate : calendar.today;
+  const { plannedDate } = asDone(plan, calendar.today);
   const present = calendar.presentOn(plannedDate);
   const there = plan.childIds.filter((childId) => present.some(({ id }) => id === childId));
   const assumed = (there.length > 0 ? there : plan.childIds).map((childId) => ({ childId, note: '' }));

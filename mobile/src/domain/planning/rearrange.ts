@@ -2,8 +2,9 @@ import { shiftDay, weekdayOf, type Day } from '../dates';
 import { newId } from '../ids';
 import type { Plan } from '../records/plan';
 import { fold } from '../text';
+import { wasDropped } from './board';
 import { dayInCare, daysFrom, groupIn, type Calendar } from './calendar';
-import { fitted } from './startPlan';
+import { fitted, linkedTo } from './startPlan';
 
 export function moved(plan: Plan, plannedDate: Day, slotId: string | undefined, calendar: Calendar): Plan {
   return fitted({ ...plan, plannedDate, slotId, letGoOn: undefined }, calendar);
@@ -21,8 +22,7 @@ export function repeated(plan: Plan, plannedDate: Day, calendar: Calendar): Plan
       id: newId(),
       plannedDate,
       childIds,
-      reasons,
-      evaluationId: reasons.find(({ kind }) => kind === 'evaluation')?.sourceId,
+      ...linkedTo(reasons),
       status: 'planned',
       followUp: '',
       participants: [],
@@ -40,22 +40,20 @@ export function copiedForward(
   calendar: Calendar,
 ): Plan[] {
   return lastWeek.flatMap((plan) => {
-    if (!plan.plannedDate || plan.spontaneous) return [];
+    if (!plan.plannedDate || plan.spontaneous || wasDropped(plan)) return [];
     const day = shiftDay(plan.plannedDate, 7);
     const there = thisWeek.some(
       (other) => other.plannedDate === day && fold(other.title) === fold(plan.title),
     );
-    return there || day < calendar.today ? [] : repeated(plan, day, calendar);
+    return there || day < calendar.openFrom ? [] : repeated(plan, day, calendar);
   });
 }
 
-/** The plans that never happened, moved into a week: on the same weekday, or the next that suits their children. */
-export function carriedOver(earlier: readonly Plan[], monday: Day, calendar: Calendar): Plan[] {
-  const open = daysFrom(monday, 7).filter((day) => day >= calendar.today);
-  return earlier.flatMap((plan) => {
-    const { plannedDate, status, letGoOn } = plan;
-    if (!plannedDate || plannedDate >= calendar.today || status !== 'planned' || letGoOn) return [];
-    const sameWeekday = open.filter((day) => weekdayOf(day) === weekdayOf(plannedDate));
+/** The plans moved into a week: each to the same weekday, or the next that suits its children. */
+export function carriedOver(plans: readonly Plan[], monday: Day, calendar: Calendar): Plan[] {
+  const open = daysFrom(monday, 7).filter((day) => day >= calendar.openFrom);
+  return plans.flatMap((plan) => {
+    const sameWeekday = open.filter((day) => weekdayOf(day) === weekdayOf(plan.plannedDate ?? monday));
     const day = dayInCare(plan.childIds, [...sameWeekday, ...open], calendar);
     return day ? moved(plan, day, plan.slotId, calendar) : [];
   });

@@ -132,8 +132,10 @@ export function withExperience(plan: Plan, experience: Experience, calendar: Cal
 /** A new plan from any source, with all that the source tells us filled in. */
 export function startPlan(beginning: Beginning, calendar: Calendar): Plan {
   const { reasons = [], topic, experience, earlier, spontaneous = false } = beginning;
-  const childIds =
+  const named =
     beginning.childIds ?? earlier?.childIds ?? union(compact(reasons.map(({ childId }) => childId)));
+  const inCare = calendar.children.filter(({ active }) => active).map(({ id }) => id);
+  const childIds = named.length === 0 && inCare.length === 1 ? inCare : named;
   const children = childrenOf(childIds, calendar);
   const plannedDate =
     beginning.date ??

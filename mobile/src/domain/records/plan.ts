@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Day } from '../dates';
 import { newId } from '../ids';
 import { childIds, day, id, letGoOn, list, requiredText, tagIds, text } from './fields';
 
@@ -49,6 +50,11 @@ export const STATUS_NAMES: Record<Plan['status'], string> = {
   done: 'Done',
   evaluated: 'Evaluated',
 };
+
+/** Its day has passed, and she has not said what became of it. */
+export function isOverdue({ status, plannedDate, letGoOn }: Plan, today: Day): boolean {
+  return status === 'planned' && !letGoOn && plannedDate !== undefined && plannedDate < today;
+}
 
 export function blankPlan(): Plan {
   return {

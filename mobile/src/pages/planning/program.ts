@@ -4,7 +4,8 @@ import uniqBy from 'lodash/uniqBy';
 
 import { EXPERIENCES } from '../../content/experiences';
 import type { Day } from '../../domain/dates';
-import { ANY_TIME, slotOf, workedDays, type Slot } from '../../domain/planning/calendar';
+import type { Slot } from '../../domain/ideas/slots';
+import { ANY_TIME, slotOf, workedDays } from '../../domain/planning/calendar';
 import type { Child } from '../../domain/records/child';
 import type { Plan, Reason } from '../../domain/records/plan';
 import type { Tag } from '../../domain/records/tag';

@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy';
 
 import { distinctOutcomes, type Offering, type Program } from './program';
-import { formatDay, type Day } from '../../domain/dates';
-import { dayName, type Slot } from '../../domain/planning/calendar';
+import { dayName, formatDay, type Day } from '../../domain/dates';
+import type { Slot } from '../../domain/ideas/slots';
 import type { Tag } from '../../domain/records/tag';
 import { excerpt } from '../../domain/text';
 import { card, middle, together } from '../flow/boxes';

@@ -1,9 +1,9 @@
 import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 
-import { formatDay, type Day } from '../../domain/dates';
+import { dayName, formatDay, type Day } from '../../domain/dates';
 import type { Board, BoardDay, Placed } from '../../domain/planning/board';
-import { dayName, namesOf } from '../../domain/planning/calendar';
+import { namesOf } from '../../domain/planning/calendar';
 import { resourcesList } from '../../domain/planning/resources';
 import type { Plan } from '../../domain/records/plan';
 import { tagCode } from '../../domain/tags';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Strip } from './Strip';
 import { Chip } from '../../components/Chip';
+import { Strip } from '../../components/Strip';
 import { distinctName } from '../../domain/children';
 import type { Child } from '../../domain/records/child';
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { ChildChip } from './ChildChip';
 import { KINDS } from './kinds';
-import { Strip } from './Strip';
 import { Chip } from '../../components/Chip';
 import { SearchField } from '../../components/fields/TextField';
 import { Stack } from '../../components/Stack';
+import { Strip } from '../../components/Strip';
 import type { GalleryFilter } from '../../domain/creations/gallery';
 import { CREATION_KINDS } from '../../domain/records/creation';
 import { useAppSelector } from '../../hooks/useRecords';

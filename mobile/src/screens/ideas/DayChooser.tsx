@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { IconButton } from '../../components/Button';
 import { Inline, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatDay, WEEKDAY_NAMES, weekdayOf, type Day } from '../../domain/dates';
+import { dayName, formatDay, type Day } from '../../domain/dates';
 import type { Setting } from '../../domain/ideas/rank';
+import { firstOpenDay } from '../../domain/planning/calendar';
 import { joinWords } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -18,7 +19,8 @@ export function useSetting({ childId, date }: { childId?: string; date?: Day }):
   const today = useToday();
   const [chosen, choose] = useState(date);
   const days = useAppSelector((state) => selectDaysAhead(state, today, childId));
-  const day = (chosen === date && date) || days.find((one) => one >= (chosen ?? today)) || days[0] || today;
+  const day =
+    (chosen === date && date) || days.find((one) => one >= (chosen ?? firstOpenDay())) || days[0] || today;
   return { setting: useAppSelector((state) => selectSetting(state, today, day)), days, choose };
 }
 
@@ -30,7 +32,7 @@ export function DayChooser({ setting: { day, today, attendees }, days, choose }:
     <Inline gap="none">
       <Stack grow gap="none" aria-live="polite">
         <Text role="heading" variant="heading">
-          For {day === today ? 'today' : `${WEEKDAY_NAMES[weekdayOf(day)]} ${formatDay(day, 'short')}`}
+          For {day === today ? 'today' : `${dayName(day)} ${formatDay(day, 'short')}`}
         </Text>
         <Text variant="detail" tone="muted">
           With {joinWords(attendees.map(({ name }) => name))}

@@ -101,12 +101,7 @@ export function ExperienceEditorScreen({ route: { params } }: ScreenProps<'Exper
     <EditorScreen editor={editor}>
       <Card>
         <TextField label="Title" limit={LIMITS.line} {...field('title')} />
-        <TextField
-          label="In a sentence"
-          hint="This can go on the wall program."
-          lines={2}
-          {...field('summary')}
-        />
+        <TextField label="In a sentence" lines={2} {...field('summary')} />
         <LinesField label="You will need" {...field('materials')} />
         <LinesField label="What to do" {...field('steps')} />
       </Card>

@@ -18,7 +18,9 @@ import { useRecord } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import type { ScreenProps } from '../../navigation/routes';
 
-function OpenIdea({ idea, date, children }: { idea: Idea; date: Day; children: ReactNode }): ReactNode {
+type Props = { idea: Idea; date: Day; preview?: boolean; children: ReactNode };
+
+function OpenIdea({ idea, date, preview, children }: Props): ReactNode {
   const go = useGo();
   const save = useSave();
   const { id } = idea.experience;
@@ -44,7 +46,7 @@ function OpenIdea({ idea, date, children }: { idea: Idea; date: Day; children: R
       };
 
   return (
-    <Screen footer={<Button {...plan} />}>
+    <Screen footer={!preview && <Button {...plan} />}>
       <Header actions={isOwn ? [favourite, edit] : [favourite]} menu={[more]} />
       {children}
       <Card>
@@ -64,8 +66,8 @@ export function ExperienceScreen({ route: { params } }: ScreenProps<'Experience'
   });
   if (!weighed) return <Gone collection="experiences" />;
   return (
-    <OpenIdea idea={ideaOf(weighed, setting)} date={setting.day}>
-      <DayChooser {...choice} />
+    <OpenIdea idea={ideaOf(weighed, setting)} date={setting.day} preview={params.preview}>
+      {!params.preview && <DayChooser {...choice} />}
     </OpenIdea>
   );
 }

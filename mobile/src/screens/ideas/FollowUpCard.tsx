@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { LEVEL } from './CardList';
 import { STEP_LOOKS } from './looks';
@@ -18,6 +18,7 @@ import { useAppSelector } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { selectActiveChildren } from '../../store/people';
 import type { Look } from '../../theme/looks';
+import { MoveSheet } from '../planning/plan/MoveSheet';
 
 const KINDS: Record<FollowUp['kind'], { look: Look; dated: string }> = {
   observation: { look: STEP_LOOKS.observation, dated: 'Observed' },
@@ -32,6 +33,7 @@ export function FollowUpCard({ followUp }: { followUp: FollowUp }): ReactNode {
   const go = useGo();
   const save = useSave();
   const open = useOpenRecord();
+  const [moving, setMoving] = useState(false);
   const children = useAppSelector(selectActiveChildren);
   const names = joinWords(
     children.filter((child) => childIds.includes(child.id)).map((child) => distinctName(child, children)),
@@ -89,7 +91,7 @@ export function FollowUpCard({ followUp }: { followUp: FollowUp }): ReactNode {
             name={`Move: ${about}`}
             variant="plain"
             small
-            onPress={() => go.edit('PlanEditor', { id })}
+            onPress={() => setMoving(true)}
           />
         )}
         <Button
@@ -100,6 +102,9 @@ export function FollowUpCard({ followUp }: { followUp: FollowUp }): ReactNode {
           onPress={() => save(letGo([followUp], today()), { message: 'Taken off the list', undo: true })}
         />
       </Inline>
+      {moving && filed.collection === 'plans' && (
+        <MoveSheet plan={filed.record} onClose={() => setMoving(false)} />
+      )}
     </Card>
   );
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { CardList } from './CardList';
+import { ChoiceStrip } from './ChoiceStrip';
 import { FollowUpCard } from './FollowUpCard';
 import { STEP_LOOKS } from './looks';
-import { Strip } from './Strip';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
@@ -43,9 +43,12 @@ export function FollowUpView({ header }: { header: ReactNode }): ReactNode {
     name,
     items: followUps.filter(({ kind }) => kinds.includes(kind)),
   })).filter(({ items }) => items.length > 0);
-  const shown = groups.find(({ name }) => name === chosen) ?? all;
+  const shown = groups.find(({ name }) => name === chosen || groups.length === 1) ?? all;
   const monthAgo = shiftDay(today, -28);
-  const old = shown.items.filter(({ date }) => date < monthAgo);
+  // Letting go of a plan that is not marked done would take it off her program.
+  const old = shown.items.filter(({ kind, date }) =>
+    kind === 'done' ? shown.name === 'Plans' || date < monthAgo : kind !== 'overdue' && date < monthAgo,
+  );
 
   return (
     <CardList
@@ -57,7 +60,7 @@ export function FollowUpView({ header }: { header: ReactNode }): ReactNode {
           {header}
           <Stack gap="xs">
             {groups.length > 1 && (
-              <Strip
+              <ChoiceStrip
                 label="Show"
                 options={[all, ...groups].map(({ name, items }) => ({
                   value: name,
@@ -83,7 +86,11 @@ export function FollowUpView({ header }: { header: ReactNode }): ReactNode {
             {old.length >= BACKLOG && (
               <Notice
                 icon="leaf"
-                text={`${old.length} are more than four weeks old. Not everything needs a plan.`}
+                text={
+                  shown.name === 'Plans'
+                    ? `${old.length} are done. Evaluate the ones that taught you something.`
+                    : `${old.length} are more than four weeks old. Not everything needs a plan.`
+                }
                 action={{
                   label: 'Let them go',
                   onPress: () =>

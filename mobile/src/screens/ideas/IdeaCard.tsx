@@ -46,7 +46,7 @@ export function IdeaCard({ idea, date }: { idea: Idea; date: Day }): ReactNode {
         <IdeaSummary idea={idea} />
       </Touchable>
       <Inline>
-        <Button {...plan} name={`Plan it: ${title}`} small grow />
+        <Button {...plan} name={`Plan it: ${title}`} variant="soft" small grow />
         <IconButton {...favourite} label={`${favourite.label}: ${title}`} tone="pink" />
       </Inline>
     </Card>

@@ -1,11 +1,11 @@
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { CardList } from './CardList';
+import { ChoiceStrip } from './ChoiceStrip';
 import { DayChooser, useSetting } from './DayChooser';
 import { ActiveFilters, FiltersSheet } from './FiltersSheet';
 import { IdeaCard } from './IdeaCard';
 import { noMatchFor, StartersSheet, type Unmatched } from './StartersSheet';
-import { Strip } from './Strip';
 import { UnmatchedInterests } from './UnmatchedInterests';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -101,7 +101,7 @@ export function IdeasView({ header, initial = {} }: { header?: ReactNode; initia
                 </Stack>
                 <IconButton label="Filters" icon="options" onPress={() => setFiltering(true)} />
               </Inline>
-              <Strip label="Show" options={SHELVES} value={shelf} onChange={setShelf} />
+              <ChoiceStrip label="Show" options={SHELVES} value={shelf} onChange={setShelf} />
               <ActiveFilters filters={filters} onChange={setFilters} />
               <DayChooser {...choice} />
               {shelf === 'own' && ideas.length > 0 && <Button {...write} variant="soft" small />}

@@ -52,7 +52,11 @@ export function weekJob(state: RootState, monday: Day): ShareJob {
     audiences: ['wall', 'family', 'social'],
     records: [
       { collection: 'weeks', record: selectWeek(state, monday) },
-      ...plans.map((record): Filed => ({ collection: 'plans', record })),
+      // The gate asks about every word that it is given, so it gets none that a program never prints.
+      ...plans.map((plan): Filed => ({
+        collection: 'plans',
+        record: { ...plan, experiences: [], resources: '' },
+      })),
     ],
     layOut: (cleared, context) => wallProgram(cleared, context, theme),
   };

@@ -1,9 +1,11 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import range from 'lodash/range';
 
+import { mentionsIn } from '../../content/vocabulary';
 import { bucketOf } from '../../domain/collections';
-import { shiftDay, today, type Day } from '../../domain/dates';
+import { shiftDay, type Day } from '../../domain/dates';
 import { attendingOn, type Roll } from '../../domain/ideas/attendance';
+import { slotsOf } from '../../domain/ideas/slots';
 import { dailyRecordId } from '../../domain/records/dailyRecord';
 import { isLive, type Stored } from '../../domain/stored';
 import { selectChildren, selectProfile } from '../people';
@@ -28,12 +30,7 @@ export const selectRoll = createSelector(
   }),
 );
 
-/** The same children give the same array, so logging a nappy redraws no week. */
-const sameGroup = weakMapMemoize((...children: Stored<'children'>[]) => children);
-
-export function selectAttending(state: RootState, day: Day): Stored<'children'>[] {
-  return sameGroup(...attendingOn(day, selectRoll(state, today())));
-}
+export const selectSlots = createSelector([selectProfile], (profile) => slotsOf(profile, mentionsIn));
 
 /** The days of the coming fortnight when a child, or any child, is here. */
 export const selectDaysAhead = createSelector(

@@ -9,7 +9,8 @@ import { learnerOf } from '../../domain/ideas/learners';
 import type { Learner } from '../../domain/ideas/situation';
 import { DAYS } from '../../domain/ideas/weights';
 import { selectActiveChildren } from '../people';
-import { createIndex, selectRecord } from '../selectors';
+import { selectObservationsDuring } from '../planning';
+import { selectRecord } from '../selectors';
 import type { RootState } from '../state';
 import { selectTags } from '../tags';
 import { selectRoll } from './attendance';
@@ -27,8 +28,6 @@ export const selectCoverage: ForChild<Coverage[]> = createSelector(
   ],
   (child, papers, tags, end) => (child ? coverageOf(child, papers, tags, end) : []),
 );
-
-export const selectObservationsDuring = createIndex('observations', ({ planId }) => (planId ? [planId] : []));
 
 /** A new array each time: compare it by value in a component. */
 export function selectCycles(state: RootState, childId: string, start: Day, end: Day): Cycle[] {

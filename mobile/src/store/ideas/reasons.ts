@@ -19,7 +19,10 @@ const readOnce = weakMapMemoize((names: string[], readAs: Reason['kind'], text: 
   subjectOf(text, mentionsIn, { names, readAs, focuses }),
 );
 
-export function subjectOfCause(names: string[], { kind, text, focuses }: Pick<Cause, 'kind' | 'text' | 'focuses'>): Subject {
+export function subjectOfCause(
+  names: string[],
+  { kind, text, focuses }: Pick<Cause, 'kind' | 'text' | 'focuses'>,
+): Subject {
   return readOnce(names, kind, text, focuses);
 }
 
@@ -32,7 +35,14 @@ function selectSource(
   switch (kind) {
     case 'observation': {
       const record = selectRecord(state, 'observations', sourceId);
-      return record && { childId: record.childId, text: record.narrative, date: record.date, focusIds: record.focusIds };
+      return (
+        record && {
+          childId: record.childId,
+          text: record.narrative,
+          date: record.date,
+          focusIds: record.focusIds,
+        }
+      );
     }
     case 'evaluation': {
       const record = selectRecord(state, 'evaluations', sourceId);
@@ -55,7 +65,14 @@ export function selectCause(state: RootState, reason: Reason): Cause | undefined
   const source = selectSource(state, reason);
   const child = selectRecord(state, 'children', source?.childId);
   const childName = child && distinctName(child, selectActiveChildren(state));
-  return source && { ...source, kind: reason.kind, childName, focuses: child && focusLabels(child, source.focusIds) };
+  return (
+    source && {
+      ...source,
+      kind: reason.kind,
+      childName,
+      focuses: child && focusLabels(child, source.focusIds),
+    }
+  );
 }
 
 /** Without today's date, as on paper, the sentence gives dates in full. */

@@ -1,7 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 
-import { mentionsIn } from '../../content/vocabulary';
 import { shiftDay, type Day } from '../../domain/dates';
 import { ideasAbout } from '../../domain/ideas/about';
 import { attendingOn } from '../../domain/ideas/attendance';
@@ -10,11 +9,10 @@ import { rankIdeas, type Idea } from '../../domain/ideas/idea';
 import { leadsOf, pullsOn } from '../../domain/ideas/leads';
 import { settingOf, type Setting } from '../../domain/ideas/rank';
 import type { Situation } from '../../domain/ideas/situation';
-import { slotsOf } from '../../domain/ideas/slots';
 import type { Child } from '../../domain/records/child';
 import { selectActiveChildren, selectProfile } from '../people';
 import type { RootState } from '../state';
-import { selectRoll } from './attendance';
+import { selectRoll, selectSlots } from './attendance';
 import { selectFollowUps } from './followUps';
 import { selectLearners } from './learning';
 import { selectLibrary } from './library';
@@ -24,13 +22,12 @@ import { selectPapers, selectRecentPapers, selectToday } from './recent';
 const selectLeads = createSelector(
   [selectActiveChildren, selectFollowUps, selectRecentPapers, selectNames, selectToday],
   (children, followUps, { observations }, names, today) =>
-    leadsOf({ children, followUps, observations, today }, (cause) => subjectOfCause(names, cause)
-    ),
+    leadsOf({ children, followUps, observations, today }, (cause) => subjectOfCause(names, cause)),
 );
 
 const selectSituation = createSelector(
-  [selectLibrary, selectLeads, selectLearners, selectRecentPapers, selectProfile, selectToday],
-  (library, leads, learners, { plans }, profile, today): Situation => {
+  [selectLibrary, selectLeads, selectLearners, selectRecentPapers, selectProfile, selectSlots, selectToday],
+  (library, leads, learners, { plans }, profile, slots, today): Situation => {
     const plansFrom = groupBy(plans, 'experienceId');
     const candidates = library.map((listing) => ({
       ...listing,
@@ -38,7 +35,7 @@ const selectSituation = createSelector(
       favourite: profile.favouriteExperienceIds.includes(listing.experience.id),
       plannedOn: plansFrom[listing.experience.id]?.flatMap(({ plannedDate }) => plannedDate ?? []) ?? [],
     }));
-    return { today, candidates, learners, slots: slotsOf(profile, mentionsIn) };
+    return { today, candidates, learners, slots };
   },
 );
 
@@ -80,19 +77,11 @@ export function selectIdeasAbout(
   return about(selectSetting(state, today, day, childIds), selectNames(state), text, ...childIds);
 }
 
-/** For the empty places of a week's working days, from today on. */
-export const selectProposals: (state: RootState, today: Day, monday: Day) => Proposal[] = createSelector(
-  [
-    (state: RootState, today: Day) => selectSituation(state, today),
-    (state: RootState, today: Day) => selectRoll(state, today),
-    (state: RootState, _today: Day, monday: Day) => selectPapers(state, monday, shiftDay(monday, 6)).plans,
-    (_state: RootState, _today: Day, monday: Day) => monday,
-  ],
-  (situation, roll, plans, monday) => {
-    const days = roll.workingDays.map((weekday) => shiftDay(monday, weekday - 1)).sort();
-    return fillWeek(
-      days.filter((day) => day >= roll.today).map((day) => settingOf(situation, day, attendingOn(day, roll))),
-      plans.filter(({ plannedDate }) => plannedDate),
-    );
-  },
-);
+/** For the empty places of a week's working days, from `openFrom` on. */
+export function selectProposals(state: RootState, today: Day, monday: Day, openFrom = today): Proposal[] {
+  const days = selectProfile(state).workingDays.map((weekday) => shiftDay(monday, weekday - 1));
+  return fillWeek(
+    days.sort().flatMap((day) => (day < openFrom ? [] : selectSetting(state, today, day))),
+    selectPapers(state, monday, shiftDay(monday, 6)).plans.filter(({ plannedDate }) => plannedDate),
+  );
+}

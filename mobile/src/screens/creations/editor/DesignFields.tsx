@@ -1,9 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Desk } from './useDesk';
 import { ChoiceField } from '../../../components/fields/ChoiceField';
 import { Field } from '../../../components/fields/Field';
 import { Grid, Inline } from '../../../components/Stack';
+import { Strip } from '../../../components/Strip';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { THEME_IDS } from '../../../domain/records/creation';
@@ -13,9 +15,7 @@ import { THEMES } from '../../../pages/themes/themes';
 import { withTemplate } from '../../../store/creations';
 import { RADIUS, SPACE } from '../../../theme/tokens';
 import { makeStyles } from '../../../theme/usePalette';
-import { Strip } from '../Strip';
 import { Thumbnail } from '../Thumbnail';
-import type { Desk } from './useDesk';
 
 export function DesignFields({ desk: { creation, change } }: { desk: Desk }): ReactNode {
   const styles = useStyles();

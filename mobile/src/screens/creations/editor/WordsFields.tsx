@@ -1,10 +1,14 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { OutcomesField } from './detailFields';
+import { promptFor, ROLES } from './roles';
+import type { Desk } from './useDesk';
 import { Chip } from '../../../components/Chip';
 import { useInputStyles } from '../../../components/fields/Field';
 import { Notice } from '../../../components/Notice';
 import { Inline } from '../../../components/Stack';
+import { Strip } from '../../../components/Strip';
 import { sentenceStarters } from '../../../content/sentenceStarters';
 import { quotationsIn } from '../../../domain/creations/blocks';
 import type { Block, Creation } from '../../../domain/records/creation';
@@ -14,10 +18,6 @@ import { useRecords } from '../../../hooks/useRecords';
 import { useWide } from '../../../hooks/useWide';
 import { usePalette } from '../../../theme/usePalette';
 import { ChildChip } from '../ChildChip';
-import { Strip } from '../Strip';
-import { OutcomesField } from './detailFields';
-import { promptFor, ROLES } from './roles';
-import type { Desk } from './useDesk';
 
 function useStarters({ role, childId }: Block, { childIds, tagIds, kind, templateId }: Creation): string[] {
   const names = useRecords('children', childId ? [childId] : childIds).map(({ firstName }) => firstName);

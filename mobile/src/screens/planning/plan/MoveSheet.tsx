@@ -5,7 +5,7 @@ import { Sheet } from '../../../components/Sheet';
 import { formatDay, mondayOf, type Day } from '../../../domain/dates';
 import { nextDayInCare } from '../../../domain/planning/calendar';
 import { moved } from '../../../domain/planning/rearrange';
-import type { Plan } from '../../../domain/records/plan';
+import { isOverdue, type Plan } from '../../../domain/records/plan';
 import { SlotField } from '../SlotField';
 import { useCalendar } from '../useCalendar';
 import { useSavePlans } from '../useSavePlans';
@@ -15,7 +15,9 @@ import { PlanCautions } from './PlanCautions';
 export function MoveSheet({ plan, onClose }: { plan: Plan; onClose: () => void }): ReactNode {
   const calendar = useCalendar();
   const savePlans = useSavePlans();
-  const [day, setDay] = useState<Day>(plan.plannedDate ?? nextDayInCare(plan.childIds, calendar));
+  const [day, setDay] = useState<Day>(
+    () => (!isOverdue(plan, calendar.today) && plan.plannedDate) || nextDayInCare(plan.childIds, calendar),
+  );
   const [slotId, setSlotId] = useState(plan.slotId);
   const after = moved(plan, day, slotId, calendar);
 

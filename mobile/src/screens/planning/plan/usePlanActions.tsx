@@ -2,6 +2,8 @@ import compact from 'lodash/compact';
 import { useState, type ReactNode } from 'react';
 
 import type { MenuAction } from '../../../components/ActionSheet';
+import { today } from '../../../domain/dates';
+import { asDone } from '../../../domain/planning/evaluate';
 import type { Plan } from '../../../domain/records/plan';
 import { useGo } from '../../../hooks/useGo';
 import { useSavePlans } from '../useSavePlans';
@@ -29,7 +31,7 @@ export function usePlanActions({ overPlan }: { overPlan: boolean }): PlanActions
         plan.status === 'planned' && {
           label: 'Mark done',
           icon: 'checkmark',
-          onPress: () => savePlans([{ ...plan, status: 'done' }], 'Marked done'),
+          onPress: () => savePlans([asDone(plan, today())], 'Marked done'),
         },
         plan.status !== 'evaluated' && {
           label: 'Evaluate',

@@ -9,11 +9,11 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Grid } from '../../../components/Stack';
-import { formatDay } from '../../../domain/dates';
+import { dayName, formatDay } from '../../../domain/dates';
 import { swapped } from '../../../domain/ideas/fillWeek';
 import { toggled } from '../../../domain/lists';
 import { boardOf } from '../../../domain/planning/board';
-import { dayName, namesOf, slotOf } from '../../../domain/planning/calendar';
+import { namesOf, slotOf } from '../../../domain/planning/calendar';
 import { startPlan } from '../../../domain/planning/startPlan';
 import { countOf } from '../../../domain/text';
 import { useGo } from '../../../hooks/useGo';
@@ -35,7 +35,9 @@ export function FillWeekScreen({ route: { params } }: ScreenProps<'FillWeek'>): 
   const { store } = useSession();
   const calendar = useCalendar();
   const savePlans = useSavePlans();
-  const [proposals, setProposals] = useState(() => selectProposals(store.getState(), calendar.today, monday));
+  const [proposals, setProposals] = useState(() =>
+    selectProposals(store.getState(), calendar.today, monday, calendar.openFrom),
+  );
   const [skipped, setSkipped] = useState<number[]>([]);
   const accepted = useRef(false);
 
@@ -69,7 +71,7 @@ export function FillWeekScreen({ route: { params } }: ScreenProps<'FillWeek'>): 
     if (accepted.current) go.back();
   }
 
-  function proposalRow({ idea, slotId }: (typeof proposals)[number], index: number): ReactNode {
+  function proposalRow({ idea, date, slotId }: (typeof proposals)[number], index: number): ReactNode {
     const slot = slotOf(slotId, calendar.slots);
     const { title } = idea.experience;
     const toggle = (): void => setSkipped(toggled(skipped, index));
@@ -84,7 +86,12 @@ export function FillWeekScreen({ route: { params } }: ScreenProps<'FillWeek'>): 
         }
       />
     ) : (
-      <IdeaRow key={slotId} idea={idea} slot={slot}>
+      <IdeaRow
+        key={slotId}
+        idea={idea}
+        slot={slot}
+        onOpen={() => go.to('Experience', { id: idea.experience.id, date, preview: true })}
+      >
         <Button
           label="Swap"
           name={`Swap ${title}`}

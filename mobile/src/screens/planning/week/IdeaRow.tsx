@@ -1,40 +1,38 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconDisc } from '../../../components/Icon';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import type { Idea } from '../../../domain/ideas/idea';
-import type { Slot } from '../../../domain/planning/calendar';
+import type { Slot } from '../../../domain/ideas/slots';
 import { SPACE } from '../../../theme/tokens';
 import { Cautions } from '../../ideas/Cautions';
 import { lookOf } from '../../ideas/looks';
 import { useCalendar } from '../useCalendar';
 import { slotHue } from './slotHue';
 
+type Props = { idea: Idea; slot?: Slot; onOpen?: () => void; children: ReactNode };
+
 /** An idea for one place in the week, with its reason and cautions. Its buttons go in as children. */
-export function IdeaRow({
-  idea,
-  slot,
-  children,
-}: {
-  idea: Idea;
-  slot?: Slot;
-  children: ReactNode;
-}): ReactNode {
+export function IdeaRow({ idea, slot, onOpen, children }: Props): ReactNode {
   const { slots } = useCalendar();
+  const Heading = onOpen ? Touchable : View;
   return (
     <Stack gap="xs" style={styles.row}>
-      <Inline gap="xs">
-        <IconDisc {...lookOf(idea.experience)} size={40} square />
-        <Stack grow gap="none" style={styles.title}>
-          {slot && (
-            <Text variant="overline" tone={slotHue(slot, slots)}>
-              {slot.name}
-            </Text>
-          )}
-          <Text variant="subheading">{idea.experience.title}</Text>
-        </Stack>
+      <Inline gap="none">
+        <Heading style={styles.heading} {...(onOpen && { onPress: onOpen })}>
+          <IconDisc {...lookOf(idea.experience)} size={40} square />
+          <Stack grow gap="none">
+            {slot && (
+              <Text variant="overline" tone={slotHue(slot, slots)}>
+                {slot.name}
+              </Text>
+            )}
+            <Text variant="subheading">{idea.experience.title}</Text>
+          </Stack>
+        </Heading>
         {children}
       </Inline>
       <Text variant="detail" tone="muted">
@@ -51,6 +49,6 @@ export function IdeaRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: SPACE.m },
-  title: { paddingLeft: 6 },
+  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingRight: SPACE.xs },
   why: { gap: 6 },
 });

@@ -6,9 +6,9 @@ import { Icon } from '../../../components/Icon';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { formatDay } from '../../../domain/dates';
+import { dayName, formatDay } from '../../../domain/dates';
 import type { Placed } from '../../../domain/planning/board';
-import { ANY_TIME, dayName } from '../../../domain/planning/calendar';
+import { ANY_TIME } from '../../../domain/planning/calendar';
 import { RADIUS, SPACE } from '../../../theme/tokens';
 import { makeStyles, usePalette } from '../../../theme/usePalette';
 import { Faces } from '../Faces';
@@ -60,7 +60,7 @@ export function WeekGrid({ board, onAdd, ...handlers }: WeekProps): ReactNode {
             <Text role="heading" variant="heading" tone={day === today ? 'violet' : 'text'}>
               {formatDay(day, 'weekday')}
             </Text>
-            <Faces of={present} size={24} />
+            <Faces of={present} size={22} />
           </Stack>
         ))}
       </View>

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
@@ -42,10 +43,11 @@ export function WeekView({ header, monday, onTurn }: Props): ReactNode {
   const board = useAppSelector((state) => selectBoard(state, calendar.today, monday));
   const undated = useAppSelector(selectUndatedPlans);
   const week = useAppSelector((state) => selectWeek(state, monday));
-  const { menu, carryOver, printOuts } = useWeekActions(monday);
   const planActions = usePlanActions({ overPlan: false });
   const [sheet, setSheet] = useState<ReactNode>(null);
   const onClose = (): void => setSheet(null);
+  const { menu, carryOver, printOuts } = useWeekActions(monday, setSheet);
+  const open = openPlaces(board, calendar);
   const Days = wide ? WeekGrid : DayList;
 
   function add(opening: Opening): void {
@@ -70,27 +72,42 @@ export function WeekView({ header, monday, onTurn }: Props): ReactNode {
     );
   }
 
+  const bar = <WeekBar monday={monday} onChange={onTurn} />;
+  const focus = (
+    <Row
+      title={week.focus || 'Add a focus for the week'}
+      tone={week.focus ? 'text' : 'muted'}
+      leading={<Icon name="compass" tone="violet" />}
+      onPress={() => go.edit('WeekNotes', { monday, note: 'focus' })}
+    />
+  );
+  const served = board.attending.length > 0 && (
+    <Served board={board} onPlanFor={(child) => add(openingFor(child, board, calendar))} />
+  );
+
   return (
     <Screen
       wide
       footer={
-        <Inline>
-          <Button
-            label="It just happened"
-            variant="soft"
-            onPress={() => go.edit('PlanEditor', { spontaneous: true })}
-          />
-          {openPlaces(board, calendar).length > 0 ? (
+        calendar.children.length > 0 && (
+          <Inline>
             <Button
-              label="Fill my week"
-              icon="sparkles"
-              grow
-              onPress={() => go.edit('FillWeek', { monday })}
+              label="It just happened"
+              variant="soft"
+              onPress={() => go.edit('PlanEditor', { spontaneous: true })}
             />
-          ) : (
-            <Button {...printOuts[0]} grow />
-          )}
-        </Inline>
+            {open.length > 0 ? (
+              <Button
+                label="Fill my week"
+                icon="sparkles"
+                grow
+                onPress={() => go.edit('FillWeek', { monday })}
+              />
+            ) : (
+              <Button {...printOuts[0]} grow />
+            )}
+          </Inline>
+        )
       }
     >
       <Header
@@ -112,25 +129,34 @@ export function WeekView({ header, monday, onTurn }: Props): ReactNode {
           action={{ label: 'Add a child', onPress: () => go.edit('ChildEditor', {}) }}
         />
       )}
-      <RowGroup>
-        <WeekBar monday={monday} onChange={onTurn} />
-        <Row
-          title={week.focus || 'Add a focus for the week'}
-          tone={week.focus ? 'text' : 'muted'}
-          leading={<Icon name="compass" tone="violet" />}
-          onPress={() => go.edit('WeekNotes', { monday, note: 'focus' })}
+      {wide ? (
+        <Grid columns={served ? 2 : 1}>
+          <RowGroup style={styles.level}>
+            {bar}
+            {focus}
+          </RowGroup>
+          {served && <RowGroup style={styles.level}>{served}</RowGroup>}
+        </Grid>
+      ) : (
+        <RowGroup>
+          {bar}
+          {focus}
+          {served}
+        </RowGroup>
+      )}
+      {carryOver && (
+        <Notice
+          icon={carryOver.icon}
+          text={carryOver.detail ?? ''}
+          action={{ ...carryOver, label: 'Sort out' }}
         />
-        {board.attending.length > 0 && (
-          <Served board={board} onPlanFor={(child) => add(openingFor(child, board, calendar))} />
-        )}
-      </RowGroup>
-      {carryOver && <Notice icon={carryOver.icon} text={carryOver.detail ?? ''} action={carryOver} />}
+      )}
       <Days
         board={board}
         onAdd={({ date, slotId }) =>
           add({
             date,
-            slotId: slotId ?? openPlaces(board, calendar).find((open) => open.date === date)?.slotId,
+            slotId: slotId ?? open.find((place) => place.date === date)?.slotId,
           })
         }
         onOpen={({ id }) => go.to('Plan', { id })}
@@ -152,3 +178,5 @@ export function WeekView({ header, monday, onTurn }: Props): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ level: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,4 +1,4 @@
-import type { Slot } from '../../../domain/planning/calendar';
+import type { Slot } from '../../../domain/ideas/slots';
 import type { Hue } from '../../../theme/palette';
 
 const HUES: Hue[] = ['orange', 'green', 'pink', 'blue', 'teal', 'amber', 'violet'];

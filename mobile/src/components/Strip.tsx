@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACE } from '../../theme/tokens';
+import { SPACE } from '../theme/tokens';
 
 /** A row that scrolls sideways, out to the edges of the card or screen that holds it. */
 export function Strip({ children }: { children: ReactNode }): ReactNode {

@@ -1,8 +1,10 @@
 import compact from 'lodash/compact';
+import type { ReactNode } from 'react';
 
 import type { MenuAction } from '../../../components/ActionSheet';
 import { shiftDay, type Day } from '../../../domain/dates';
 import { carriedOver, copiedForward } from '../../../domain/planning/rearrange';
+import { isOverdue } from '../../../domain/records/plan';
 import { countOf } from '../../../domain/text';
 import { useGo } from '../../../hooks/useGo';
 import { useAppSelector } from '../../../hooks/useRecords';
@@ -11,6 +13,7 @@ import { useSnackbar } from '../../../hooks/useSnackbar';
 import { selectPlansOfWeek } from '../../../store/planning';
 import { useCalendar } from '../useCalendar';
 import { useSavePlans } from '../useSavePlans';
+import { CarryOverSheet } from './CarryOverSheet';
 
 type WeekActions = {
   menu: MenuAction[];
@@ -19,7 +22,7 @@ type WeekActions = {
 };
 
 /** What can be done with a week as a whole. */
-export function useWeekActions(monday: Day): WeekActions {
+export function useWeekActions(monday: Day, setSheet: (sheet: ReactNode) => void): WeekActions {
   const go = useGo();
   const save = useSave();
   const show = useSnackbar();
@@ -27,9 +30,9 @@ export function useWeekActions(monday: Day): WeekActions {
   const calendar = useCalendar();
   const plans = useAppSelector((state) => selectPlansOfWeek(state, monday));
   const lastWeek = useAppSelector((state) => selectPlansOfWeek(state, shiftDay(monday, -7)));
-  const leftOver = carriedOver(lastWeek, monday, calendar);
+  const leftOver = lastWeek.filter((plan) => isOverdue(plan, calendar.today));
   const toCome = plans.filter(
-    ({ status, plannedDate = '' }) => status === 'planned' && plannedDate >= calendar.today,
+    ({ status, plannedDate = '' }) => status === 'planned' && plannedDate >= calendar.openFrom,
   );
 
   function copy(): unknown {
@@ -40,12 +43,13 @@ export function useWeekActions(monday: Day): WeekActions {
   }
 
   const carryOver: MenuAction | undefined =
-    leftOver.length > 0
+    carriedOver(leftOver.slice(0, 1), monday, calendar).length > 0
       ? {
           label: 'Carry over',
           detail: `${countOf(leftOver.length, 'plan')} from the week before ${leftOver.length > 1 ? 'are' : 'is'} not marked done.`,
           icon: 'arrow-redo',
-          onPress: () => savePlans(leftOver, `${countOf(leftOver.length, 'plan')} carried over`),
+          onPress: () =>
+            setSheet(<CarryOverSheet plans={leftOver} monday={monday} onClose={() => setSheet(null)} />),
         }
       : undefined;
 
@@ -58,7 +62,7 @@ export function useWeekActions(monday: Day): WeekActions {
         label: 'Days and parts of the day',
         detail: 'Rename them, or add a weekend',
         icon: 'options',
-        onPress: () => go.to('WeekLayout'),
+        onPress: () => go.edit('WeekLayout'),
       },
       toCome.length > 0 && {
         label: 'Clear the plans still to come',
