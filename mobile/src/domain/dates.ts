@@ -29,6 +29,7 @@ const DAY_STYLES = {
   medium: 'd MMM yyyy',
   long: 'd MMMM yyyy',
   weekday: 'EEE d MMM',
+  spoken: 'EEEE d MMMM',
   full: 'EEEE d MMMM yyyy',
   month: 'MMMM yyyy',
 } as const;

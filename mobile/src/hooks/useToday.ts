@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { today, type Day } from '../domain/dates';
+import { today, toTime, type Day, type Time } from '../domain/dates';
 
 function watchClock(onChange: () => void): () => void {
   const timer = setInterval(onChange, 60_000);
@@ -15,4 +15,8 @@ function watchClock(onChange: () => void): () => void {
 /** Today, which moves on at midnight though the app was never closed. */
 export function useToday(): Day {
   return useSyncExternalStore(watchClock, today);
+}
+
+export function useTimeOfDay(): Time {
+  return useSyncExternalStore(watchClock, () => toTime(new Date()));
 }

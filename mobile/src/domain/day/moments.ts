@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
+import type { Change } from '../collections';
 import type { Time } from '../dates';
 import { upserted } from '../lists';
 import type { DailyEntry, DailyRecord, Details } from '../records/dailyRecord';
@@ -27,9 +28,11 @@ export function withMoment(record: DailyRecord, { type, ...moment }: Moment): Da
   return { ...record, attendances: upserted(record.attendances, { id, arrival, departure, nextDay }) };
 }
 
-export function withoutMoment(record: DailyRecord, momentId: string): DailyRecord {
+/** The change that takes a moment out. The record goes with its last one. */
+export function removalOf(record: DailyRecord, momentId: string): Change {
   const stays = ({ id }: { id: string }): boolean => id !== momentId;
-  return { ...record, attendances: record.attendances.filter(stays), entries: record.entries.filter(stays) };
+  const rest = { ...record, attendances: record.attendances.filter(stays), entries: record.entries.filter(stays) };
+  return momentsOf(rest).length > 0 ? { collection: 'dailyRecords', record: rest } : { collection: 'dailyRecords', deleteId: record.id };
 }
 
 export function minuteOfDay(time: Time): number {

@@ -4,6 +4,7 @@ import type { CreationRoutes } from './creations';
 import type { DayRoutes } from './day';
 import type { IdeasRoutes } from './ideas';
 import type { PlanningRoutes } from './planning';
+import type { ProgramWebRoutes } from './programWeb';
 import type { ReferenceRoutes } from './reference';
 import type { SharingRoutes } from './sharing';
 import type { SyncRoutes } from './sync';
@@ -14,6 +15,7 @@ export type Routes = CoreRoutes &
   IdeasRoutes &
   CreationRoutes &
   DayRoutes &
+  ProgramWebRoutes &
   ReferenceRoutes &
   SharingRoutes &
   SyncRoutes &

@@ -1,6 +1,7 @@
 import type { ProgramWeb } from '../../domain/records/programWeb';
 import type { ShareJob } from '../job';
-import { documentsOf } from '../records/jobs';
+import { webPage } from './webPage';
+import { only } from '../../domain/privacy/cleared';
 
 export function programWebJob(web: ProgramWeb): ShareJob {
   return {
@@ -8,10 +9,6 @@ export function programWebJob(web: ProgramWeb): ShareJob {
     date: web.date,
     audiences: ['wall', 'family', 'educator', 'social'],
     records: [{ collection: 'programWebs', record: web }],
-    layOut: documentsOf('programWebs', ({ record }) => ({
-      label: 'Program web',
-      title: record.theme,
-      parts: [{ kind: 'list', items: record.nodes.map(({ label }) => label) }],
-    })),
+    layOut: (cleared, context) => only(cleared, 'programWebs').map(({ record }) => webPage(record, context)),
   };
 }

@@ -12,7 +12,7 @@ import { useGo } from '../../hooks/useGo';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ChildSegment } from '../../navigation/routes/core';
-import { ChildDay } from '../day/ChildDay';
+import { DailyRecordView } from '../day/DailyRecordView';
 
 const SEGMENTS = optionsOf<ChildSegment>({
   observations: 'Observations',
@@ -56,7 +56,7 @@ export function ChildScreen({ route: { params } }: ScreenProps<'Child'>): ReactN
         ]}
       />
       {segment === 'dailyRecords' ? (
-        <ChildDay childId={id} date={params.date} header={header} />
+        <DailyRecordView child={child} date={params.date} header={header} />
       ) : (
         <ChildRecords child={child} collection={segment} header={header} />
       )}

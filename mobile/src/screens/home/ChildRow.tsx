@@ -1,22 +1,21 @@
 import type { ReactNode } from 'react';
 
 import { Avatar } from '../../components/Avatar';
-import { Icon, IconDisc } from '../../components/Icon';
+import { IconDisc } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { Inline } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { HealthLine } from '../../components/HealthLine';
 import { Touchable } from '../../components/Touchable';
-import { formatAge, fullName, healthLine } from '../../domain/children';
-import type { Child } from '../../domain/records/child';
+import { formatAge, fullName } from '../../domain/children';
+import type { ChildDay } from '../../domain/day/presence';
 import { useGo } from '../../hooks/useGo';
 import { useToday } from '../../hooks/useToday';
 import { LOOKS } from '../../theme/looks';
 import { ChildToday } from '../day/ChildToday';
 
-export function ChildRow({ child }: { child: Child }): ReactNode {
+export function ChildRow({ day }: { day: ChildDay }): ReactNode {
   const go = useGo();
   const today = useToday();
-  const health = healthLine(child);
+  const { child } = day;
   return (
     <Row
       title={fullName(child)}
@@ -33,15 +32,8 @@ export function ChildRow({ child }: { child: Child }): ReactNode {
         </Touchable>
       }
     >
-      {health ? (
-        <Inline gap="xs">
-          <Icon name="warning" size={14} tone="amber" />
-          <Text variant="detail" tone="amber" numberOfLines={1}>
-            {health}
-          </Text>
-        </Inline>
-      ) : null}
-      <ChildToday childId={child.id} />
+      <HealthLine child={child} />
+      <ChildToday day={day} />
     </Row>
   );
 }

@@ -12,17 +12,19 @@ import { Grid, Stack } from '../../components/Stack';
 import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
 import { useWide } from '../../hooks/useWide';
-import { selectActiveChildren, selectChildren, selectProfile } from '../../store/people';
+import { selectChildren, selectProfile } from '../../store/people';
 import { LOOKS } from '../../theme/looks';
+import { selectChildDays } from '../../store/days';
+import { useToday } from '../../hooks/useToday';
+import type { ChildDay } from '../../domain/day/presence';
 import { TodayPanel } from '../day/TodayPanel';
 
-function Children(): ReactNode {
+function Children({ days }: { days: ChildDay[] }): ReactNode {
   const go = useGo();
-  const children = useAppSelector(selectActiveChildren);
   const everHadAny = useAppSelector((state) => selectChildren(state).length > 0);
   const add = { icon: 'add', onPress: () => go.edit('ChildEditor', {}) } as const;
 
-  if (children.length === 0) {
+  if (days.length === 0) {
     return (
       <Section title="Children">
         <EmptyState
@@ -41,8 +43,8 @@ function Children(): ReactNode {
   return (
     <Section title="Children" action={{ ...add, label: 'Add child' }}>
       <RowGroup>
-        {children.map((child) => (
-          <ChildRow key={child.id} child={child} />
+        {days.map((day) => (
+          <ChildRow key={day.child.id} day={day} />
         ))}
       </RowGroup>
     </Section>
@@ -51,6 +53,8 @@ function Children(): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const wide = useWide();
+  const today = useToday();
+  const days = useAppSelector((state) => selectChildDays(state, today));
   const serviceName = useAppSelector((state) => selectProfile(state).serviceName);
   const go = useGo();
   return (
@@ -62,16 +66,16 @@ export function HomeScreen(): ReactNode {
       <HomeNotices />
       {wide ? (
         <Grid columns={2} gap="xl">
-          <Children />
+          <Children days={days} />
           <Stack gap="l">
-            <TodayPanel />
+            <TodayPanel days={days} />
             <Shortcuts />
           </Stack>
         </Grid>
       ) : (
         <>
-          <TodayPanel />
-          <Children />
+          <TodayPanel days={days} />
+          <Children days={days} />
           <Shortcuts />
         </>
       )}

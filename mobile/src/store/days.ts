@@ -1,0 +1,41 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectAttending } from './ideas/attendance';
+import { selectChildren } from './people';
+import { createIndex, selectBuckets } from './selectors';
+import type { RootState } from './state';
+import { bucketOf } from '../domain/collections';
+import { shiftDay, type Day } from '../domain/dates';
+import type { ChildDay } from '../domain/day/presence';
+import { blankDailyRecord, dailyRecordId, type DailyRecord } from '../domain/records/dailyRecord';
+import { isLive } from '../domain/stored';
+
+/** The conflict copies of a daily record. */
+export const selectDayCopies = createIndex('dailyRecords', ({ conflictOf }) => (conflictOf ? [conflictOf] : []));
+
+/** The day of one child, or of every active child. */
+export const selectChildDays: (state: RootState, date: Day, childId?: string) => ChildDay[] = createSelector(
+  [
+    selectChildren,
+    selectAttending,
+    (state: RootState) => selectBuckets(state, 'dailyRecords'),
+    (_state: RootState, date: Day) => date,
+    (_state: RootState, _date: Day, childId?: string) => childId,
+  ],
+  (children, attending, records, date, childId) =>
+    children
+      .filter(({ id, active }) => (childId ? id === childId : active))
+      .map((child) => {
+        function recordOn(day: Day): DailyRecord {
+          const entry = records[bucketOf('dailyRecords', day)]?.[dailyRecordId(child.id, day)];
+          return isLive(entry) ? entry : blankDailyRecord(child.id, day);
+        }
+        return {
+          child,
+          record: recordOn(date),
+          dayBefore: recordOn(shiftDay(date, -1)),
+          weekBefore: recordOn(shiftDay(date, -7)),
+          expected: attending.includes(child),
+        };
+      }),
+);
