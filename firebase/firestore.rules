@@ -289,7 +289,7 @@ service cloud.firestore {
     function programWebsShape(record) {
       return holdsOnly(record, ['date', 'theme', 'nodes'])
         && isDay(record.date)
-        && isText(record.theme, 200)
+        && isText(record.theme, 80)
         && isList(record.nodes, 100);
     }
 

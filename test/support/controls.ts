@@ -31,3 +31,7 @@ export async function countTaps(page: Page, steps: () => Promise<unknown>) {
   await steps();
   return tally.evaluate(({ taps }) => taps);
 }
+
+export const radio = (within: Within, name: string | RegExp) =>
+  within.getByRole('radio', { name, exact: true });
+export const choose = (within: Within, name: string | RegExp) => radio(within, name).click();

@@ -20,14 +20,22 @@ type Props<C extends Listed> = {
 };
 
 /** All of a collection, latest first. */
-export function RecordListScreen<C extends Listed>({ collection, subtitleOf, add, emptyTitle, emptyText }: Props<C>): ReactNode {
+export function RecordListScreen<C extends Listed>({
+  collection,
+  subtitleOf,
+  add,
+  emptyTitle,
+  emptyText,
+}: Props<C>): ReactNode {
   const all = useAppSelector((state) => selectAll(state, collection, 'withConflictCopies'));
   const records = useMemo(() => newestFirst(all, ({ date }) => date), [all]);
   const action: Action = { ...add, icon: 'add' };
   return (
     <ListScreen
       items={records}
-      renderItem={(record) => <RecordRow collection={collection} record={record} subtitle={subtitleOf(record)} />}
+      renderItem={(record) => (
+        <RecordRow collection={collection} record={record} subtitle={subtitleOf(record)} />
+      )}
       empty={<EmptyState look={LOOKS[collection]} title={emptyTitle} text={emptyText} action={action} />}
       footer={records.length > 0 && <Button {...action} />}
     />

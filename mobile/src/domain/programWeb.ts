@@ -29,10 +29,12 @@ export function nodeOf(web: ProgramWeb, nodeId: string | undefined): WebNode | u
 
 /** The nearest clear place to a point, on the side away from the theme where it can be. */
 function placeBeside(from: Point, taken: readonly Point[]): Point {
-  const outwards = from.x === 0 && from.y === 0 ? -Math.PI / 2 + taken.length * 2.4 : Math.atan2(from.y, from.x);
+  const outwards =
+    from.x === 0 && from.y === 0 ? -Math.PI / 2 + taken.length * 2.4 : Math.atan2(from.y, from.x);
   const isClear = (place: Point): boolean =>
     [CENTRE, ...taken].every(
-      ({ x, y }) => Math.abs(x - place.x) >= NODE_SIZE.width + GAP || Math.abs(y - place.y) >= NODE_SIZE.height + GAP,
+      ({ x, y }) =>
+        Math.abs(x - place.x) >= NODE_SIZE.width + GAP || Math.abs(y - place.y) >= NODE_SIZE.height + GAP,
     );
   for (let radius = FIRST_RING; ; radius += RING_STEP) {
     const place = TURNS.map((turn) => ({
@@ -69,7 +71,13 @@ export function withoutNode(web: ProgramWeb, { id, parentId }: WebNode): Program
 
 export function withExperiences(web: ProgramWeb, experiences: readonly Experience[]): ProgramWeb {
   return experiences.reduce(
-    (grown, { id, title }) => withNode(grown, { ...sprout(grown), kind: 'experience', label: excerpt(title, LIMITS.name), experienceId: id }),
+    (grown, { id, title }) =>
+      withNode(grown, {
+        ...sprout(grown),
+        kind: 'experience',
+        label: excerpt(title, LIMITS.name),
+        experienceId: id,
+      }),
     web,
   );
 }
@@ -90,7 +98,11 @@ export type Framing = Point & { scale: number };
 export function frameWhole(web: ProgramWeb, room: typeof NODE_SIZE, largest: number): Framing {
   const { x, y, width, height } = boundsOf(web);
   const scale = Math.min(room.width / width, room.height / height, largest);
-  return { x: room.width / 2 - (x + width / 2) * scale, y: room.height / 2 - (y + height / 2) * scale, scale };
+  return {
+    x: room.width / 2 - (x + width / 2) * scale,
+    y: room.height / 2 - (y + height / 2) * scale,
+    scale,
+  };
 }
 
 /** The current interests that a theme names. */
@@ -104,5 +116,7 @@ export function interestsIn(theme: string, children: readonly Child[]): Required
 
 /** The outcomes on a node and on those joined to it. */
 export function tagIdsAround(web: ProgramWeb, { id, parentId }: WebNode): string[] {
-  return web.nodes.flatMap((node) => ([node.id, node.parentId].includes(id) || node.id === parentId ? (node.tagId ?? []) : []));
+  return web.nodes.flatMap((node) =>
+    [node.id, node.parentId].includes(id) || node.id === parentId ? (node.tagId ?? []) : [],
+  );
 }

@@ -11,7 +11,9 @@ import { blankDailyRecord, dailyRecordId, type DailyRecord } from '../domain/rec
 import { isLive } from '../domain/stored';
 
 /** The conflict copies of a daily record. */
-export const selectDayCopies = createIndex('dailyRecords', ({ conflictOf }) => (conflictOf ? [conflictOf] : []));
+export const selectDayCopies = createIndex('dailyRecords', ({ conflictOf }) =>
+  conflictOf ? [conflictOf] : [],
+);
 
 /** The day of one child, or of every active child. */
 export const selectChildDays: (state: RootState, date: Day, childId?: string) => ChildDay[] = createSelector(

@@ -24,7 +24,12 @@ export function typeOf(kind: LogKind): MomentType {
   return kind === 'arrival' || kind === 'departure' ? 'attendance' : kind;
 }
 
-const MEALTIMES = [['17:00', 'dinner'], ['14:00', 'snack'], ['11:00', 'lunch'], ['09:00', 'snack']] as const;
+const MEALTIMES = [
+  ['17:00', 'dinner'],
+  ['14:00', 'snack'],
+  ['11:00', 'lunch'],
+  ['09:00', 'snack'],
+] as const;
 
 export function mealAt(time: Time): NonNullable<Details['meal']> {
   return MEALTIMES.find(([from]) => time >= from)?.[1] ?? 'breakfast';
@@ -90,7 +95,9 @@ export function problemWith(kind: LogKind, { record, moment }: PlacedMoment): Pr
   if (kind === 'activity' && isBlank) return { field: 'detail', message: 'Add a few words or a photo' };
   const issue = dailyRecordSchema.safeParse(withMoment(record, moment)).error?.issues[0];
   if (issue?.path.at(-1) === 'detail') return { field: 'detail', message: issue.message };
-  return issue && { field: kind === 'sleep' || kind === 'attendance' ? 'endTime' : 'time', message: issue.message };
+  return (
+    issue && { field: kind === 'sleep' || kind === 'attendance' ? 'endTime' : 'time', message: issue.message }
+  );
 }
 
 /** A log is valid when every record that it makes is. */

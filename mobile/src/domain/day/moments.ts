@@ -31,8 +31,14 @@ export function withMoment(record: DailyRecord, { type, ...moment }: Moment): Da
 /** The change that takes a moment out. The record goes with its last one. */
 export function removalOf(record: DailyRecord, momentId: string): Change {
   const stays = ({ id }: { id: string }): boolean => id !== momentId;
-  const rest = { ...record, attendances: record.attendances.filter(stays), entries: record.entries.filter(stays) };
-  return momentsOf(rest).length > 0 ? { collection: 'dailyRecords', record: rest } : { collection: 'dailyRecords', deleteId: record.id };
+  const rest = {
+    ...record,
+    attendances: record.attendances.filter(stays),
+    entries: record.entries.filter(stays),
+  };
+  return momentsOf(rest).length > 0
+    ? { collection: 'dailyRecords', record: rest }
+    : { collection: 'dailyRecords', deleteId: record.id };
 }
 
 export function minuteOfDay(time: Time): number {

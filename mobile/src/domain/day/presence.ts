@@ -25,13 +25,18 @@ const EARLY_MINUTES = 90;
 
 /** An attendance left open without either sign is a forgotten check-out. */
 function stayedOvernight(record: DailyRecord): boolean {
-  return momentsOf(record).some(({ type, time, nextDay, endTime }) => nextDay || (type === 'sleep' && !endTime && time >= BEDTIME));
+  return momentsOf(record).some(
+    ({ type, time, nextDay, endTime }) => nextDay || (type === 'sleep' && !endTime && time >= BEDTIME),
+  );
 }
 
 /** The stay or sleep that is still going, which may have begun the night before. */
 export function ongoing({ record, dayBefore }: ChildDay, type: MomentType): PlacedMoment | undefined {
   for (const each of stayedOvernight(dayBefore) ? [record, dayBefore] : [record]) {
-    const moment = maxBy(momentsOf(each).filter((other) => other.type === type), 'time');
+    const moment = maxBy(
+      momentsOf(each).filter((other) => other.type === type),
+      'time',
+    );
     if (moment) return moment.endTime ? undefined : { record: each, moment };
   }
   return undefined;
@@ -55,7 +60,8 @@ export function isDue(day: ChildDay, time: Time): boolean {
   if (!expected) return false;
   if (!isSchoolAge(child, record.date) || weekdayOf(record.date) > 5) return presenceOf(day) !== 'left';
   const usual = weekBefore.attendances.length > 0 ? weekBefore.attendances : undefined;
-  if (!usual) return time >= SCHOOL_ENDS && !record.attendances.some(({ departure = '' }) => departure >= SCHOOL_ENDS);
+  if (!usual)
+    return time >= SCHOOL_ENDS && !record.attendances.some(({ departure = '' }) => departure >= SCHOOL_ENDS);
   const begun = usual.filter(({ arrival }) => minuteOfDay(arrival) - EARLY_MINUTES <= minuteOfDay(time));
   return (
     begun.some(({ departure, nextDay }) => nextDay || !departure || time < departure) &&

@@ -3,7 +3,17 @@ import { CENTRE, frameWhole, NODE_SIZE, nodeOf, THEME_SIZE, type Point } from '.
 import { NODE_KIND_NAMES, type ProgramWeb, type WebNode } from '../../domain/records/programWeb';
 import { DOCUMENT_COLOURS, DOCUMENT_TEXT } from '../document/style';
 import { textIn } from '../flow/text';
-import { A4, CLEAR_EDGE, inset, WHITE, type Box, type Item, type Letterhead, type Page, type Size } from '../page';
+import {
+  A4,
+  CLEAR_EDGE,
+  inset,
+  WHITE,
+  type Box,
+  type Item,
+  type Letterhead,
+  type Page,
+  type Size,
+} from '../page';
 import { rectangle, rule } from '../shapes';
 
 const INKS: Record<WebNode['color'], { deep: string; pale: string }> = {
@@ -30,7 +40,10 @@ function drawWeb(web: ProgramWeb, room: Box): Item[] {
   const links = web.nodes.map((node) => {
     const from = nodeOf(web, node.parentId) ?? CENTRE;
     const { x, y } = boxAt(from, { width: 0, height: 0 });
-    return rule(x, y, (node.x - from.x) * scale, (node.y - from.y) * scale, { stroke: INKS[node.color].deep, strokeWidth: 2 * scale });
+    return rule(x, y, (node.x - from.x) * scale, (node.y - from.y) * scale, {
+      stroke: INKS[node.color].deep,
+      strokeWidth: 2 * scale,
+    });
   });
   const nodes = web.nodes.flatMap((node) => {
     const { deep, pale } = INKS[node.color];
@@ -38,9 +51,21 @@ function drawWeb(web: ProgramWeb, room: Box): Item[] {
     const words = inset(box, 8 * scale, 6 * scale);
     const style = { font: 'Nunito_700Bold', align: 'center' } as const;
     return [
-      rectangle(box, { fill: node.kind === 'outcome' ? WHITE : pale, stroke: deep, strokeWidth: 1.5 * scale }, 16 * scale),
-      ...textIn({ ...words, height: 11 * scale }, NODE_KIND_NAMES[node.kind].toUpperCase(), { ...style, size: 8 * scale, colour: deep }),
-      ...textIn({ ...words, y: words.y + 11 * scale, height: words.height - 13 * scale }, node.label, { ...style, size: 14 * scale, colour: DOCUMENT_COLOURS.ink }),
+      rectangle(
+        box,
+        { fill: node.kind === 'outcome' ? WHITE : pale, stroke: deep, strokeWidth: 1.5 * scale },
+        16 * scale,
+      ),
+      ...textIn({ ...words, height: 11 * scale }, NODE_KIND_NAMES[node.kind].toUpperCase(), {
+        ...style,
+        size: 8 * scale,
+        colour: deep,
+      }),
+      ...textIn({ ...words, y: words.y + 11 * scale, height: words.height - 13 * scale }, node.label, {
+        ...style,
+        size: 14 * scale,
+        colour: DOCUMENT_COLOURS.ink,
+      }),
     ];
   });
   const theme = boxAt(CENTRE, THEME_SIZE);
@@ -48,7 +73,12 @@ function drawWeb(web: ProgramWeb, room: Box): Item[] {
     ...links,
     ...nodes,
     rectangle(theme, { fill: DOCUMENT_COLOURS.accent }, 28 * scale),
-    ...textIn(inset(theme, 12 * scale, 8 * scale), web.theme, { ...DOCUMENT_TEXT.title, size: 21 * scale, colour: WHITE, align: 'center' }),
+    ...textIn(inset(theme, 12 * scale, 8 * scale), web.theme, {
+      ...DOCUMENT_TEXT.title,
+      size: 21 * scale,
+      colour: WHITE,
+      align: 'center',
+    }),
   ];
 }
 
@@ -62,7 +92,11 @@ export function webPage(web: ProgramWeb, { serviceName }: Letterhead): Page {
   return {
     ...paper,
     items: [
-      ...textIn(head, `PROGRAM WEB · ${formatDay(web.date, 'month').toUpperCase()}`, { ...DOCUMENT_TEXT.label, size: 12, align: 'center' }),
+      ...textIn(head, `PROGRAM WEB · ${formatDay(web.date, 'month').toUpperCase()}`, {
+        ...DOCUMENT_TEXT.label,
+        size: 12,
+        align: 'center',
+      }),
       ...drawWeb(web, roomOn(paper)),
       ...textIn(foot, serviceName, { ...DOCUMENT_TEXT.small, size: 11, align: 'center' }),
     ],

@@ -40,7 +40,12 @@ export function DailyRecordView({ child, date: opening, header }: Props): ReactN
       footer={
         record && (
           <Inline>
-            <Button label="Share" icon="share-outline" variant="soft" onPress={() => go.to('Share', { collection: 'dailyRecords', id })} />
+            <Button
+              label="Share"
+              icon="share-outline"
+              variant="soft"
+              onPress={() => go.to('Share', { collection: 'dailyRecords', id })}
+            />
             <Button {...add} grow />
           </Inline>
         )
@@ -64,7 +69,9 @@ export function DailyRecordView({ child, date: opening, header }: Props): ReactN
         <>
           <DaySummary record={record} />
           <Timeline child={child} record={record} />
-          <Inline><SyncBadge record={record} /></Inline>
+          <Inline>
+            <SyncBadge record={record} />
+          </Inline>
         </>
       ) : (
         <EmptyState

@@ -5,8 +5,6 @@ import { DetailFields } from './DetailFields';
 import { EachChild } from './EachChild';
 import { LOG_LOOKS } from './looks';
 import { PlannedToday } from './PlannedToday';
-import { selectChildDays } from '../../store/days';
-import { useAppSelector } from '../../hooks/useRecords';
 import { Card } from '../../components/Card';
 import { ChildByline } from '../../components/ChildByline';
 import { EditorScreen } from '../../components/EditorScreen';
@@ -18,14 +16,26 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { healthLine } from '../../domain/children';
 import { formatDay, toTime } from '../../domain/dates';
-import { blankLog, chosenFor, differencesOf, eligibleFor, likelyFor, logOf, logSchema, recordsFrom, type LogKind } from '../../domain/day/log';
+import {
+  blankLog,
+  chosenFor,
+  differencesOf,
+  eligibleFor,
+  likelyFor,
+  logOf,
+  logSchema,
+  recordsFrom,
+  type LogKind,
+} from '../../domain/day/log';
 import { momentsOf, removalOf } from '../../domain/day/moments';
 import { countOf } from '../../domain/text';
 import { useEditor } from '../../hooks/useEditor';
 import { useGo } from '../../hooks/useGo';
+import { useAppSelector } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectChildDays } from '../../store/days';
 
 const NOBODY: Partial<Record<LogKind, string>> = {
   arrival: 'Everyone is checked in',
@@ -57,13 +67,18 @@ export function DayLogScreen({ route: { params } }: ScreenProps<'DayLog'>): Reac
     onSave: (log) => {
       const records = recordsFrom(kind, log, days);
       const whom = records.length > 1 ? ` for ${countOf(records.length, 'child', 'children')}` : '';
-      return save(records.map((each) => ({ collection: 'dailyRecords', record: each })), { message: `${upperFirst(noun)} saved${whom}`, undo: true });
+      return save(
+        records.map((each) => ({ collection: 'dailyRecords', record: each })),
+        { message: `${upperFirst(noun)} saved${whom}`, undo: true },
+      );
     },
     onSaved: go.back,
   });
   const { values, field, set } = editor;
   const chosen = chosenFor(kind, values, days);
-  const health = chosen.flatMap(({ child }) => (healthLine(child) ? `${child.firstName}: ${healthLine(child)}` : []));
+  const health = chosen.flatMap(({ child }) =>
+    healthLine(child) ? `${child.firstName}: ${healthLine(child)}` : [],
+  );
 
   function remove(): void {
     if (!record || !moment) return;
@@ -76,7 +91,12 @@ export function DayLogScreen({ route: { params } }: ScreenProps<'DayLog'>): Reac
     return (
       <Screen>
         <Header title={title} />
-        <EmptyState look={look} title={NOBODY[kind] ?? 'There is nobody to choose'} text="To add or change a time, open the child’s Daily Record." action={{ label: 'Go back', onPress: go.back }} />
+        <EmptyState
+          look={look}
+          title={NOBODY[kind] ?? 'There is nobody to choose'}
+          text="To add or change a time, open the child’s Daily Record."
+          action={{ label: 'Go back', onPress: go.back }}
+        />
       </Screen>
     );
   }
@@ -87,17 +107,29 @@ export function DayLogScreen({ route: { params } }: ScreenProps<'DayLog'>): Reac
         {childId ? (
           <ChildByline childId={childId} detail={formatDay(date, 'full')} />
         ) : (
-          <ChildChooser label={date === today ? 'Who' : `Who, on ${formatDay(date, 'spoken')}`} options={options} single={kind === 'medication'} {...field('childIds')} />
+          <ChildChooser
+            label={date === today ? 'Who' : `Who, on ${formatDay(date, 'spoken')}`}
+            options={options}
+            single={kind === 'medication'}
+            {...field('childIds')}
+          />
         )}
       </Card>
       <Card>
         {kind === 'meal' && health.length > 0 && <Notice kind="warning" text={health.join('\n')} />}
         {kind === 'activity' && (
           // A group's photo need not show them all, so she is asked who is in it before it goes anywhere.
-          <PhotoField label="Photos" editor={editor} childIds={childId ? [childId] : null} {...field('photoIds')} />
+          <PhotoField
+            label="Photos"
+            editor={editor}
+            childIds={childId ? [childId] : null}
+            {...field('photoIds')}
+          />
         )}
         <DetailFields kind={kind} details={values} errorOf={(name) => field(name).error} onChange={set} />
-        {kind === 'activity' && values.detail === '' && <PlannedToday date={date} onPick={field('detail').onChange} />}
+        {kind === 'activity' && values.detail === '' && (
+          <PlannedToday date={date} onPick={field('detail').onChange} />
+        )}
       </Card>
       {(chosen.length > 1 || chosen.some(({ child }) => differencesOf(values, child.id))) && (
         <EachChild kind={kind} log={values} days={chosen} onChange={field('adjusted').onChange} />

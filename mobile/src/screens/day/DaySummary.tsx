@@ -26,8 +26,12 @@ export function DaySummary({ record }: { record: DailyRecord }): ReactNode {
         return (
           <RowGroup key={type} style={styles.cell}>
             <>
-              <Text variant="subheading" tone={LOG_LOOKS[type].hue} centred>{timed ? length : count}</Text>
-              <Text variant="caption" tone="muted" centred>{label}</Text>
+              <Text variant="subheading" tone={LOG_LOOKS[type].hue} centred>
+                {timed ? length : count}
+              </Text>
+              <Text variant="caption" tone="muted" centred>
+                {label}
+              </Text>
             </>
           </RowGroup>
         );
@@ -36,4 +40,6 @@ export function DaySummary({ record }: { record: DailyRecord }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, paddingVertical: SPACE.m, paddingHorizontal: SPACE.xs } });
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, paddingVertical: SPACE.m, paddingHorizontal: SPACE.xs },
+});

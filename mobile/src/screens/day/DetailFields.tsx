@@ -19,27 +19,44 @@ type Props = {
 
 /** The fields of each kind of log, for the group or for one child. */
 export function DetailFields({ kind, details, errorOf, onChange }: Props): ReactNode {
-  function field<Name extends keyof Details>(name: Name): { value: Details[Name]; error?: string; onChange: (value: Details[Name]) => void } {
+  function field<Name extends keyof Details>(
+    name: Name,
+  ): { value: Details[Name]; error?: string; onChange: (value: Details[Name]) => void } {
     return { value: details[name], error: errorOf(name), onChange: (value) => onChange(name, value) };
   }
   const time = (label: string): ReactNode => <DateField mode="time" label={label} {...field('time')} />;
   const span = (from: string, to: string): ReactNode => (
     <Grid columns={2}>
       {time(from)}
-      <DateField mode="time" label={to} {...field('endTime')} onClear={() => onChange('endTime', undefined)} />
+      <DateField
+        mode="time"
+        label={to}
+        {...field('endTime')}
+        onClear={() => onChange('endTime', undefined)}
+      />
     </Grid>
   );
   const words = { ...field('detail'), limit: LIMITS.note };
 
   switch (kind) {
     case 'arrival':
-      return (<>{time('Arrived')}<SwitchField label="Staying overnight" {...field('nextDay')} /></>);
+      return (
+        <>
+          {time('Arrived')}
+          <SwitchField label="Staying overnight" {...field('nextDay')} />
+        </>
+      );
     case 'departure':
       return time('Left');
     case 'waking':
       return time('Woke');
     case 'attendance':
-      return (<>{span('Arrived', 'Left')}<SwitchField label="Leaves the next day" {...field('nextDay')} /></>);
+      return (
+        <>
+          {span('Arrived', 'Left')}
+          <SwitchField label="Leaves the next day" {...field('nextDay')} />
+        </>
+      );
     case 'sleep':
       return (
         <>
@@ -68,11 +85,21 @@ export function DetailFields({ kind, details, errorOf, onChange }: Props): React
     case 'medication':
       return (
         <>
-          <TextField label="What was given" lines={3} hint="A note for the family. You still need the signed medication record." {...words} />
+          <TextField
+            label="What was given"
+            lines={3}
+            hint="A note for the family. You still need the signed medication record."
+            {...words}
+          />
           {time('Time')}
         </>
       );
     case 'activity':
-      return (<><TextField label="What you did" lines={3} {...words} />{time('Time')}</>);
+      return (
+        <>
+          <TextField label="What you did" lines={3} {...words} />
+          {time('Time')}
+        </>
+      );
   }
 }

@@ -33,7 +33,13 @@ function ChildLine({ kind, log, day, onChange }: Props & { day: ChildDay }): Rea
         subtitle={compact([time, title, note]).join(' · ')}
         leading={<Avatar person={child} />}
         trailing={
-          <Button label={differences ? 'Adjusted' : 'Adjust'} name={`Adjust for ${fullName(child)}`} variant={differences ? 'soft' : 'plain'} small onPress={() => setOpen(true)} />
+          <Button
+            label={differences ? 'Adjusted' : 'Adjust'}
+            name={`Adjust for ${fullName(child)}`}
+            variant={differences ? 'soft' : 'plain'}
+            small
+            onPress={() => setOpen(true)}
+          />
         }
       />
       {open && (
@@ -43,7 +49,11 @@ function ChildLine({ kind, log, day, onChange }: Props & { day: ChildDay }): Rea
           footer={
             <Inline>
               {differences && (
-                <Button label="Same as the others" variant="soft" onPress={() => onChange(log.adjusted.filter(({ id }) => id !== child.id))} />
+                <Button
+                  label="Same as the others"
+                  variant="soft"
+                  onPress={() => onChange(log.adjusted.filter(({ id }) => id !== child.id))}
+                />
               )}
               <Button label="Done" grow onPress={close} />
             </Inline>
@@ -54,7 +64,11 @@ function ChildLine({ kind, log, day, onChange }: Props & { day: ChildDay }): Rea
             kind={kind}
             details={{ ...log, ...differences }}
             errorOf={(name) => (problem?.field === name ? problem.message : undefined)}
-            onChange={(name, value) => onChange(upserted(log.adjusted, { id: child.id, differences: { ...differences, [name]: value } }))}
+            onChange={(name, value) =>
+              onChange(
+                upserted(log.adjusted, { id: child.id, differences: { ...differences, [name]: value } }),
+              )
+            }
           />
         </Sheet>
       )}

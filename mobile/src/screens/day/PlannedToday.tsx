@@ -15,7 +15,7 @@ export function PlannedToday({ date, onPick }: { date: Day; onPick: (title: stri
   if (titles.length === 0) return null;
   return (
     <Field label="From your plans">
-      <Inline wrap>
+      <Inline wrap role="group" aria-label="From your plans">
         {titles.map((title) => (
           <Chip key={title} label={title} onPress={() => onPick(title)} />
         ))}

@@ -11,7 +11,10 @@ import type { Child } from '../../domain/records/child';
 import type { DailyRecord } from '../../domain/records/dailyRecord';
 import { useGo } from '../../hooks/useGo';
 
-const UNFINISHED: Partial<Record<TimelineRow['kind'], string>> = { arrival: 'Not checked out', sleep: 'No waking time yet' };
+const UNFINISHED: Partial<Record<TimelineRow['kind'], string>> = {
+  arrival: 'Not checked out',
+  sleep: 'No waking time yet',
+};
 
 /** Tapping a row edits it. */
 export function Timeline({ child, record }: { child: Child; record: DailyRecord }): ReactNode {
@@ -26,7 +29,14 @@ export function Timeline({ child, record }: { child: Child; record: DailyRecord 
             title={`${time} · ${title}`}
             subtitle={compact([note, !moment.endTime && UNFINISHED[kind]]).join(' · ')}
             look={LOG_LOOKS[kind]}
-            onPress={() => go.edit('DayLog', { kind: moment.type, date: record.date, childId: child.id, momentId: moment.id })}
+            onPress={() =>
+              go.edit('DayLog', {
+                kind: moment.type,
+                date: record.date,
+                childId: child.id,
+                momentId: moment.id,
+              })
+            }
           >
             {kind === 'meal' && <HealthLine child={child} />}
           </Row>

@@ -34,7 +34,8 @@ export function TodayPanel({ days }: { days: ChildDay[] }): ReactNode {
   const { fontScale } = useWindowDimensions();
   if (days.length === 0) return null;
 
-  const log = (kind: LogKind): Promise<void> => go.edit('DayLog', { kind, date, meal: kind === 'meal' ? meal : undefined });
+  const log = (kind: LogKind): Promise<void> =>
+    go.edit('DayLog', { kind, date, meal: kind === 'meal' ? meal : undefined });
   const tile = (kind: LogKind, label = LOG_LOOKS[kind].title): ReactNode => (
     <Tile small label={label} look={LOG_LOOKS[kind]} onPress={() => log(kind)} />
   );
@@ -42,8 +43,12 @@ export function TodayPanel({ days }: { days: ChildDay[] }): ReactNode {
     <Stack gap="s" style={styles.panel}>
       <Inline style={styles.top}>
         <Stack grow gap="none">
-          <Text role="heading" variant="heading" tone="onHue">{formatDay(date, 'spoken')}</Text>
-          <Text variant="detail" tone="onHue">{whoIsHere(days)}</Text>
+          <Text role="heading" variant="heading" tone="onHue">
+            {formatDay(date, 'spoken')}
+          </Text>
+          <Text variant="detail" tone="onHue">
+            {whoIsHere(days)}
+          </Text>
         </Stack>
         {days.some((day) => presenceOf(day) === 'asleep') && (
           <Button label="Woke up" icon="sunny" variant="soft" small onPress={() => log('waking')} />
@@ -57,7 +62,12 @@ export function TodayPanel({ days }: { days: ChildDay[] }): ReactNode {
         {tile('activity')}
         {tile('medication')}
         {tile('departure')}
-        <Tile small label="Send today home" look={{ icon: 'paper-plane', hue: 'violet' }} onPress={() => go.to('SendToday')} />
+        <Tile
+          small
+          label="Send today home"
+          look={{ icon: 'paper-plane', hue: 'violet' }}
+          onPress={() => go.to('SendToday')}
+        />
       </Grid>
     </Stack>
   );

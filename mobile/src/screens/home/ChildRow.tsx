@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Avatar } from '../../components/Avatar';
+import { HealthLine } from '../../components/HealthLine';
 import { IconDisc } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { HealthLine } from '../../components/HealthLine';
 import { Touchable } from '../../components/Touchable';
 import { formatAge, fullName } from '../../domain/children';
 import type { ChildDay } from '../../domain/day/presence';

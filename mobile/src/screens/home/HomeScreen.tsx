@@ -9,14 +9,14 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Grid, Stack } from '../../components/Stack';
+import type { ChildDay } from '../../domain/day/presence';
 import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
 import { useWide } from '../../hooks/useWide';
+import { selectChildDays } from '../../store/days';
 import { selectChildren, selectProfile } from '../../store/people';
 import { LOOKS } from '../../theme/looks';
-import { selectChildDays } from '../../store/days';
-import { useToday } from '../../hooks/useToday';
-import type { ChildDay } from '../../domain/day/presence';
 import { TodayPanel } from '../day/TodayPanel';
 
 function Children({ days }: { days: ChildDay[] }): ReactNode {

@@ -29,7 +29,11 @@ export function Canvas({ web, chosenId, onChoose, onMove }: Props): ReactNode {
 
   function showAll(): void {
     if (room.width === 0) return;
-    const { x, y, scale } = frameWhole(web, { width: room.width - 2 * SPACE.m, height: room.height - 2 * SPACE.m }, 1.1);
+    const { x, y, scale } = frameWhole(
+      web,
+      { width: room.width - 2 * SPACE.m, height: room.height - 2 * SPACE.m },
+      1.1,
+    );
     framing.set({ x: x + SPACE.m, y: y + SPACE.m, scale });
   }
   const reframe = useEffectEvent(showAll);
@@ -52,15 +56,32 @@ export function Canvas({ web, chosenId, onChoose, onMove }: Props): ReactNode {
         <IconButton label="Show the whole web" icon="scan-outline" onPress={showAll} />
       </Inline>
       <GestureDetector gesture={gesture}>
-        <View role="radiogroup" aria-label="The web" collapsable={false} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} style={styles.canvas}>
+        <View
+          role="radiogroup"
+          aria-label="The web"
+          collapsable={false}
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+          style={styles.canvas}
+        >
           <Svg aria-hidden width={room.width} height={room.height} style={StyleSheet.absoluteFill}>
             {web.nodes.map((node) => (
               <Link key={node.id} {...motion} from={nodeOf(web, node.parentId) ?? CENTRE} to={node} />
             ))}
           </Svg>
-          <ThemeBubble {...motion} theme={web.theme} chosen={chosenId === undefined} onChoose={() => onChoose(undefined)} />
+          <ThemeBubble
+            {...motion}
+            theme={web.theme}
+            chosen={chosenId === undefined}
+            onChoose={() => onChoose(undefined)}
+          />
           {web.nodes.map((node) => (
-            <NodeBubble key={node.id} {...motion} node={node} chosen={node.id === chosenId} onChoose={() => onChoose(node.id)} />
+            <NodeBubble
+              key={node.id}
+              {...motion}
+              node={node}
+              chosen={node.id === chosenId}
+              onChoose={() => onChoose(node.id)}
+            />
           ))}
         </View>
       </GestureDetector>

@@ -16,7 +16,14 @@ export function ColourField({ value, onChange, ...labelled }: InputProps<WebNode
     <Field {...labelled}>
       <Inline wrap gap="xs" role="radiogroup" aria-label={labelled.label}>
         {NODE_COLOURS.map((colour) => (
-          <Touchable key={colour} role="radio" aria-label={upperFirst(colour)} aria-checked={colour === value} onPress={() => onChange(colour)} style={[styles.swatch, { backgroundColor: palette[colour] }]}>
+          <Touchable
+            key={colour}
+            role="radio"
+            aria-label={upperFirst(colour)}
+            aria-checked={colour === value}
+            onPress={() => onChange(colour)}
+            style={[styles.swatch, { backgroundColor: palette[colour] }]}
+          >
             {colour === value && <Icon name="checkmark" size={24} tone="onHue" />}
           </Touchable>
         ))}
@@ -25,4 +32,6 @@ export function ColourField({ value, onChange, ...labelled }: InputProps<WebNode
   );
 }
 
-const styles = StyleSheet.create({ swatch: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round } });
+const styles = StyleSheet.create({
+  swatch: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+});

@@ -40,7 +40,8 @@ function OpenWeb({ web }: { web: Stored<'programWebs'> }): ReactNode {
   const chosen = nodeOf(web, chosenId);
   const plan = useRecord('plans', chosen?.planId);
   const rename = (): Promise<void> => go.edit('WebTheme', { id: web.id });
-  const put = (node: WebNode): Promise<boolean> => save([{ collection: 'programWebs', record: withNode(web, node) }]);
+  const put = (node: WebNode): Promise<boolean> =>
+    save([{ collection: 'programWebs', record: withNode(web, node) }]);
 
   async function move({ id, x, y }: Spot): Promise<boolean> {
     const node = nodeOf(web, id);
@@ -72,17 +73,33 @@ function OpenWeb({ web }: { web: Stored<'programWebs'> }): ReactNode {
       <Inline gap="none" style={{ minHeight: TARGET }}>
         <Stack grow>
           <Text variant={chosen ? 'label' : 'detail'} tone={chosen ? 'text' : 'muted'} numberOfLines={2}>
-            {chosen?.label ?? 'Add a branch to the theme. Tap any branch to grow or plan it, and drag to move it.'}
+            {chosen?.label ??
+              'Add a branch to the theme. Tap any branch to grow or plan it, and drag to move it.'}
           </Text>
         </Stack>
-        {chosen && NUDGES.map(({ x, y, ...button }) => (
-          <IconButton key={button.label} {...button} onPress={() => move({ id: chosen.id, x: chosen.x + x, y: chosen.y + y })} />
-        ))}
+        {chosen &&
+          NUDGES.map(({ x, y, ...button }) => (
+            <IconButton
+              key={button.label}
+              {...button}
+              onPress={() => move({ id: chosen.id, x: chosen.x + x, y: chosen.y + y })}
+            />
+          ))}
       </Inline>
       <Inline>
-        <Button label={chosen ? 'Change' : 'Rename'} variant="soft" small onPress={() => (chosen ? go.edit('WebNode', { webId: web.id, id: chosen.id }) : rename())} />
+        <Button
+          label={chosen ? 'Change' : 'Rename'}
+          variant="soft"
+          small
+          onPress={() => (chosen ? go.edit('WebNode', { webId: web.id, id: chosen.id }) : rename())}
+        />
         {chosen && (
-          <Button label={plan ? 'Open plan' : 'Plan it'} variant="soft" small onPress={() => (plan ? go.to('Plan', { id: plan.id }) : planIt(chosen))} />
+          <Button
+            label={plan ? 'Open plan' : 'Plan it'}
+            variant="soft"
+            small
+            onPress={() => (plan ? go.to('Plan', { id: plan.id }) : planIt(chosen))}
+          />
         )}
         <Button label="Add branch" icon="add" small grow onPress={add} />
       </Inline>

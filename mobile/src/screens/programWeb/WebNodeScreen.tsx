@@ -54,15 +54,25 @@ function NodeEditor({ web, id, parentId }: Routes['WebNode'] & { web: ProgramWeb
   function remove(node: WebNode): Promise<boolean> {
     editor.discard();
     go.back();
-    return save([{ collection: 'programWebs', record: withoutNode(web, node) }], { message: 'Branch deleted', undo: true });
+    return save([{ collection: 'programWebs', record: withoutNode(web, node) }], {
+      message: 'Branch deleted',
+      undo: true,
+    });
   }
 
   return (
-    <EditorScreen editor={editor} secondary={saved && { label: 'Delete', danger: true, onPress: () => remove(saved) }}>
+    <EditorScreen
+      editor={editor}
+      secondary={saved && { label: 'Delete', danger: true, onPress: () => remove(saved) }}
+    >
       <Card>
         <ChoiceField label="Kind" options={optionsOf(NODE_KIND_NAMES)} {...field('kind')} />
         {values.kind === 'outcome' && (
-          <TagField label="Outcome" value={compact([values.tagId])} onChange={(tagIds) => retag(tagIds.at(-1))} />
+          <TagField
+            label="Outcome"
+            value={compact([values.tagId])}
+            onChange={(tagIds) => retag(tagIds.at(-1))}
+          />
         )}
         <TextField label="Name" limit={LIMITS.name} autoFocus={!saved} {...field('label')} />
         <ColourField label="Colour" {...field('color')} />

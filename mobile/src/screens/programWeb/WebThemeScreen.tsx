@@ -35,7 +35,10 @@ export function WebThemeScreen({ route: { params } }: ScreenProps<'WebTheme'>): 
     const childIds = interestsIn(web.theme, children).map(({ childId }) => childId);
     if (childIds.length === 0) return web;
     const ideas = selectIdeasAbout(store.getState(), web.date, web.date, web.theme, childIds);
-    return withExperiences(web, ideas.slice(0, STARTERS).map(({ experience }) => experience));
+    return withExperiences(
+      web,
+      ideas.slice(0, STARTERS).map(({ experience }) => experience),
+    );
   }
 
   const editor = useEditor({

@@ -27,7 +27,10 @@ export function zoomed({ x, y, scale }: Framing, factor: number, about: Point): 
 }
 
 /** A drag that starts on a node moves it, any other pans, and a pinch zooms. */
-export function useCanvas(spots: Spot[], onDrop: (spot: Spot) => Promise<boolean>): Motion & { gesture: ComposedGesture } {
+export function useCanvas(
+  spots: Spot[],
+  onDrop: (spot: Spot) => Promise<boolean>,
+): Motion & { gesture: ComposedGesture } {
   const framing = useSharedValue<Framing>({ x: 0, y: 0, scale: 0 });
   const held = useSharedValue<Spot | null>(null);
   const finger = useSharedValue<Point>({ x: 0, y: 0 });
@@ -45,7 +48,10 @@ export function useCanvas(spots: Spot[], onDrop: (spot: Spot) => Promise<boolean
       const view = framing.get();
       const under = spots.filter((spot) => {
         const { x, y } = onCanvas(spot, view, null);
-        return Math.abs(touch.x - x) <= (NODE_SIZE.width / 2) * view.scale && Math.abs(touch.y - y) <= (NODE_SIZE.height / 2) * view.scale;
+        return (
+          Math.abs(touch.x - x) <= (NODE_SIZE.width / 2) * view.scale &&
+          Math.abs(touch.y - y) <= (NODE_SIZE.height / 2) * view.scale
+        );
       });
       held.set(under.pop() ?? null);
       finger.set({ x: touch.x, y: touch.y });

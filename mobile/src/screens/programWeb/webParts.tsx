@@ -26,21 +26,58 @@ export function Link({ from, to, framing, held }: Motion & { from: Spot; to: Web
 
 type Choosable = Motion & { chosen: boolean; onChoose: () => void };
 
-type BubbleProps = Choosable & { spot: Spot; size: typeof NODE_SIZE; label: string; tone: Tone; style: StyleProp<ViewStyle>; children?: ReactNode };
+type BubbleProps = Choosable & {
+  spot: Spot;
+  size: typeof NODE_SIZE;
+  label: string;
+  tone: Tone;
+  style: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
 
-function Bubble({ spot, size, label, tone, style, framing, held, chosen, onChoose, children }: BubbleProps): ReactNode {
+function Bubble({
+  spot,
+  size,
+  label,
+  tone,
+  style,
+  framing,
+  held,
+  chosen,
+  onChoose,
+  children,
+}: BubbleProps): ReactNode {
   const { text, page } = usePalette();
   const place = useAnimatedStyle(() => {
     const { x, y } = onCanvas(spot, framing.get(), held.get());
-    return { transform: [{ translateX: x - size.width / 2 }, { translateY: y - size.height / 2 }, { scale: framing.get().scale }] };
+    return {
+      transform: [
+        { translateX: x - size.width / 2 },
+        { translateY: y - size.height / 2 },
+        { scale: framing.get().scale },
+      ],
+    };
   });
   // A bubble keeps its size, so a long name gets smaller type. Zooming stands in for large text.
   const fontSize = Math.min(size.height / 4.6, Math.sqrt((size.width * size.height * 0.66) / label.length));
   return (
     <Animated.View style={[styles.place, size, place]}>
-      <Touchable role="radio" aria-checked={chosen} aria-label={label} onPress={onChoose} style={[styles.bubble, style, chosen && { boxShadow: `0 0 0 3px ${page}, 0 0 0 6px ${text}` }]}>
+      <Touchable
+        role="radio"
+        aria-checked={chosen}
+        aria-label={label}
+        onPress={onChoose}
+        style={[styles.bubble, style, chosen && { boxShadow: `0 0 0 3px ${page}, 0 0 0 6px ${text}` }]}
+      >
         {children}
-        <Text variant="label" tone={tone} centred allowFontScaling={false} numberOfLines={4} style={{ fontSize, lineHeight: fontSize * 1.2 }}>
+        <Text
+          variant="label"
+          tone={tone}
+          centred
+          allowFontScaling={false}
+          numberOfLines={4}
+          style={{ fontSize, lineHeight: fontSize * 1.2 }}
+        >
           {label}
         </Text>
       </Touchable>
@@ -50,7 +87,16 @@ function Bubble({ spot, size, label, tone, style, framing, held, chosen, onChoos
 
 export function ThemeBubble({ theme, ...choosable }: Choosable & { theme: string }): ReactNode {
   const { violet } = usePalette();
-  return <Bubble {...choosable} spot={CENTRE} size={THEME_SIZE} label={theme} tone="onHue" style={[styles.theme, { backgroundColor: violet }]} />;
+  return (
+    <Bubble
+      {...choosable}
+      spot={CENTRE}
+      size={THEME_SIZE}
+      label={theme}
+      tone="onHue"
+      style={[styles.theme, { backgroundColor: violet }]}
+    />
+  );
 }
 
 export function NodeBubble({ node, ...choosable }: Choosable & { node: WebNode }): ReactNode {
@@ -58,7 +104,14 @@ export function NodeBubble({ node, ...choosable }: Choosable & { node: WebNode }
   const plan = useRecord('plans', node.planId);
   const backgroundColor = node.kind === 'outcome' ? palette.card : palette.tint[node.color];
   return (
-    <Bubble {...choosable} spot={node} size={NODE_SIZE} label={node.label} tone="text" style={[styles.node, { backgroundColor, borderColor: palette[node.color] }]}>
+    <Bubble
+      {...choosable}
+      spot={node}
+      size={NODE_SIZE}
+      label={node.label}
+      tone="text"
+      style={[styles.node, { backgroundColor, borderColor: palette[node.color] }]}
+    >
       <Inline gap="xs">
         {plan && <Icon name="calendar" size={11} tone={node.color} />}
         <Text variant="overline" tone={node.color} allowFontScaling={false} style={styles.kind}>

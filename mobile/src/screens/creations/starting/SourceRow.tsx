@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 
 import { ObservationsSheet } from './ObservationsSheet';
 import { PeriodPhotosSheet } from './PeriodPhotosSheet';
-import { PlanSheet } from './PlanSheet';
 import type { SourceSheetProps } from './sourceSheet';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
+import { PlanPicker } from '../../../components/fields/PlanPicker';
 import { Row } from '../../../components/Row';
 import type { CreationSource } from '../../../domain/creations/material';
 import { formatPeriod } from '../../../domain/dates';
@@ -94,7 +94,9 @@ export function SourceRow({ value, onChange }: Props): ReactNode {
         />
       )}
       {open === 'observations' && <ObservationsSheet {...sheet} />}
-      {open === 'plan' && <PlanSheet {...sheet} />}
+      {open === 'plan' && (
+        <PlanPicker onPick={(id) => sheet.onPick({ kind: 'plan', id })} onClose={sheet.onClose} />
+      )}
       {open === 'photos' && <PeriodPhotosSheet {...sheet} />}
     </>
   );

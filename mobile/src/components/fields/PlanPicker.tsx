@@ -1,18 +1,23 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
-import type { SourceSheetProps } from './sourceSheet';
-import { RowGroup } from '../../../components/Card';
-import { FewAtATime } from '../../../components/FewAtATime';
-import { SearchField } from '../../../components/fields/TextField';
-import { Row } from '../../../components/Row';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { formatDay } from '../../../domain/dates';
-import { matcher } from '../../../domain/text';
-import { useAppSelector } from '../../../hooks/useRecords';
-import { selectPlanChoices } from '../../../store/creationSources';
+import { formatDay } from '../../domain/dates';
+import { RowGroup } from '../Card';
+import { FewAtATime } from '../FewAtATime';
+import { SearchField } from './TextField';
+import { matcher } from '../../domain/text';
+import { useAppSelector } from '../../hooks/useRecords';
+import { selectPlanChoices } from '../../store/creationSources';
+import { Row } from '../Row';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 
-export function PlanSheet({ onPick, onClose }: SourceSheetProps): ReactNode {
+export function PlanPicker({
+  onPick,
+  onClose,
+}: {
+  onPick: (planId: string) => void;
+  onClose: () => void;
+}): ReactNode {
   const plans = useAppSelector(selectPlanChoices);
   const [query, setQuery] = useState('');
   const sought = useDeferredValue(query);
@@ -39,7 +44,7 @@ export function PlanSheet({ onPick, onClose }: SourceSheetProps): ReactNode {
                   key={id}
                   title={title}
                   subtitle={plannedDate ? formatDay(plannedDate, 'full') : 'No date yet'}
-                  onPress={() => onPick({ kind: 'plan', id })}
+                  onPress={() => onPick(id)}
                 />
               ))}
             </RowGroup>
