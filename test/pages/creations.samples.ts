@@ -1,11 +1,15 @@
 import { expect, test, type Page as Tab } from '@playwright/test';
 
-import { CONTEXT } from './fixtures';
+import { OTHER_SCRIPTS } from './arbitraries';
+import { block, CONTEXT, photoBlock } from './fixtures';
 import { clearedSample, layOutSample, printToPdf, showPrintHtml } from './print';
-import { RECIPIENTS, SAMPLES } from './sampleCreations';
+import { LONG_STORY, RECIPIENTS, SAMPLES } from './sampleCreations';
+import { SAMPLE_DOCUMENTS } from './sampleDocuments';
+import { TWO_SENTENCES } from './sampleStories';
 import { THEME_IDS } from '../../mobile/src/domain/records/creation';
 import { TEMPLATES } from '../../mobile/src/pages/creations/catalogue';
 import { layOutFeedImage } from '../../mobile/src/pages/creations/feedImage';
+import { layOutDocument } from '../../mobile/src/pages/document/layOutDocument';
 import type { Page } from '../../mobile/src/pages/page';
 import { pdfPageCount, saveSample } from '../support/files';
 
@@ -43,5 +47,46 @@ test('contact sheets of every template in every theme, and of their feed images'
     'feed-images',
     TEMPLATES.map(({ id }) => layOutFeedImage(clearedSample(id, SAMPLES[id]), CONTEXT)),
     6,
+  );
+});
+
+test('contact sheets of stories with few words, many words and other scripts, and of plain records', async ({
+  page,
+}) => {
+  const words = block('text', TWO_SENTENCES);
+  const { vietnamese, arabic, hindi, chinese, emoji } = OTHER_SCRIPTS;
+  const drafts = [
+    { blocks: [words] },
+    { blocks: [photoBlock({ tower: '' }), words] },
+    { blocks: [photoBlock({ bridge: '' }), words] },
+    {
+      title: 'Tòa tháp của bé Nguyễn',
+      blocks: [
+        photoBlock({ tower: emoji }),
+        block('text', vietnamese),
+        block('voice', chinese),
+        block('learning', arabic),
+        block('next', hindi),
+      ],
+    },
+  ];
+  const stories = TEMPLATES.filter(({ kind }) => kind === 'story');
+  const short = drafts.flatMap((draft, index) =>
+    stories.flatMap(({ id }) =>
+      layOutSample(id, { childIds: ['mia'], themeId: THEME_IDS[(index + 1) % 4], ...draft }),
+    ),
+  );
+  await saveContactSheet(page, 'short-stories', short, 6);
+  await saveContactSheet(
+    page,
+    'long-stories',
+    stories.flatMap(({ id }) => layOutSample(id, LONG_STORY)),
+    7,
+  );
+  await saveContactSheet(
+    page,
+    'records',
+    SAMPLE_DOCUMENTS.flatMap((each) => layOutDocument(each, CONTEXT)),
+    3,
   );
 });

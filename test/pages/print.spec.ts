@@ -2,13 +2,15 @@ import { expect, test, type Page as Tab } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 
 import { OTHER_SCRIPTS } from './arbitraries';
-import { block } from './fixtures';
+import { block, CONTEXT } from './fixtures';
 import { linesOf } from './inspect';
-import { layOutSample, printToPdf, showPrintHtml } from './print';
+import { clearedSample, layOutSample, pixelsOf, printToPdf, showPrintHtml } from './print';
 import { LONG_STORY, RECIPIENTS, SAMPLES } from './sampleCreations';
 import { THEME_IDS } from '../../mobile/src/domain/records/creation';
 import { TEMPLATES } from '../../mobile/src/pages/creations/catalogue';
+import { layOutCreation } from '../../mobile/src/pages/creations/layOutCreation';
 import { paperSize, type Page } from '../../mobile/src/pages/page';
+import { THEMES } from '../../mobile/src/pages/themes/themes';
 
 /** Chromium makes one sheet of the right size for each page, and draws each line inside its laid-out box. */
 async function expectPrintToMatch(tab: Tab, pages: Page[]) {
@@ -62,21 +64,32 @@ test('other scripts, emoji and markup print inside their lines in every theme', 
   }
 });
 
+test('the page shows through the clear parts of a logo', async ({ page }) => {
+  await page.setContent('<svg width="300" height="100"><circle cx="250" cy="50" r="50" fill="red"/></svg>');
+  const png = await page.locator('svg').screenshot({ omitBackground: true });
+  const logo = { id: 'logo', width: 300, height: 100, png: true };
+  const pages = layOutCreation(clearedSample('story-classic', {}), { ...CONTEXT, logo });
+  const pdf = await printToPdf(page, pages, () => png);
+  expect(pdf.toString('latin1')).toContain('/SMask');
+  const pixels = await pixelsOf(page, await page.locator('use').screenshot(), 15, 5);
+  const colourAt = (across: number) =>
+    Buffer.from(pixels[2 * 15 + across])
+      .toString('hex')
+      .toUpperCase();
+  expect([`#${colourAt(3)}`, `#${colourAt(12)}`]).toEqual([THEMES.gumLeaf.paper, '#FF0000']);
+});
+
 test('no ornament puts ink within 12 mm of an edge', async ({ page }) => {
-  const templates = [
-    'story-classic',
-    'poster-notice',
-    'certificate-achievement',
-    'display-name-labels',
-  ] as const;
-  await showPrintHtml(
-    page,
-    templates.flatMap((id) => THEME_IDS.flatMap((themeId) => layOutSample(id, { themeId }))),
+  const pages = TEMPLATES.flatMap(({ id }) =>
+    THEME_IDS.map((themeId) => layOutSample(id, { ...SAMPLES[id], themeId })[0]),
   );
+  await showPrintHtml(page, pages);
   const inked = await page.locator('section > svg').evaluateAll((sheets: SVGSVGElement[]) =>
     Promise.all(
       sheets.map(async (sheet) => {
         const { width, height } = sheet.viewBox.baseVal;
+        // Apart from its document a page has no fonts. Its text is checked above.
+        sheet.querySelectorAll('text').forEach((line) => line.remove());
         const image = new Image();
         image.src = `data:image/svg+xml,${encodeURIComponent(sheet.outerHTML)}`;
         await image.decode();
@@ -89,5 +102,5 @@ test('no ornament puts ink within 12 mm of an edge', async ({ page }) => {
       }),
     ),
   );
-  expect(inked).toEqual(Array(templates.length * THEME_IDS.length).fill(0));
+  expect(inked).toEqual(Array(pages.length).fill(0));
 });

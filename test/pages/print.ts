@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import type { Page as Tab } from '@playwright/test';
+import chunk from 'lodash/chunk';
 
 import { CHILDREN, clearedCreation, CONTEXT, type CreationDraft } from './fixtures';
 import { PICTURES, type PictureName } from '../../dev/demo/pictureList';
@@ -9,6 +10,7 @@ import type { TemplateId } from '../../mobile/src/pages/creations/catalogue';
 import { layOutCreation } from '../../mobile/src/pages/creations/layOutCreation';
 import { assetsOf, type Page } from '../../mobile/src/pages/page';
 import { printHtml } from '../../mobile/src/pages/svg';
+import { tap } from '../support/controls';
 
 const WITH_DEMO_PICTURES = {
   children: CHILDREN.map((child) => ({ ...child, photoId: child.id })),
@@ -46,4 +48,32 @@ export async function showPrintHtml(
 export async function printToPdf(...args: Parameters<typeof showPrintHtml>) {
   await showPrintHtml(...args);
   return args[0].pdf({ preferCSSPageSize: true });
+}
+
+/** From the Share screen: a new tab that holds the very HTML that the app hands to a printer. */
+export async function openPrintout(app: Tab) {
+  await tap(app, 'Print');
+  const html = await app.locator('#printing').getAttribute('srcdoc');
+  const tab = await app.context().newPage();
+  await tab.setContent(html);
+  await tab.evaluate(() => document.fonts.ready);
+  return tab;
+}
+
+/** The red, green and blue of each pixel of a PNG, once it is shrunk to the size. */
+export async function pixelsOf(tab: Tab, png: Buffer, width: number, height: number) {
+  const values = await tab.evaluate(
+    async ([base64, resizeWidth, resizeHeight]) => {
+      const file = new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))]);
+      const canvas = new OffscreenCanvas(resizeWidth, resizeHeight).getContext('2d');
+      canvas.drawImage(
+        await createImageBitmap(file, { resizeWidth, resizeHeight, resizeQuality: 'high' }),
+        0,
+        0,
+      );
+      return canvas.getImageData(0, 0, resizeWidth, resizeHeight).data.join();
+    },
+    [png.toString('base64'), width, height] as const,
+  );
+  return chunk(values.split(',').map(Number), 4).map((pixel) => pixel.slice(0, 3));
 }

@@ -1,3 +1,4 @@
+import { TWO_SENTENCES } from './sampleStories';
 import { PICTURES, type PictureName } from '../../dev/demo/pictureList';
 import type { PlainDocument } from '../../mobile/src/pages/document/layOutDocument';
 
@@ -16,7 +17,7 @@ function observation(...names: PictureName[]): PlainDocument {
       {
         kind: 'paragraph',
         heading: 'What happened',
-        text: 'Mia built a tower taller than the table. When it fell she laughed and started again with the big blocks at the bottom.',
+        text: TWO_SENTENCES,
       },
       { kind: 'photos', photos: names.map((id) => ({ photo: { id, ...PICTURES[id] } })) },
       {

@@ -1,5 +1,9 @@
 import { block, photoBlock, type CreationDraft } from './fixtures';
 
+/** What she most often has. */
+export const TWO_SENTENCES =
+  'Mia built a tower taller than the table. When it fell she laughed and started again with the big blocks at the bottom.';
+
 export const SAMPLE_STORIES = {
   'story-classic': {
     title: 'The tower that would not fall',

@@ -52,8 +52,3 @@ export function tilted<T extends Item>(items: T[], box: Box, degrees: number): T
     return { ...item, x: centreX + x, y: centreY + y, tilt: (item.tilt ?? 0) + degrees };
   });
 }
-
-/** An item's position as an SVG transform. */
-export function transformOf({ x, y, tilt, scale }: Pick<Shape, 'x' | 'y' | 'tilt' | 'scale'>): string {
-  return `translate(${x.toFixed(2)} ${y.toFixed(2)})${tilt ? ` rotate(${tilt})` : ''}${scale ? ` scale(${scale})` : ''}`;
-}

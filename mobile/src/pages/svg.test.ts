@@ -36,6 +36,13 @@ test('a document holds each photo once, and only the fonts that it uses', () => 
   ]);
 });
 
+test('a logo that is a PNG is not passed off as a JPEG', () => {
+  const png = Buffer.from('89504e470d0a1a0a', 'hex').toString('base64');
+  expect(printHtml(pages, { ...assets, photos: { face: png } }, '')).toContain(
+    `data:image/png;base64,${png}`,
+  );
+});
+
 test('a photo that is not on this device leaves its frame empty', () => {
   expect(printHtml(pages, { ...assets, photos: {} }, '')).not.toContain('<image');
 });

@@ -13,7 +13,7 @@ import {
   type Shape,
   type TextLine,
 } from './page';
-import { roundedPath, transformOf } from './shapes';
+import { roundedPath } from './shapes';
 
 /** The base64 of each file that `assetsOf` names. A photo that is absent leaves its frame empty. */
 export type PageAssets = {
@@ -28,6 +28,10 @@ function element(name: string, attributes: Attributes, content = ''): string {
     value === undefined ? '' : ` ${key}="${escape(String(value))}"`,
   );
   return `<${name}${written.join('')}>${content}</${name}>`;
+}
+
+function transformOf({ x, y, tilt, scale }: Pick<Shape, 'x' | 'y' | 'tilt' | 'scale'>): string {
+  return `translate(${x.toFixed(2)} ${y.toFixed(2)})${tilt ? ` rotate(${tilt})` : ''}${scale ? ` scale(${scale})` : ''}`;
 }
 
 function paintShape(shape: Shape): string {

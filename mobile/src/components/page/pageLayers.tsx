@@ -14,7 +14,7 @@ import {
   type Size,
   type TextLine,
 } from '../../pages/page';
-import { transformOf, turned } from '../../pages/shapes';
+import { turned } from '../../pages/shapes';
 import { naturalBaseline } from '../../pages/text/measure';
 import { isRightToLeft } from '../../pages/text/wrap';
 import type { PhotoSize } from '../../services/photos';
@@ -52,10 +52,12 @@ export const ShapeLayer = memo(function ShapeLayer({
 }, isEqual);
 
 const ShapeView = memo(function ShapeView({ shape }: { shape: Shape }): ReactNode {
+  // A phone would have to parse a transform that was given as text.
+  const [cos, sin] = turned(shape.scale ?? 1, 0, shape.tilt ?? 0);
   return (
     <Path
       d={shape.path}
-      transform={transformOf(shape)}
+      transform={[cos, sin, -sin, cos, shape.x, shape.y]}
       fill={shape.fill ?? 'none'}
       stroke={shape.stroke}
       strokeWidth={shape.strokeWidth}
@@ -112,10 +114,12 @@ export const LineView = memo(function LineView({
   // Android rounds a font size up to whole pixels. Setting it just under a whole number leaves nothing to round.
   const fontSize = PixelRatio.roundToNearestPixel(Math.max(SMALLEST_SET_SIZE, line.size * scale)) - 0.001;
   const set = fontSize / line.size;
-  // The box has room to spare on every side, so that no accent or last letter is ever cut off.
+  // The box has room to spare on every side, so that no accent, flourish or last letter is ever cut off.
   const spare = line.size + line.width * 0.1;
+  const lean = line.size * 0.3;
+  const width = (line.width + spare + 2 * lean) * set;
   const top = baselineOf(line) - line.size * (1 + naturalBaseline(line.font));
-  const [dx, dy] = turned(-spare * ALIGNMENT[line.align], top, line.tilt ?? 0);
+  const [dx, dy] = turned(-lean - spare * ALIGNMENT[line.align], top, line.tilt ?? 0);
   return (
     <Text
       allowFontScaling={false}
@@ -124,8 +128,9 @@ export const LineView = memo(function LineView({
         position: 'absolute',
         left: (line.x + dx) * scale,
         top: (line.y + dy) * scale,
-        width: (line.width + spare) * set,
-        maxWidth: (line.width + spare) * set,
+        width,
+        maxWidth: width,
+        paddingHorizontal: lean * set,
         transformOrigin: 'left top',
         transform: [{ rotate: `${line.tilt ?? 0}deg` }, { scale: scale / set }],
         fontFamily: line.font,

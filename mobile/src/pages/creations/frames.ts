@@ -26,7 +26,7 @@ const ground: Layer = ({ x, y, width, height }, theme) =>
 const garland: Layer = ({ x, y, width }, theme) => stamp(theme.ornaments().garland(width), x, y);
 const corner: Layer = ({ x, y, width }, theme) => [
   shape(WASH, { fill: theme.swatches[2].bright, opacity: 0.28 }, x + width, y),
-  ...stamp(theme.ornaments().corner, x + width, y),
+  ...stamp(theme.ornaments().corner(), x + width, y),
 ];
 const WASH = 'M0 0H-196C-204 44 -160 52 -132 74C-104 96 -92 132 -44 128C-24 126 -12 130 0 138Z';
 
@@ -39,8 +39,8 @@ const diploma: Layer = (panel, { swatches: [main, , gold], paper, ornaments }) =
   rectangle(panel, { fill: main.deep }),
   notched(inset(panel, 14), 20, { fill: paper }),
   notched(inset(panel, 21), 20, { stroke: gold.bright, strokeWidth: 1.5 }),
-  ...stamp(ornaments().corner, panel.x + panel.width, panel.y, 1.3),
-  ...stamp(ornaments().corner, panel.x, panel.y + panel.height, 1.3, 180),
+  ...stamp(ornaments().corner(), panel.x + panel.width, panel.y, 1.3),
+  ...stamp(ornaments().corner(), panel.x, panel.y + panel.height, 1.3, 180),
 ];
 
 const hillside: Layer = ({ x, y, width, height }, { swatches: [main], ornaments }) => [
@@ -50,8 +50,8 @@ const hillside: Layer = ({ x, y, width, height }, { swatches: [main], ornaments 
     x,
     y,
   ),
-  ...stamp(ornaments().corner, x + width, y, 0.9),
-  ...stamp(ornaments().corner, x, y, 0.85, -90),
+  ...stamp(ornaments().corner(), x + width, y, 0.9),
+  ...stamp(ornaments().corner(), x, y, 0.85, -90),
 ];
 
 const squared: Layer = (panel, { line }) => graphPaper(panel, line);
@@ -151,8 +151,8 @@ export function framed(name: FrameName, content: Item[], { paper, theme, footer,
   const panel = inset(paper, CLEAR_EDGE);
   const foot = {
     ...inset({ ...panel, x: panel.x + shift }, 120 + shift),
-    y: panel.y + panel.height - 38 - lift,
-    height: 24,
+    y: panel.y + panel.height - 40 - lift,
+    height: 28,
   };
   const edge =
     theme.paper === WHITE ? [rectangle(panel, { stroke: theme.line, strokeWidth: 0.7 }, theme.radius)] : [];

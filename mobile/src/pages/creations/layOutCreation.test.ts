@@ -1,7 +1,10 @@
+import inRange from 'lodash/inRange';
+
 import { OTHER_SCRIPTS, sizeFromId } from '../../../../test/pages/arbitraries';
 import { block, CHILDREN, clearedCreation, CONTEXT, photoBlock } from '../../../../test/pages/fixtures';
 import { faultsOf, linesOf, lostFrom, textOf } from '../../../../test/pages/inspect';
 import { LONG_STORY, RECIPIENTS, SAMPLES } from '../../../../test/pages/sampleCreations';
+import { TWO_SENTENCES } from '../../../../test/pages/sampleStories';
 import { assetsOf, layersOf, paperSize, WHITE } from '../page';
 import { templateOf, TEMPLATES } from './catalogue';
 import { layOutCreation, layOutWithHints, smallPhotoIds } from './layOutCreation';
@@ -48,6 +51,16 @@ describe.each(idsOf('story'))('%s', (id) => {
     }
   });
 
+  test.each(['', '1600x1200', '1200x1600'])('two sentences and the photo "%s" fill one page', (photoId) => {
+    const blocks = [block('text', TWO_SENTENCES), photoBlock(photoId ? { [photoId]: '' } : {})];
+    const pages = layOut(id, { childIds: ['mia'], tagIds: ['eylf-4.1'], blocks }, { sizeOf: sizeFromId });
+    expect(pages).toHaveLength(1);
+    const { lines, photos } = layersOf(pages[0]);
+    expect(lines.find(({ text }) => text.startsWith('Mia built')).size).toBeGreaterThan(13);
+    expect(lines.find(({ text }) => text === 'EYLF 4.1').y).toBeGreaterThan(640);
+    expect(photos.map(({ width, height }) => width * height > 240 ** 2)).toEqual(photoId ? [true] : []);
+  });
+
   test('no page ends with a heading', () => {
     for (let sentences = 1; sentences < 30; sentences += 2) {
       const blocks = [...Array(12).keys()].flatMap((index) => [
@@ -64,7 +77,7 @@ describe.each(idsOf('story'))('%s', (id) => {
 test.each(TEMPLATES)('$id fills its page with believable content, in text of 11 points or more', ({ id }) => {
   const pages = layOut(id, SAMPLES[id]);
   expect(pages).toHaveLength(id === 'display-banner' ? 4 : 1);
-  const isSmallPrint = (text: string) => text === CONTEXT.serviceName || text === text.toUpperCase();
+  const isSmallPrint = (text: string) => text === CONTEXT.serviceName || /^\d$/.test(text);
   expect(linesOf(pages).filter(({ size, text }) => size < 11 && !isSmallPrint(text))).toEqual([]);
   for (const page of pages) {
     const { regions } = layersOf(page);
@@ -127,6 +140,16 @@ test('every part of a story can be tapped', () => {
     layersOf(page).regions.map(({ part }) => part),
   );
   expect(parts).toEqual(['title', 'children', 'date', 'block0', 'block1', 'tags']);
+});
+
+test('a tap on a photo edits its own block, when several blocks share a gallery', () => {
+  const [page] = layOut('display-project', { blocks: [photoBlock({ a: '', b: '' }), photoBlock({ c: '' })] });
+  const { photos, regions } = layersOf(page);
+  const partUnder = (photo) =>
+    regions.findLast(
+      ({ x, y, width, height }) => inRange(photo.x + 5 - x, width) && inRange(photo.y + 5 - y, height),
+    ).part;
+  expect(photos.map(partUnder)).toEqual(['block0', 'block0', 'block1']);
 });
 
 test('ink saver fills no shape with colour', () => {

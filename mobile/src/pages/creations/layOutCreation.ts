@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import uniq from 'lodash/uniq';
 
 import { contentOf, withHints, type Content, type CreationContext } from './content';
@@ -23,14 +24,15 @@ function fit(sheet: Sheet, content: Content, theme: Theme): Piece[] {
     const flow = sheet.compose(kitFor(content, theme, sheet.largestText, step / ROOMINESS_STEPS));
     return paginate(flow(first.width), first.height, later.height);
   };
-  let best = at(0);
+  const tightest = once(() => at(0));
+  let best: Piece[] | undefined;
   for (let fits = 0, overflows = ROOMINESS_STEPS + 1; overflows - fits > 1;) {
     const step = (fits + overflows) / 2;
     const pieces = at(step);
-    if (pieces.length > best.length) overflows = step;
+    if (pieces.length > 1 && pieces.length > tightest().length) overflows = step;
     else [fits, best] = [step, pieces];
   }
-  return best;
+  return best ?? tightest();
 }
 
 function layOut(content: Content, creation: Creation): Page[] {

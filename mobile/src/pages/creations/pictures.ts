@@ -112,7 +112,7 @@ export function shapedFrame(aspect: number, tallest: number, draw: (box: Box) =>
 export function wreathed(kit: Kit, box: Box, picture?: Picture): Item[] {
   const square = squareIn(box);
   return [
-    ...artIn(square, kit.ornaments.wreath, 125),
+    ...artIn(square, kit.ornaments.wreath(), 125),
     ...pictureIn(kit, inset(square, square.width * 0.17), picture, ROUND),
   ];
 }

@@ -5,6 +5,7 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 
 import type { Box, Item } from '../page';
+import { remembering } from '../remembering';
 import { together } from './boxes';
 import { drawing, NOTHING, type Flow } from './flow';
 import { aspectOf, type Picture } from './photo';
@@ -18,8 +19,12 @@ type GalleryStyle = {
   paint: (frame: Box, picture: Picture) => Item[];
 };
 
-/** A way to set some photos, with its height and each photo's area when it is one unit wide and uncropped. */
-type Arrangement = { height: number; areas: number[]; build: (unit: number, give: number) => Flow };
+/** A way to set some photos, measured when it is one unit wide and uncropped. */
+type Arrangement = {
+  height: number;
+  areas: number[];
+  build: (pictures: Picture[], style: GalleryStyle, unit: number, give: number) => Flow;
+};
 
 const GAP = 8;
 const CAPTION_GAP = 4;
@@ -53,29 +58,28 @@ export function evenRows<T>(all: T[], count: number): T[][] {
 }
 
 /** Every way to cut a list into rows, keeping its order. */
-function cuts(pictures: Picture[]): Picture[][][] {
-  if (pictures.length === 0) return [[]];
-  return pictures
+function cuts(all: number[]): number[][][] {
+  if (all.length === 0) return [[]];
+  return all
     .slice(0, 5)
-    .flatMap((_, last) =>
-      cuts(pictures.slice(last + 1)).map((rest) => [pictures.slice(0, last + 1), ...rest]),
-    );
+    .flatMap((_, last) => cuts(all.slice(last + 1)).map((rest) => [all.slice(0, last + 1), ...rest]));
 }
 
-function inRows(rows: Picture[][], style: GalleryStyle): Arrangement {
-  const heightOf = (pictures: Picture[]): number => 1 / sumBy(pictures, frameAspect);
-  const across = (pictures: Picture[], flowOf: (picture: Picture) => Flow): Flow =>
-    row(
-      pictures.map((picture) => ({ flow: flowOf(picture), share: frameAspect(picture) })),
-      GAP,
-    );
+function inRows(rows: number[][]): Arrangement {
   return {
-    height: sumBy(rows, heightOf),
-    areas: rows.flatMap((each) => each.map((picture) => frameAspect(picture) * heightOf(each) ** 2)),
-    build: (unit, give) => {
-      const strips = rows.map((each) => {
-        const frames = across(each, (picture) => frame(picture, heightOf(each) * unit, give, style));
-        return together(column([frames, across(each, (picture) => captionOf(picture, style))], CAPTION_GAP));
+    height: sumBy(rows, (aspects) => 1 / sum(aspects)),
+    areas: rows.flatMap((aspects) => aspects.map((aspect) => aspect / sum(aspects) ** 2)),
+    build: (pictures, style, unit, give) => {
+      const waiting = [...pictures];
+      const strips = rows.map((aspects) => {
+        const some = waiting.splice(0, aspects.length);
+        const across = (flowOf: (picture: Picture) => Flow): Flow =>
+          row(
+            some.map((picture) => ({ flow: flowOf(picture), share: frameAspect(picture) })),
+            GAP,
+          );
+        const frames = across((picture) => frame(picture, unit / sum(aspects), give, style));
+        return together(column([frames, across((picture) => captionOf(picture, style))], CAPTION_GAP));
       });
       return column(strips, GAP);
     },
@@ -83,56 +87,62 @@ function inRows(rows: Picture[][], style: GalleryStyle): Arrangement {
 }
 
 /** One large photo with the others stacked beside it. */
-function featuring(first: Picture, others: Picture[], style: GalleryStyle): Arrangement {
-  const sideAspect = 1 / sumBy(others, (picture) => 1 / frameAspect(picture));
-  const height = 1 / (frameAspect(first) + sideAspect);
+function featuring([largeAspect = 1, ...aspects]: number[]): Arrangement {
+  const sideAspect = 1 / sumBy(aspects, (aspect) => 1 / aspect);
+  const height = 1 / (largeAspect + sideAspect);
   const side = sideAspect * height;
-  const cell = (picture: Picture, tall: number, give: number): Flow =>
-    together(column([frame(picture, tall, give, style), captionOf(picture, style)], CAPTION_GAP));
   return {
     height,
-    areas: [frameAspect(first) * height ** 2, ...others.map((picture) => side ** 2 / frameAspect(picture))],
-    build: (unit, give) => (width) => {
-      const stacked = column(
-        others.map((picture) => cell(picture, (side / frameAspect(picture)) * unit, give)),
-        GAP,
-      );
-      const beside = stacked((width - GAP) * side);
-      // The large photo stretches to end level with the stack, whose captions add to its height.
-      const large = cell(first, height * unit, (beside.height + beside.give) / (height * unit) - 1);
-      return together(
-        row(
-          [
-            { flow: large, share: 1 - side },
-            { flow: () => beside, share: side },
-          ],
+    areas: [largeAspect * height ** 2, ...aspects.map((aspect) => side ** 2 / aspect)],
+    build:
+      ([first, ...others], style, unit, give) =>
+      (width) => {
+        const cell = (picture: Picture, tall: number, extra: number): Flow =>
+          together(column([frame(picture, tall, extra, style), captionOf(picture, style)], CAPTION_GAP));
+        const stacked = column(
+          others.map((picture) => cell(picture, (side / frameAspect(picture)) * unit, give)),
           GAP,
-        ),
-      )(width);
-    },
+        );
+        const beside = stacked((width - GAP) * side);
+        // The large photo stretches to end level with the stack, whose captions add to its height.
+        const stretch = (beside.height + beside.give) / (height * unit) - 1;
+        const large = first && { flow: cell(first, height * unit, stretch), share: 1 - side };
+        return together(row([large, { flow: () => beside, share: side }], GAP))(width);
+      },
   };
 }
 
+/** The ways to set photos of the listed shapes. */
+const choicesFor = remembering(200, (shapes) => {
+  const aspects = shapes.split(',').map(Number);
+  const ways = aspects.length > 6 ? range(2, 6).map((count) => evenRows(aspects, count)) : cuts(aspects);
+  const choices = ways.map(inRows);
+  if (aspects.length === 3 || aspects.length === 4) choices.push(featuring(aspects));
+  return choices.map(({ areas, ...choice }) => ({
+    ...choice,
+    smallestSide: Math.sqrt(Math.min(...areas)),
+    unevenness: Math.log(sum(areas) / areas.length / Math.min(...areas)),
+  }));
+});
+
 function arranged(pictures: Picture[], style: GalleryStyle): Flow {
-  const [first, ...others] = pictures;
-  const ways = pictures.length > 6 ? range(2, 6).map((count) => evenRows(pictures, count)) : cuts(pictures);
-  const choices = ways.map((rows) => inRows(rows, style));
-  if (first && (others.length === 2 || others.length === 3)) choices.push(featuring(first, others, style));
   return (width) => {
-    const best = minBy(choices, ({ height, areas }) => {
-      const excess = (height * width) / style.height;
-      // One that is too tall has to be narrowed, which looks worse than being short.
-      const misfit = Math.abs(Math.log(excess)) * (excess > 1.45 ? 2 : 1);
-      const unevenness = Math.log(sum(areas) / areas.length / Math.min(...areas));
-      const smallest = Math.sqrt(Math.min(...areas)) * width * Math.min(1, TOP_CROP / excess);
-      return misfit + 0.35 * unevenness + 3 * Math.max(0, 1 - smallest / SMALLEST_SIDE);
-    });
+    const best = minBy(
+      choicesFor(pictures.map(frameAspect).join()),
+      ({ height, smallestSide, unevenness }) => {
+        const excess = (height * width) / style.height;
+        // One that is too tall has to be narrowed, which looks worse than being short.
+        const misfit = Math.abs(Math.log(excess)) * (excess > 1.45 ? 2 : 1);
+        const smallest = smallestSide * width * Math.min(1, TOP_CROP / excess);
+        return misfit + 0.35 * unevenness + 3 * Math.max(0, 1 - smallest / SMALLEST_SIDE);
+      },
+    );
     if (!best) return NOTHING;
     const used = Math.min(width, (style.height * TOP_CROP) / best.height);
     const squeeze = Math.min(SIDE_CROP, style.height / (best.height * used));
     // A gallery just short of the margins looks like a mistake, so it is cropped a little more to reach them.
     const flush = used > width * 0.85 ? width : used;
-    return narrowed(best.build(used * squeeze, SIDE_CROP / squeeze - 1), flush)(width);
+    return narrowed(best.build(pictures, style, used * squeeze, SIDE_CROP / squeeze - 1), flush)(width);
   };
 }
 

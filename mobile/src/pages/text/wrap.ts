@@ -3,22 +3,12 @@ import memoize from 'lodash/memoize';
 
 import { graphemesOf, measure } from './measure';
 import type { FontName } from '../page';
+import { remembering } from '../remembering';
 
 /** A stretch of text and its width in ems. */
 export type Run = { text: string; width: number };
 /** The text between two places where a line may break. `advance` includes the space after it. */
 type Word = Run & { advance: number };
-
-/** Layout tries several sizes on every keystroke, and nearly all of the text is as it was. */
-function remembering<T>(limit: number, work: (text: string) => T): (text: string) => T {
-  const known = new Map<string, T>();
-  return (text) => {
-    const result = known.get(text) ?? work(text);
-    if (known.size >= limit) known.clear();
-    known.set(text, result);
-    return result;
-  };
-}
 
 /** The lines that she typed, without blank ones, stray spaces or characters that cannot be drawn. */
 export const paragraphsOf = remembering(500, (text): readonly string[] =>

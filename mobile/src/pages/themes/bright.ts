@@ -78,7 +78,7 @@ function ornaments(): Ornaments {
   const scatter = (spots: [number, number][]): Art =>
     merged(...spots.map(([x, y], index) => confetto(index, x, y)));
   return {
-    corner: [
+    corner: () => [
       ...placed(bunting(178, 14), { x: -146, y: -6, turn: 30 }),
       ...scatter([
         [-78, 12],
@@ -124,7 +124,7 @@ function ornaments(): Ornaments {
       ...mirrored([...confetto(3, 30, 0), ...confetto(5, 48, -3), ...confetto(4, 61, 2)]),
       ...softStar(14, colour(2)),
     ],
-    wreath: [
+    wreath: () => [
       ...ring(20, 86, (index) => filled('M-11 0Q0 -2 11 0L1 -23Q0 -25 -1 -23Z', colour(index))),
       ...ring(20, 116, (index) => confetto(index + 2), 9),
     ],

@@ -100,7 +100,7 @@ function swell(width: number, height: number, shift: number, colour: string): Ar
 
 function ornaments(): Ornaments {
   return {
-    corner: [
+    corner: () => [
       ...placed(placed(shore(300), { x: -150 }), { x: -18, y: 24, turn: 36 }),
       ...placed(starfish(), { x: -92, y: 38, turn: 14 }),
       ...placed(scallop(), { x: -50, y: 76, turn: 24, scale: 0.85 }),
@@ -134,7 +134,7 @@ function ornaments(): Ornaments {
       ...mirrored(stroked('M24 1Q29 -5 34 1Q39 7 44 1Q49 -5 54 1Q59 7 64 1', DEEP, 1.75)),
       ...placed(scallop(), { scale: 0.72 }),
     ],
-    wreath: [
+    wreath: () => [
       ...ring(9, 97, (index) => seaweed(52, 13, index % 2 ? '#6FBFA4' : SEA)),
       ...ring(18, 118, (index) => stroked(oval(0, 3 * wobble(index), 2.4 + wobble(index + 2)), SEA, 1)),
       ...ring(3, 102, () => placed(scallop(), { scale: 0.9 })),

@@ -77,7 +77,7 @@ function branch(length: number, droop: number, leaves: number, size: number, see
 function ornaments(): Ornaments {
   const [nuts, flower] = [gumnuts(), blossom()];
   return {
-    corner: [
+    corner: () => [
       ...merged(
         placed(branch(98, -6, 6, 0.62, 1), { x: 6, y: 4, turn: 174 }),
         placed(branch(66, -10, 5, 0.58, 3), { x: -4, y: -6, turn: 104 }),
@@ -119,7 +119,7 @@ function ornaments(): Ornaments {
       ...mirrored(placed(branch(28, -2, 3, 0.36, 1), { y: 3 })),
       ...placed(flower, { y: 14, scale: 0.75 }),
     ],
-    wreath: [
+    wreath: () => [
       ...stroked(oval(0, 0, 95), BARK, 1.25),
       ...ring(8, 98, (index) => branch(58, 17, 7, 0.44, index)),
       ...ring(3, 88, () => placed(nuts, { scale: 0.72 })),

@@ -28,7 +28,7 @@ function vine(length: number, droop: number): Art {
 
 function ornaments(): Ornaments {
   return {
-    corner: [
+    corner: () => [
       ...placed(vine(96, 8), { x: -30, y: 26, turn: 4, mirror: true }),
       ...placed(vine(66, -6), { x: -28, y: 30, turn: 92 }),
       ...placed(flower(), { x: -32, y: 32, scale: 1.1 }),
@@ -46,7 +46,10 @@ function ornaments(): Ornaments {
     ],
     ground: (width) => mirrored(placed(vine(54, 8), { y: -4, turn: -28 }), width),
     sprig: [...mirrored(placed(vine(52, 0), { x: 12, scale: 0.7 })), ...placed(flower(), { scale: 0.65 })],
-    wreath: [...ring(8, 101, () => vine(56, 17)), ...ring(4, 101, () => placed(flower(), { scale: 0.8 }))],
+    wreath: () => [
+      ...ring(8, 101, () => vine(56, 17)),
+      ...ring(4, 101, () => placed(flower(), { scale: 0.8 })),
+    ],
     emblem: [
       ...mirrored(placed(vine(40, 8), { y: 48, turn: -52, scale: 0.85 })),
       ...stroked('M0 48L0 0', INK, 0.75),

@@ -25,7 +25,7 @@ function tile(index: number, across: number, down: number): Art {
 
 function ornaments(): Ornaments {
   return {
-    corner: [
+    corner: () => [
       ...tile(20, -1, 0),
       ...tile(17, -2, 0),
       ...tile(11, -3, 0),
@@ -45,7 +45,7 @@ function ornaments(): Ornaments {
       ...mirrored([...stroked('M26 0L64 0', NAVY, 0.75), ...filled(oval(14, 0, 2.5), CLAY)]),
       ...filled(oval(0, 0, 4.5), NAVY),
     ],
-    wreath: [
+    wreath: () => [
       ...stroked(oval(0, 0, 88), NAVY, 1),
       ...ring(24, 106, (index) =>
         placed(filled(MOTIFS[1] ?? '', index % 2 ? CLAY : '#A9B6CC'), { scale: 0.6 }),

@@ -9,7 +9,7 @@ export type Swatch = { soft: string; bright: string; deep: string };
 
 export type Ornaments = {
   /** Hangs from a top right corner at the origin, about 150 across and 120 down. */
-  corner: Art;
+  corner: () => Art;
   /** Hangs from a top edge, about 70 down. */
   garland: (width: number) => Art;
   /** Stands on a bottom edge, about 45 high, and is pale in the middle where the footer goes. */
@@ -17,7 +17,7 @@ export type Ornaments = {
   /** A divider, 130 by 40, centred on the origin. */
   sprig: Art;
   /** Surrounds a disc of radius 80 and reaches about 125 from the origin. */
-  wreath: Art;
+  wreath: () => Art;
   /** Stands in for a photo, within 50 of the origin. */
   emblem: Art;
 };
@@ -46,14 +46,15 @@ export function swatchAt({ swatches }: Pick<Theme, 'swatches'>, index: number): 
 /** How far art may run off the panel. Any that reached the paper's edge would print a hairline there. */
 const BLEED = 26;
 
-/** Ornaments that are drawn once, on first use, so that unused themes cost nothing. */
+/** Ornaments that are drawn once, on first use, so that unused ones cost nothing. */
 export function onDemand(draw: () => Ornaments): () => Ornaments {
   return once(() => {
-    const { corner, garland, ground, ...rest } = draw();
+    const { corner, garland, ground, wreath, ...rest } = draw();
     const band = (width: number, y: number): Box => inset({ y, width, height: 100 }, -BLEED);
     return {
       ...rest,
-      corner: confined(corner, inset({ x: -200, width: 200, height: 200 }, -BLEED)),
+      corner: once(() => confined(corner(), inset({ x: -200, width: 200, height: 200 }, -BLEED))),
+      wreath: once(wreath),
       garland: memoize((width) => confined(garland(width), band(width, 0))),
       ground: memoize((width) => confined(ground(width), band(width, -100))),
     };

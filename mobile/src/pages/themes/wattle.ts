@@ -19,8 +19,8 @@ import { WREN } from './wren';
 const GOLDS = ['#E9A90F', '#F7C524', '#FCDC5C'] as const;
 const TWIG = '#7C7A3A';
 
-const FUZZY_BALL = `M${polar(10, 0)}${range(10)
-  .map((tuft) => `Q${polar(13.5, tuft * 36 + 18)} ${polar(10, tuft * 36 + 36)}`)
+const FUZZY_BALL = `M${polar(10, 0)}${range(8)
+  .map((tuft) => `Q${polar(13.5, tuft * 45 + 22.5)} ${polar(10, tuft * 45 + 45)}`)
   .join('')}Z`;
 
 function puff(index: number, x: number, radius: number): Art {
@@ -70,7 +70,7 @@ function ornaments(): Ornaments {
     ...placed(spray(52, -6), { turn: -4 }),
   ];
   return {
-    corner: [
+    corner: () => [
       ...placed(bough(112), { x: -6, y: -8, turn: 94 }),
       ...placed(merged(bough(148), placed(spray(118, 10), { turn: 29 })), {
         x: 6,
@@ -91,7 +91,7 @@ function ornaments(): Ornaments {
       ...mirrored(placed(bough(110), { x: -6, y: -4, turn: -13, scale: 0.85 }), width),
     ],
     sprig: [...mirrored(posy), ...puff(1, 0, 6)],
-    wreath: [
+    wreath: () => [
       ...ring(16, 96, (index) =>
         placed(frond(56, 4, index % 2 ? '#A7B77A' : '#71873F'), { turn: -12, scale: 0.85 }),
       ),

@@ -63,7 +63,7 @@ function project(kit: Kit): Flow {
   const foot = kit.panel.y + kit.panel.height;
   const tailArt = drawing(
     0,
-    ({ y }) => stamp(kit.ornaments.corner, kit.panel.x, foot, Math.min(1.15, (foot - y) / 135), 180),
+    ({ y }) => stamp(kit.ornaments.corner(), kit.panel.x, foot, Math.min(1.15, (foot - y) / 135), 180),
     400,
   );
   const cover = column(
