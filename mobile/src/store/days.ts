@@ -1,12 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectAttending } from './ideas/attendance';
+import { selectRoll } from './ideas/attendance';
 import { selectChildren } from './people';
 import { createIndex, selectBuckets } from './selectors';
 import type { RootState } from './state';
 import { bucketOf } from '../domain/collections';
-import { shiftDay, type Day } from '../domain/dates';
+import { shiftDay, today, type Day } from '../domain/dates';
 import type { ChildDay } from '../domain/day/presence';
+import { attendingOn } from '../domain/ideas/attendance';
 import { blankDailyRecord, dailyRecordId, type DailyRecord } from '../domain/records/dailyRecord';
 import { isLive } from '../domain/stored';
 
@@ -19,12 +20,12 @@ export const selectDayCopies = createIndex('dailyRecords', ({ conflictOf }) =>
 export const selectChildDays: (state: RootState, date: Day, childId?: string) => ChildDay[] = createSelector(
   [
     selectChildren,
-    selectAttending,
+    (state: RootState) => selectRoll(state, today()),
     (state: RootState) => selectBuckets(state, 'dailyRecords'),
     (_state: RootState, date: Day) => date,
     (_state: RootState, _date: Day, childId?: string) => childId,
   ],
-  (children, attending, records, date, childId) =>
+  (children, roll, records, date, childId) =>
     children
       .filter(({ id, active }) => (childId ? id === childId : active))
       .map((child) => {
@@ -37,7 +38,7 @@ export const selectChildDays: (state: RootState, date: Day, childId?: string) =>
           record: recordOn(date),
           dayBefore: recordOn(shiftDay(date, -1)),
           weekBefore: recordOn(shiftDay(date, -7)),
-          expected: attending.includes(child),
+          expected: attendingOn(date, roll).includes(child),
         };
       }),
 );
