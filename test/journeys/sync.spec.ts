@@ -144,5 +144,5 @@ test('a record is not called synced until its photo is uploaded', async ({ empty
   await setStandIn(page, 'Photo uploads', 'Working');
   await tap(page, 'Retry');
   await expect(shown(page, 'Up to date')).toBeVisible();
-  await expect(shown(page, 'None is waiting to upload.')).toBeVisible();
+  await expect(shown(page, 'No photos are waiting to upload.')).toBeVisible();
 });

@@ -16,6 +16,7 @@ test('starting a trial', async ({ page }) => {
   await lookAt(page, 'subscription-trial');
   await setStandIn(page, 'App store', 'Unreachable');
   await inTheStore(page, 'Expire the trial');
+  await expect(shown(page, 'Waiting for your renewal')).toBeVisible();
   await tap(page, 'Restore');
   await lookAt(page, 'subscription-grace');
   await tap(page, 'Stand-ins');

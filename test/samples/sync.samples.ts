@@ -25,6 +25,7 @@ test('conflicts', async ({ emptyPage: page, account }) => {
   });
   const story = 'She stacked the long blocks until the tower reached her chin. When it fell she';
   const lunch = anEntry('meal', '12:00', { detail: 'Pasta and peas', amount: 'some' });
+  const deleted = aReflection('Rest time was calmer with the blinds down.');
   await putOnServer(account.uid, [
     ...conflict('children', child, {
       usualDays: [1, 2, 5],
@@ -56,7 +57,8 @@ test('conflicts', async ({ emptyPage: page, account }) => {
         attendances: [{ id: 'morning', arrival: '08:05', departure: '16:30', nextDay: false }],
       },
     ),
-    ...conflict('reflections', aReflection('Rest time was calmer with the blinds down.'), {}).slice(0, 1),
+    conflict('reflections', deleted, {})[0],
+    { collection: 'reflections', record: { id: deleted.id }, stamp: { deletedAt: Date.now() } },
     { collection: 'reflections', record: aReflection('From a later release'), stamp: { format: 2 } },
   ]);
   await expect(shown(page, /^4 records were changed/)).toBeVisible();
@@ -77,6 +79,7 @@ test('sync status', async ({ page, account }) => {
   await page.clock.install();
   await page.route('**/Listen/**', (route) => route.abort('connectionrefused'));
   await signIn(page, account);
+  await expect(shown(page, 'Getting your records')).toBeVisible();
   await lookAt(page, 'sync-first');
   await page.unrouteAll();
   await page.reload();

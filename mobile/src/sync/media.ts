@@ -5,7 +5,6 @@ import union from 'lodash/union';
 
 import type { Job, SyncContext } from './jobs';
 import { afterFailure, waitOf } from './retries';
-import type { Stored } from '../domain/stored';
 import type { MediaStore } from '../services/mediaStore';
 import { commit } from '../store/commit';
 import { createIndex, selectRecord } from '../store/selectors';
@@ -13,11 +12,11 @@ import type { AppThunk, RootState } from '../store/state';
 import { selectConnected } from '../store/syncActivity';
 import { progressChanged } from '../store/syncProgress';
 
-const selectByUpload = createIndex('photos', ({ mediaKey }) => (mediaKey ? [] : ['pending']));
+const selectByUpload = createIndex('photos', ({ mediaKey, syncState }) => [mediaKey ? syncState : 'pending']);
 
-/** The photos that `MediaStore` does not have, whichever device holds them. */
-export function selectUnuploaded(state: RootState): Stored<'photos'>[] {
-  return selectByUpload(state, 'pending');
+/** An uploaded photo is not backed up until the server has its key, too. */
+export function countPhotosNotBackedUp(state: RootState): number {
+  return selectByUpload(state, 'pending').length + selectByUpload(state, 'local').length;
 }
 
 export function unwantMedia(mediaKeys: string[]): AppThunk {
@@ -33,7 +32,7 @@ export function uploading({ store, photoFiles }: SyncContext, mediaStore: MediaS
   const elsewhere = new Set<string>();
 
   function waitsIn(state: RootState): { id: string; wait: number }[] {
-    return (selectConnected(state) ? selectUnuploaded(state) : [])
+    return (selectConnected(state) ? selectByUpload(state, 'pending') : [])
       .filter(({ id }) => !elsewhere.has(id))
       .map(({ id }) => ({ id, wait: waitOf(state.syncProgress.uploads[id]) }));
   }

@@ -1,4 +1,4 @@
-import type { VerifyAnswer } from '@fairywren/common';
+import type { Entitlement, VerifyAnswer } from '@fairywren/common';
 
 import type { Services } from '../services/services';
 import {
@@ -76,6 +76,11 @@ export function watchAccess(
     if (['grace', 'unknown'].includes(selectStanding(store.getState()))) void check();
   }
 
+  function hear(entitlement: Entitlement | null): void {
+    store.dispatch(entitlementHeard(entitlement));
+    readClock();
+  }
+
   function refresh(): void {
     readClock();
     const state = store.getState();
@@ -92,9 +97,7 @@ export function watchAccess(
   const stopAuth = auth.watch((account) => {
     link.signedIn = account?.uid === uid;
     stopListening?.();
-    stopListening = link.signedIn
-      ? accountServer.watchEntitlement(uid, (entitlement) => store.dispatch(entitlementHeard(entitlement)))
-      : undefined;
+    stopListening = link.signedIn ? accountServer.watchEntitlement(uid, hear) : undefined;
     refresh();
   });
 

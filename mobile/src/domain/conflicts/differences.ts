@@ -8,7 +8,9 @@ import union from 'lodash/union';
 import upperFirst from 'lodash/upperFirst';
 
 import { formatDay, WEEKDAY_NAMES, type Weekday } from '../dates';
+import { timelineOf } from '../day/timeline';
 import { ALLERGEN_NAMES, type Allergen } from '../records/allergens';
+import { blankDailyRecord } from '../records/dailyRecord';
 import { day } from '../records/fields';
 
 /** A field in her words. Of a list, only the items that the other version lacks are given. */
@@ -51,21 +53,18 @@ const LABELS: Record<string, string> = {
   sources: 'Made from',
   suggestions: 'Family suggestions',
   tagIds: 'Outcomes and tags',
+  text: 'Your reflection',
 };
 
 /** What leads in to a part of a list's item. */
 const LEAD_INS: Record<string, string> = {
-  amount: 'ate',
-  arrival: 'arrived',
-  departure: 'left',
-  endTime: 'until',
   letGoOn: 'let go',
   on: 'recorded',
   restingSince: 'resting since',
   since: 'since',
 };
 
-const CODED = /^(type|toilet|status|kind|role|place|mess|seasons|themeId|templateId|topicIds)$/;
+const CODED = /^(type|status|kind|role|place|mess|seasons|themeId|templateId|topicIds)$/;
 /** Photos are shown as pictures, and the rest are not things that she would read. */
 const UNSAID = /^(id|householdId|collection|source|color|x|y|crop|rotation)$|photoIds?$/i;
 
@@ -97,6 +96,11 @@ function itemsOf(value: unknown): unknown[] {
 }
 
 function linesOf(items: unknown[], name: string, nameOf: NameOf): string[] {
+  if (name === 'entries' || name === 'attendances') {
+    return timelineOf({ ...blankDailyRecord('', ''), [name]: items }).map(({ time, title, note }) =>
+      compact([`${time} ${title}`, note]).join(': '),
+    );
+  }
   return items.flatMap((item) => {
     if (name === 'sources') return say((item as { id: string }).id, 'sourceId', nameOf);
     if (name !== 'consents' && name !== 'variations') return say(item, name, nameOf);

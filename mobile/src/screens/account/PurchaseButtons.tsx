@@ -35,11 +35,9 @@ export function PurchaseButtons({ purchasing }: { purchasing: Purchasing | null 
         />
         <Button label={LABELS[main]} grow busy={busyWith === main} onPress={() => take(main)} />
       </Inline>
-      {!subscribed && (
-        <Text variant="detail" tone="muted" centred>
-          {trialOffered ? 'After the trial it renews' : 'It renews'} monthly until you cancel.
-        </Text>
-      )}
+      <Text variant="detail" tone="muted" centred>
+        {trialOffered || standing === 'trial' ? 'After the trial it renews' : 'It renews'} monthly until you cancel.
+      </Text>
     </>
   );
 }

@@ -36,11 +36,16 @@ function whenAndWhere({ updatedAt, deviceId, deletedAt }: Entry, ownDeviceId: st
   return `${deletedAt ? 'Deleted' : 'Saved'} ${formatDay(toDay(at), 'short')}, ${toTime(at)}${where}`;
 }
 
-function Choices(conflict: Conflict): ReactNode {
-  const { collection, original } = conflict;
+function ConflictView(conflict: Conflict): ReactNode {
+  const { collection, copy, original } = conflict;
   const go = useGo();
   const save = useSave();
   const { run, failure } = useTask();
+  const kind = useKind(collection, copy);
+  const ownDeviceId = useAppSelector((state) => state.device.id);
+  const later = useAppSelector((state) => selectEntry(state, collection, copy.conflictOf ?? ''));
+  const tooNew = later !== undefined && later.format > FORMAT_VERSION;
+  const { title, date } = summarise({ collection, record: original ?? copy } as Filed);
 
   function keep(choice: Choice, message: string): () => Promise<void> {
     return () =>
@@ -51,40 +56,31 @@ function Choices(conflict: Conflict): ReactNode {
       });
   }
 
-  if (!original) {
-    return (
-      <Grid columns={2} gap="s">
-        <Button label="Delete it" variant="soft" danger onPress={keep('original', 'Deleted')} />
-        <Button label="Keep it" onPress={keep('copy', 'Restored')} />
-      </Grid>
-    );
-  }
-  const combine = collection === 'dailyRecords' ? 'Combine the entries' : 'Combine them';
-  return (
+  const keepBoth = COMBINED.includes(collection) ? (
+    <Button
+      label={collection === 'dailyRecords' ? 'Combine the entries' : 'Combine them'}
+      icon="git-merge"
+      onPress={keep('both', 'Versions combined')}
+    />
+  ) : (
+    <Button label="Keep both" icon="copy" onPress={keep('both', 'Both versions kept')} />
+  );
+  const footer = (
     <>
-      {failure && <Notice kind="error" text={failure} />}
-      <Grid columns={2} gap="s">
-        <Button label="Keep later" variant="soft" onPress={keep('original', 'Later version kept')} />
-        <Button label="Keep earlier" variant="soft" onPress={keep('copy', 'Earlier version kept')} />
-      </Grid>
-      {COMBINED.includes(collection) ? (
-        <Button label={combine} icon="git-merge" onPress={keep('both', 'Versions combined')} />
+      {failure ? <Notice kind="error" text={failure} /> : null}
+      {original ? (
+        keepBoth
       ) : (
-        <Button label="Keep both" icon="copy" onPress={keep('both', 'Both versions kept')} />
+        <Grid columns={2} gap="s">
+          <Button label="Delete it" variant="soft" danger onPress={keep('original', 'Deleted')} />
+          <Button label="Keep it" onPress={keep('copy', 'Restored')} />
+        </Grid>
       )}
     </>
   );
-}
 
-function ConflictView(conflict: Conflict): ReactNode {
-  const { collection, copy, original } = conflict;
-  const kind = useKind(collection, copy);
-  const ownDeviceId = useAppSelector((state) => state.device.id);
-  const later = useAppSelector((state) => selectEntry(state, collection, copy.conflictOf ?? ''));
-  const tooNew = later !== undefined && later.format > FORMAT_VERSION;
-  const { title, date } = summarise({ collection, record: original ?? copy } as Filed);
   return (
-    <Screen footer={!tooNew && <Choices {...conflict} />}>
+    <Screen footer={!tooNew && footer}>
       <Card>
         <Inline gap="m">
           <IconDisc {...LOOKS[collection]} square />
@@ -97,15 +93,24 @@ function ConflictView(conflict: Conflict): ReactNode {
             </Text>
           </Stack>
         </Inline>
-        <Grid columns={2}>
+        <Grid columns={2} gap="s">
           {later && <Passage label="Later" text={whenAndWhere(later, ownDeviceId)} />}
           <Passage label="Earlier" text={whenAndWhere(copy, ownDeviceId)} />
         </Grid>
+        {original && (
+          <Grid columns={2} gap="s">
+            <Button label="Keep later" variant="soft" small onPress={keep('original', 'Later version kept')} />
+            <Button label="Keep earlier" variant="soft" small onPress={keep('copy', 'Earlier version kept')} />
+          </Grid>
+        )}
       </Card>
-      {tooNew && (
+      {!original && (
         <Notice
-          icon="arrow-up-circle"
-          text="Update Fairywren to see the other version and choose. This one is safe meanwhile."
+          text={
+            tooNew
+              ? 'Update Fairywren to see the other version and choose. This one is safe meanwhile.'
+              : 'This was edited on one device and deleted on another. Here is the edited version.'
+          }
         />
       )}
       {collection === 'children' && (

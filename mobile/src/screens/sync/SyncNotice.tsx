@@ -37,7 +37,7 @@ function FirstSync(): ReactNode {
         />
       </View>
       <Text variant="detail" tone="muted">
-        {count > 0 ? `${countOf(count, 'record')} so far.` : 'Connecting…'} You can start work meanwhile.
+        {count > 0 ? `${countOf(count, 'record')} so far. You can start work meanwhile.` : 'Connecting…'}
       </Text>
     </Card>
   );

@@ -18,7 +18,8 @@ import { Row } from '../../components/Row';
 import { ListScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { COLLECTIONS } from '../../domain/collections';
-import { isLive } from '../../domain/stored';
+import { formatDay } from '../../domain/dates';
+import { isLive, type Stored } from '../../domain/stored';
 import { countOf } from '../../domain/text';
 import { useGo } from '../../hooks/useGo';
 import { useAppSelector, useRecords } from '../../hooks/useRecords';
@@ -39,7 +40,7 @@ function PhotosRow(): ReactNode {
     <RowGroup>
       <Row
         title="Photos"
-        subtitle={shortfall ? `${shortfall} ${advice}` : 'None is waiting to upload.'}
+        subtitle={shortfall ? `${shortfall} ${advice}` : 'No photos are waiting to upload.'}
         look={LOOKS.photos}
         trailing={
           !mediaStore && (
@@ -58,7 +59,7 @@ function EntryRow({ collection, entry }: FiledEntry): ReactNode {
   return (
     <RowGroup>
       {isLive(entry) ? (
-        <Row title="Photo" leading={<PhotoView photoId={entry.id} style={styles.photo} />} />
+        <Row title="Photo" subtitle={formatDay((entry as Stored<'photos'>).date)} leading={<PhotoView photoId={entry.id} style={styles.photo} />} />
       ) : (
         <Row
           title={`${upperFirst(COLLECTIONS[collection].noun)} deleted`}
@@ -95,7 +96,7 @@ export function SyncStatusScreen(): ReactNode {
       ]}
       header={
         <>
-          <EmptyState {...status} />
+          {(status.kind !== 'current' || copies.length === 0) && <EmptyState {...status} />}
           <UpdateNotice />
           {damaged > 0 && (
             <Notice

@@ -6,7 +6,7 @@ import { useEnsureAccess } from '../../hooks/useEnsureAccess';
 import { useGo } from '../../hooks/useGo';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useSession';
-import { selectUnuploaded } from '../../sync/media';
+import { countPhotosNotBackedUp } from '../../sync/media';
 import { retryNow } from '../../sync/retries';
 import { selectSyncStatus, type SyncStatus } from '../../sync/status';
 import type { Look } from '../../theme/looks';
@@ -38,7 +38,7 @@ export function useSyncStatus(): SyncStatus & Shown {
 /** What is not backed up among her photos; undefined when they all are. */
 export function usePhotoShortfall(): string | undefined {
   const { mediaStore } = useServices();
-  const count = useAppSelector((state) => (mediaStore ? selectUnuploaded(state).length : 0));
+  const count = useAppSelector((state) => (mediaStore ? countPhotosNotBackedUp(state) : 0));
   if (!mediaStore) return 'Photos are on this device only.';
-  return count > 0 ? `${countOf(count, 'photo is', 'photos are')} not uploaded yet.` : undefined;
+  return count > 0 ? `${countOf(count, 'photo is', 'photos are')} not backed up yet.` : undefined;
 }
