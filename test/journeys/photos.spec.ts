@@ -43,11 +43,16 @@ async function cameraPhoto(page: Page, corner: number[], orientation: number) {
   };
 }
 
-function storedPhotos(page: Page) {
-  return page.evaluate(async () => {
+function storedPhotos(page: Page, uid: string) {
+  return page.evaluate(async (folder) => {
     const answer = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await answer(indexedDB.open('fairywren-photos'));
-    const blobs = await answer(database.transaction('files').objectStore('files').getAll());
+    const blobs = await answer(
+      database
+        .transaction('files')
+        .objectStore('files')
+        .getAll(IDBKeyRange.bound(folder, `${folder}~`)),
+    );
     return Promise.all(
       blobs.map(async (blob) => {
         const bitmap = await createImageBitmap(blob);
@@ -60,11 +65,12 @@ function storedPhotos(page: Page) {
         };
       }),
     );
-  });
+  }, uid);
 }
 
 test('photos in all eight orientations are stored upright with no metadata, and a damaged one is named', async ({
   emptyPage: page,
+  account,
 }) => {
   const photos = await Promise.all(RED_CORNERS.map((corner, index) => cameraPhoto(page, corner, index + 1)));
   await addChild(page);
@@ -78,7 +84,7 @@ test('photos in all eight orientations are stored upright with no metadata, and 
 
   await expect(button(page, 'Photo 8')).toBeVisible();
   await expect(shown(page, /^1 photo couldn’t be added/)).toBeVisible();
-  expect(await storedPhotos(page)).toEqual(
+  expect(await storedPhotos(page, account.uid)).toEqual(
     photos.flatMap(() => ['1600x80', '400x20'].map((size) => ({ size, upright: true, metadata: false }))),
   );
 });

@@ -11,10 +11,13 @@ import {
   type Day,
   type Time,
 } from '../../../mobile/src/domain/dates';
-import { dailyRecordId, type DailyRecord } from '../../../mobile/src/domain/records/dailyRecord';
+import {
+  dailyRecordId,
+  type DailyEntry as Entry,
+  type DailyRecord,
+} from '../../../mobile/src/domain/records/dailyRecord';
 import type { ChildKey } from '../pictureList';
 
-type Entry = DailyRecord['entries'][number];
 type Moment = Pick<Entry, 'type' | 'time'> & Partial<Entry>;
 type Routine = { stays: [arrival: Time, departure: Time][]; moments: Moment[] };
 
@@ -50,8 +53,8 @@ const AFTERNOONS = [
 
 function routineOf(key: ChildKey, date: Day, overnight: boolean): Routine {
   const weekday = weekdayOf(date) - 1;
-  const snack = (time: Time): Moment => ({ type: 'meal', time, detail: SNACKS[weekday] });
-  const lunch: Moment = { type: 'meal', time: '11:45', detail: LUNCHES[weekday] };
+  const snack = (time: Time): Moment => ({ type: 'meal', meal: 'snack', time, detail: SNACKS[weekday] });
+  const lunch: Moment = { type: 'meal', meal: 'lunch', time: '11:45', detail: LUNCHES[weekday] };
   const play: Moment = { type: 'activity', time: '10:45', detail: MORNINGS[weekday] };
   const sleep = (time: Time, endTime: Time): Moment => ({
     type: 'sleep',
@@ -75,7 +78,7 @@ function routineOf(key: ChildKey, date: Day, overnight: boolean): Routine {
           lunch,
           change('13:00', 'soiled'),
           sleep('13:30', '14:40'),
-          { type: 'meal', time: '15:30', detail: 'Bottle, 180 ml' },
+          { type: 'meal', meal: 'bottle', time: '15:30', detail: '180 ml' },
         ],
       };
     case 'isla':
@@ -111,7 +114,7 @@ function routineOf(key: ChildKey, date: Day, overnight: boolean): Routine {
             stays: [['15:15', '08:30']],
             moments: [
               ...afterSchool,
-              { type: 'meal', time: '18:00', detail: 'Tacos' },
+              { type: 'meal', meal: 'dinner', time: '18:00', detail: 'Tacos' },
               sleep('19:30', '06:10'),
             ],
           }

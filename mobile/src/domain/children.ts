@@ -45,6 +45,7 @@ export function ageBandOf(child: Pick<Child, 'dob' | 'schoolFrom'>, on: Day): Ag
 /** Ticked allergens, then her own words; empty when there are neither. */
 export function healthLine(child: Pick<Child, 'allergens' | 'needs'>): string {
   const ticked = child.allergens.map((allergen) => ALLERGEN_NAMES[allergen]).join(', ');
+  if (fold(child.needs).startsWith(fold(ticked))) return child.needs;
   return [ticked, child.needs].filter(Boolean).join(' · ');
 }
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { DetailFields } from './DetailFields';
 import { EachChild } from './EachChild';
+import { HealthNotice } from './HealthNotice';
 import { LOG_LOOKS } from './looks';
 import { PlannedToday } from './PlannedToday';
 import { Card } from '../../components/Card';
@@ -12,9 +13,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ChildChooser } from '../../components/fields/ChildChooser';
 import { PhotoField } from '../../components/fields/PhotoField';
 import { Header } from '../../components/Header';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { healthLine } from '../../domain/children';
 import { formatDay, toTime } from '../../domain/dates';
 import {
   blankLog,
@@ -76,9 +75,6 @@ export function DayLogScreen({ route: { params } }: ScreenProps<'DayLog'>): Reac
   });
   const { values, field, set } = editor;
   const chosen = chosenFor(kind, values, days);
-  const health = chosen.flatMap(({ child }) =>
-    healthLine(child) ? `${child.firstName}: ${healthLine(child)}` : [],
-  );
 
   function remove(): void {
     if (!record || !moment) return;
@@ -116,7 +112,6 @@ export function DayLogScreen({ route: { params } }: ScreenProps<'DayLog'>): Reac
         )}
       </Card>
       <Card>
-        {kind === 'meal' && health.length > 0 && <Notice kind="warning" text={health.join('\n')} />}
         {kind === 'activity' && (
           // A group's photo need not show them all, so she is asked who is in it before it goes anywhere.
           <PhotoField
@@ -126,10 +121,12 @@ export function DayLogScreen({ route: { params } }: ScreenProps<'DayLog'>): Reac
             {...field('photoIds')}
           />
         )}
-        <DetailFields kind={kind} details={values} errorOf={(name) => field(name).error} onChange={set} />
-        {kind === 'activity' && values.detail === '' && (
-          <PlannedToday date={date} onPick={field('detail').onChange} />
-        )}
+        <DetailFields kind={kind} details={values} errorOf={(name) => field(name).error} onChange={set}>
+          {kind === 'meal' && <HealthNotice of={chosen.map(({ child }) => child)} />}
+          {kind === 'activity' && values.detail === '' && (
+            <PlannedToday date={date} onPick={field('detail').onChange} />
+          )}
+        </DetailFields>
       </Card>
       {(chosen.length > 1 || chosen.some(({ child }) => differencesOf(values, child.id))) && (
         <EachChild kind={kind} log={values} days={chosen} onChange={field('adjusted').onChange} />

@@ -15,10 +15,12 @@ type Props = {
   details: Details;
   errorOf: (name: keyof Details) => string | undefined;
   onChange: (name: keyof Details, value: Details[keyof Details]) => void;
+  /** Goes under the words of a meal or an activity. */
+  children?: ReactNode;
 };
 
 /** The fields of each kind of log, for the group or for one child. */
-export function DetailFields({ kind, details, errorOf, onChange }: Props): ReactNode {
+export function DetailFields({ kind, details, errorOf, onChange, children }: Props): ReactNode {
   function field<Name extends keyof Details>(
     name: Name,
   ): { value: Details[Name]; error?: string; onChange: (value: Details[Name]) => void } {
@@ -70,6 +72,7 @@ export function DetailFields({ kind, details, errorOf, onChange }: Props): React
         <>
           <ChoiceField label="How much" options={optionsOf(AMOUNT_NAMES)} {...field('amount')} />
           <TextField label="What was served" {...words} />
+          {children}
           <ChoiceField label="Which meal" options={optionsOf(MEAL_NAMES)} {...field('meal')} />
           {time('Time')}
         </>
@@ -97,7 +100,8 @@ export function DetailFields({ kind, details, errorOf, onChange }: Props): React
     case 'activity':
       return (
         <>
-          <TextField label="What you did" lines={3} {...words} />
+          <TextField label="What you did" lines={2} {...words} />
+          {children}
           {time('Time')}
         </>
       );

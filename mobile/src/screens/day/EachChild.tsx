@@ -2,10 +2,10 @@ import compact from 'lodash/compact';
 import { useState, type ReactNode } from 'react';
 
 import { DetailFields } from './DetailFields';
+import { HealthNotice } from './HealthNotice';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { HealthLine } from '../../components/HealthLine';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
@@ -59,7 +59,7 @@ function ChildLine({ kind, log, day, onChange }: Props & { day: ChildDay }): Rea
             </Inline>
           }
         >
-          {kind === 'meal' && <HealthLine child={child} />}
+          {kind === 'meal' && <HealthNotice of={[child]} />}
           <DetailFields
             kind={kind}
             details={{ ...log, ...differences }}

@@ -14,7 +14,7 @@ import { joinWords } from '../../domain/text';
 import { useGo } from '../../hooks/useGo';
 import { useTimeOfDay, useToday } from '../../hooks/useToday';
 import { RADIUS, SPACE, TARGET } from '../../theme/tokens';
-import { makeStyles } from '../../theme/usePalette';
+import { makeStyles, usePalette } from '../../theme/usePalette';
 
 function whoIsHere(days: ChildDay[]): string {
   const namesOf = (some: ChildDay[]): string => joinWords(some.map(({ child }) => child.firstName));
@@ -28,6 +28,7 @@ function whoIsHere(days: ChildDay[]): string {
 /** Who is here, and one tap to each thing she logs for the group. */
 export function TodayPanel({ days }: { days: ChildDay[] }): ReactNode {
   const styles = useStyles();
+  const tone = usePalette().dark ? 'text' : 'onHue';
   const go = useGo();
   const date = useToday();
   const meal = mealAt(useTimeOfDay());
@@ -43,10 +44,10 @@ export function TodayPanel({ days }: { days: ChildDay[] }): ReactNode {
     <Stack gap="s" style={styles.panel}>
       <Inline style={styles.top}>
         <Stack grow gap="none">
-          <Text role="heading" variant="heading" tone="onHue">
+          <Text role="heading" variant="heading" tone={tone}>
             {formatDay(date, 'spoken')}
           </Text>
-          <Text variant="detail" tone="onHue">
+          <Text variant="detail" tone={tone}>
             {whoIsHere(days)}
           </Text>
         </Stack>
@@ -74,6 +75,10 @@ export function TodayPanel({ days }: { days: ChildDay[] }): ReactNode {
 }
 
 const useStyles = makeStyles((palette) => ({
-  panel: { padding: SPACE.s, borderRadius: RADIUS.card + SPACE.s, backgroundColor: palette.violet },
+  panel: {
+    padding: SPACE.s,
+    borderRadius: RADIUS.card + SPACE.s,
+    backgroundColor: palette.dark ? palette.tint.violet : palette.violet,
+  },
   top: { minHeight: TARGET + SPACE.xs, paddingLeft: SPACE.s, paddingTop: SPACE.xs, paddingRight: SPACE.xs },
 }));

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 
 import { ChildRow } from './ChildRow';
@@ -9,7 +10,7 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Grid, Stack } from '../../components/Stack';
-import type { ChildDay } from '../../domain/day/presence';
+import { isPresent, type ChildDay } from '../../domain/day/presence';
 import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -43,7 +44,7 @@ function Children({ days }: { days: ChildDay[] }): ReactNode {
   return (
     <Section title="Children" action={{ ...add, label: 'Add child' }}>
       <RowGroup>
-        {days.map((day) => (
+        {sortBy(days, [(day) => !isPresent(day), (day) => !day.expected]).map((day) => (
           <ChildRow key={day.child.id} day={day} />
         ))}
       </RowGroup>
