@@ -4,7 +4,7 @@ const typescript = require('typescript-eslint');
 
 /** A folder imports from its own layer and the ones after it. */
 const LAYERS = [
-  ['app'],
+  ['root'],
   ['screens'],
   ['navigation', 'components', 'hooks', 'theme'],
   ['store', 'sync'],

@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { StandInSheet } from './StandInSheet';
-import { Shell } from '../../mobile/src/app/Shell';
-import { useAttempt } from '../../mobile/src/app/useAttempt';
+import { Shell } from '../../mobile/src/root/Shell';
+import { useAttempt } from '../../mobile/src/root/useAttempt';
 import type { Services } from '../../mobile/src/services/services';
 import { readPreferences } from '../../mobile/src/store/preferences';
 import { LIGHT } from '../../mobile/src/theme/palette';

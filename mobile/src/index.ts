@@ -1,1 +1,1 @@
-export { createApp, NotConfigured } from './app/createApp';
+export { createApp, NotConfigured } from './root/createApp';
