@@ -95,7 +95,7 @@ test('photos come from the child’s records, and are captioned, reordered, crop
   const photos = preview(page).locator('img');
   await expect(photos).toHaveCount(3);
 
-  await onPage(page, 'photos').nth(1).click();
+  await onPage(page, 'photo 2').click();
   await expect(page.getByRole('radio', { name: 'Photo 2' })).toBeChecked();
   await fillIn(page, { Caption: 'Reading to Isla' });
   await tap(page, 'Move photo earlier');
@@ -237,8 +237,8 @@ test('the page sits beside the form on a tablet, and above a keyboard’s worth 
   const pad = field(page, 'Learning noticed');
 
   await page.setViewportSize({ width: 1024, height: 768 });
-  await expect.poll(async () => (await onPage(page, 'Mia’s tower').boundingBox()).x).toBeGreaterThan(420);
-  expect((await onPage(page, 'Mia’s tower').boundingBox()).width).toBeGreaterThan(280);
+  await expect.poll(async () => (await onPage(page, 'Mia’s tower').boundingBox()).width).toBeGreaterThan(280);
+  expect((await onPage(page, 'Mia’s tower').boundingBox()).x).toBeGreaterThan(420);
   await expect(pad).toBeFocused();
 
   await page.setViewportSize({ width: 360, height: 400 });

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { focusOn, placesOf, spotOf, type Focus, type Spot } from './spot';
+import { photoTargets, placesOf, spotOf, type Focus, type Spot, type Target } from './spot';
 import { MARGIN, Viewport } from './Viewport';
 import { IconButton } from '../../../components/Button';
 import { placement } from '../../../components/page/pageLayers';
@@ -75,7 +75,11 @@ function PageInView({
         spot={view.spot}
         onZoom={zoom}
       >
-        <PageView page={page} width={width} onPressPart={(region) => onPressPart(focusOn(region, page))} />
+        <PageView
+          page={{ ...page, items: [...page.items, ...photoTargets(page)] }}
+          width={width}
+          onPressPart={({ part, photoId }: Target) => onPressPart({ part, photoId })}
+        />
         {marked.map((region, key) => (
           <View key={key} style={[placement(region, width / page.width), styles.mark]} />
         ))}

@@ -16,33 +16,40 @@ export type Focus = {
 /** A place on one of the pages, as fractions of its width and height. */
 export type Spot = { index: number; x: number; y: number };
 
+export type Target = Region & Pick<Focus, 'photoId'>;
+type Place = Target & { page: Page; index: number };
+
 export function changedAt(before: string, after: string): number {
   let same = 0;
   while (same < after.length && before[same] === after[same]) same += 1;
   return Math.min(1, (same + 1) / after.length);
 }
 
-/** What a tap on the region opens. */
-export function focusOn({ part, x, y, width, height }: Region, page: Page): Focus {
-  const photo = layersOf(page).photos.find((each) => {
-    const [across, down] = centreOf(each);
-    return inRange(across, x, x + width) && inRange(down, y, y + height);
+/** A page marks out a block's photos as one region. These let her tap, and see marked, a single one. */
+export function photoTargets(page: Page): Target[] {
+  const { photos, regions } = layersOf(page);
+  return photos.flatMap(({ photoId, x, y, width, height, tilt }, index) => {
+    const [across, down] = centreOf({ x, y, width, height });
+    const around = regions.find(
+      (region) =>
+        region.name === 'photos' &&
+        inRange(across - region.x, region.width) &&
+        inRange(down - region.y, region.height),
+    );
+    return around ? { ...around, name: `photo ${index + 1}`, photoId, x, y, width, height, tilt } : [];
   });
-  return { part, photoId: photo?.photoId };
 }
 
 /** Everywhere that the part prints, or only where its picked photo does. */
-export function placesOf(
-  pages: Page[],
-  { part, photoId }: Focus,
-): (Region & { page: Page; index: number })[] {
-  const places = pages.flatMap((page, index) =>
-    layersOf(page)
-      .regions.filter((region) => region.part === part)
-      .map((region) => ({ ...region, page, index })),
-  );
-  const picked = photoId ? places.filter((place) => focusOn(place, place.page).photoId === photoId) : [];
-  return picked.length > 0 ? picked : places;
+export function placesOf(pages: Page[], { part, photoId }: Focus): Place[] {
+  const among = (targetsOn: (page: Page) => Target[]): Place[] =>
+    pages.flatMap((page, index) =>
+      targetsOn(page)
+        .filter((target) => target.part === part)
+        .map((target) => ({ ...target, page, index })),
+    );
+  const picked = among(photoTargets).filter((place) => place.photoId === photoId);
+  return picked.length > 0 ? picked : among((page) => layersOf(page).regions);
 }
 
 /** Where the preview should look. A part that she has only opened is sought first on the page in view. */
