@@ -79,8 +79,10 @@ test('each certificate takes its own line and photo, and a family gets only thei
   for (const name of ['Mia', 'Isla', 'Jack']) await tick(page, name);
   await tap(page, 'Next part');
   await expect(page.getByRole('checkbox').first()).toContainText('Matches: Building towers');
-  await tick(page, /^For always being ready for one more story/);
+  await tap(page, 'Another line');
   await expect(preview(page)).toContainText(printed('one more story'));
+  await tick(page, /^For asking questions/);
+  await expect(preview(page)).toContainText(printed('For asking questions'));
 
   await tap(page, 'Next part');
   await fillIn(page, { 'Award line': 'For pouring the tea' });

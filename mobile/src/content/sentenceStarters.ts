@@ -48,7 +48,7 @@ export function sentenceStarters({ role, tagIds, who, isNotice }: Writing): stri
     const [, outcome, part = '.1'] = /^(?:eylf|mtop)-(\d)(\.\d)?$/.exec(tagId) ?? [];
     const [learning, next] = BY_OUTCOME[`${outcome}${part}`] ?? [];
     if (role === 'next') return next ?? [];
-    return (role === 'learning' || role === 'outcomes' ? learning : undefined) ?? [];
+    return (role === 'learning' ? learning : undefined) ?? [];
   });
   const general = isNotice && role === 'text' ? NOTICES : (BY_ROLE[role] ?? []);
   return [...uniq(forOutcomes).slice(0, 4), ...general].map((starter) =>

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 
 import { selectAwards, selectNewCreation, withChildren } from './creations';
+import { selectLikelySource } from './creationSources';
 import { selectChildren } from './people';
 import { entriesPut } from './records';
 import { rootReducer } from './state';
@@ -153,6 +154,15 @@ describe('starting', () => {
     });
     expect(photosOf(collage)).toEqual(['p1', 'p2', 'paint']);
     expect(collage).toMatchObject({ title: 'Our week', childIds: ['c-M', 'c-N'] });
+  });
+
+  test('a story starts from a recent observation that has no story yet, by preference with a photo', () => {
+    const later = observation('o2', 'c-A', 'He found a snail.', { date: '2026-03-04' });
+    const state = stateWith(TOWER, later);
+    expect(selectLikelySource(state, 'story')).toEqual(observed('o1'));
+    const record = selectNewCreation(state, 'story-classic', observed('o1'));
+    const told = stateWith(TOWER, later, { collection: 'creations', record });
+    expect(selectLikelySource(told, 'story')).toEqual(observed('o2'));
   });
 
   test.each(['display-name-labels', 'display-artwork-labels', 'display-birthdays'])(

@@ -43,18 +43,25 @@ export function rankAwards(lines: readonly AwardLine[], { age, interests, outcom
   return sortBy(rated, ['isTooOld', 'isUnfounded', 'lacksInterest', 'rarity']).map(({ award }) => award);
 }
 
+/** The best line after this one that nobody in the batch has. After the last, or her own, it starts again. */
+export function nextLine(awards: Award[], line: string, batch: Recipient[]): string {
+  const lines = awards.map(({ text }) => text);
+  const inTurn = [...lines.slice(lines.indexOf(line) + 1), ...lines];
+  return inTurn.find((text) => batch.every(({ awardLine }) => awardLine !== text)) ?? line;
+}
+
 /** A row for each child. A newcomer gets the best of their lines that nobody else in the batch has. */
 export function recipientsFor(
   childIds: string[],
   current: Recipient[],
   awardsOf: (childId: string) => Award[],
 ): Recipient[] {
-  const taken = new Set(current.map(({ awardLine }) => awardLine));
+  const batch = [...current];
   return childIds.map((childId) => {
     const existing = current.find((recipient) => recipient.childId === childId);
     if (existing) return existing;
-    const awardLine = awardsOf(childId).find(({ text }) => !taken.has(text))?.text ?? '';
-    taken.add(awardLine);
-    return { childId, awardLine };
+    const newcomer = { childId, awardLine: nextLine(awardsOf(childId), '', batch) };
+    batch.push(newcomer);
+    return newcomer;
   });
 }

@@ -13,6 +13,15 @@ import {
   type PlacedPhoto,
 } from '../records/creation';
 
+/** What follows the telling of a story, in its usual order. */
+const CLOSING_ROLES: BlockRole[] = ['learning', 'next', 'outcomes', 'family', 'private'];
+
+function placeFor(role: BlockRole, blocks: Block[]): number {
+  return (
+    findLastIndex(blocks, (block) => CLOSING_ROLES.indexOf(block.role) <= CLOSING_ROLES.indexOf(role)) + 1
+  );
+}
+
 export function newBlock(role: BlockRole, content: Partial<Omit<Block, 'id' | 'role'>> = {}): Block {
   return { id: newId(), role, text: '', photos: [], ...content };
 }
@@ -46,7 +55,7 @@ export function withParagraphsFor(blocks: Block[], childIds: string[]): Block[] 
     .filter((childId) => !blocks.some((block) => isParagraph(block) && block.childId === childId))
     .slice(0, MAX_BLOCKS - blocks.length)
     .map((childId) => newBlock('child', { childId }));
-  const at = findLastIndex(blocks, isParagraph) + 1 || blocks.length;
+  const at = findLastIndex(blocks, isParagraph) + 1 || placeFor('child', blocks);
   const isWanted = ({ childId }: Block): boolean =>
     childId ? childIds.includes(childId) : childIds.length === 0;
   return [...blocks.slice(0, at), ...added, ...blocks.slice(at)].filter(
@@ -80,8 +89,10 @@ export function quotationsIn(blocks: Block[]): string[] {
   );
 }
 
-/** Adds a block at the end. Asking for a child's paragraph gives one to every child who has none. */
+/** Adds a block where its role usually goes. Asking for a child's paragraph gives one to each who has none. */
 export function withBlock(blocks: Block[], role: BlockRole, childIds: string[]): Block[] {
   const paragraphs = role === 'child' ? withParagraphsFor(blocks, childIds) : [];
-  return paragraphs.length > blocks.length ? paragraphs : [...blocks, newBlock(role)];
+  if (paragraphs.length > blocks.length) return paragraphs;
+  const at = placeFor(role, blocks);
+  return [...blocks.slice(0, at), newBlock(role), ...blocks.slice(at)];
 }

@@ -47,6 +47,15 @@ describe('blocks', () => {
     expect(blocks.map(({ childId }) => childId)).toEqual(['mia', 'jack', 'isla']);
   });
 
+  test.each([
+    ['voice', 'text voice learning family'],
+    ['next', 'text learning next family'],
+    ['private', 'text learning family private'],
+  ] as const)('a new %s block goes where it usually would', (role, order) => {
+    const blocks = withBlock([newBlock('text'), newBlock('learning'), newBlock('family')], role, []);
+    expect(blocks.map((block) => block.role).join(' ')).toBe(order);
+  });
+
   test('a change of template keeps everything written, in its order', () => {
     const role = fc.constantFrom(...BLOCK_ROLES);
     const block = fc

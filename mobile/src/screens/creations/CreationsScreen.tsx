@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -9,7 +10,7 @@ import { useThumbnailGrid } from './Thumbnail';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Stack } from '../../components/Stack';
+import { Inline, Stack } from '../../components/Stack';
 import { filterCreations, NO_FILTER } from '../../domain/creations/gallery';
 import type { Creation, CreationKind } from '../../domain/records/creation';
 import { useGo } from '../../hooks/useGo';
@@ -27,11 +28,14 @@ export function CreationsScreen(): ReactNode {
   const [filter, setFilter] = useState(NO_FILTER);
   const [menuFor, setMenuFor] = useState<Creation>();
   const applied = useDeferredValue(filter);
-  const shown = useMemo(() => filterCreations(creations, applied, children), [creations, applied, children]);
+  const rows = useMemo(
+    () => chunk(filterCreations(creations, applied, children), columns),
+    [creations, applied, children, columns],
+  );
   const start = (kind: CreationKind): unknown => go.edit('NewCreation', { kind });
 
   const header = (
-    <Stack gap="l" style={styles.header}>
+    <Stack gap="l" style={styles.row}>
       <Section title="Make something">
         <KindButtons onPress={start} />
       </Section>
@@ -63,17 +67,20 @@ export function CreationsScreen(): ReactNode {
     <ScreenFrame>
       {/* Every cell lays out a real page, so few are drawn beyond the view. */}
       <FlatList
-        key={columns}
-        data={shown}
-        numColumns={columns}
-        renderItem={({ item }) => <CreationCard creation={item} width={width} onMenu={setMenuFor} />}
+        data={rows}
+        renderItem={({ item }) => (
+          <Inline top gap="m" style={styles.row}>
+            {item.map((creation) => (
+              <CreationCard key={creation.id} creation={creation} width={width} onMenu={setMenuFor} />
+            ))}
+          </Inline>
+        )}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         initialNumToRender={2}
         maxToRenderPerBatch={1}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
-        columnWrapperStyle={styles.row}
         contentContainerStyle={styles.content}
       />
       <CreationMenu creation={menuFor} onClose={() => setMenuFor(undefined)} />
@@ -83,6 +90,5 @@ export function CreationsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: MAX_WIDTH.wide, alignSelf: 'center', padding: SPACE.l },
-  header: { paddingBottom: SPACE.l },
-  row: { gap: SPACE.m, paddingBottom: SPACE.l },
+  row: { paddingBottom: SPACE.l },
 });

@@ -1,7 +1,6 @@
-import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '../../../components/Button';
 import { Gone } from '../../../components/Gone';
 import { Header } from '../../../components/Header';
 import { ScreenFrame } from '../../../components/Screen';
@@ -11,7 +10,6 @@ import { useWide } from '../../../hooks/useWide';
 import type { Routes, ScreenProps } from '../../../navigation/routes';
 import { makeStyles } from '../../../theme/usePalette';
 import { KINDS } from '../kinds';
-import { usePages } from '../usePages';
 import { useReuse } from '../useReuse';
 import { EditorBar } from './EditorBar';
 import { PartList } from './PartList';
@@ -20,6 +18,7 @@ import { Preview } from './Preview';
 import type { Focus } from './spot';
 import { useDesk } from './useDesk';
 import { useParts } from './useParts';
+import { usePreviewed } from './usePreviewed';
 
 type Props = { params: Routes['CreationEditor']; saved?: Creation };
 
@@ -27,24 +26,25 @@ function CreationEditor({ params, saved }: Props): ReactNode {
   const styles = useStyles();
   const wide = useWide();
   const desk = useDesk(params, saved);
-  const { creation, focus, finishLater } = desk;
+  const { creation, focus, open: setFocus, finishLater } = desk;
   const reuse = useReuse();
   const [expanded, setExpanded] = useState(false);
   const listOffsetRef = useRef(0);
-
-  // On a slow phone the page may trail a keystroke, but it never holds one up.
-  const trailing = { creation: useDeferredValue(creation), focus: useDeferredValue(focus) };
-  const shown = focus?.at === undefined ? { creation, focus } : trailing;
-  const pages = usePages(shown.creation);
-
-  const parts = useParts(desk, pages);
+  const previewed = usePreviewed(desk);
+  const parts = useParts(desk, previewed.pages);
   const open = parts.find(({ id }) => id === (focus?.part === 'date' ? 'title' : focus?.part));
-  const isWriting = creation.blocks.some(({ id, role }) => id === open?.id && role !== 'photos');
 
-  function show(next: Focus | undefined, fillsScreen: boolean): void {
-    desk.open(next);
-    setExpanded(fillsScreen);
-  }
+  const openPart = useCallback(
+    (pressed: Focus) => {
+      setFocus(pressed);
+      setExpanded(false);
+    },
+    [setFocus],
+  );
+  const toggleExpanded = useCallback(() => {
+    setFocus(undefined);
+    setExpanded((was) => !was);
+  }, [setFocus]);
 
   return (
     <ScreenFrame
@@ -74,19 +74,11 @@ function CreationEditor({ params, saved }: Props): ReactNode {
       />
       <View style={wide ? styles.beside : styles.fill}>
         <Preview
-          pages={pages}
-          focus={shown.focus}
-          closeUp={!wide && isWriting}
-          onPressPart={(pressed) => show(pressed, false)}
-        >
-          {!wide && (
-            <IconButton
-              label={expanded ? 'Back to editing' : 'Fill the screen'}
-              icon={expanded ? 'contract' : 'expand'}
-              onPress={() => show(undefined, !expanded)}
-            />
-          )}
-        </Preview>
+          {...previewed}
+          expanded={expanded}
+          onPressPart={openPart}
+          onToggleExpanded={toggleExpanded}
+        />
         {(wide || !expanded) && (
           <View style={wide ? styles.side : styles.below}>
             {open ? (

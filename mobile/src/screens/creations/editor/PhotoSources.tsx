@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { PhotoAdder } from '../../../components/fields/PhotoAdder';
 import { Sheet } from '../../../components/Sheet';
+import { Inline } from '../../../components/Stack';
 import { countOf } from '../../../domain/text';
 import type { PhotoImportOptions } from '../../../hooks/usePhotoImport';
 import { useAppSelector } from '../../../hooks/useRecords';
@@ -18,6 +19,8 @@ type Props = Omit<PhotoImportOptions, 'childIds'> & {
   childId?: string;
   /** Already on the page, so not offered again. */
   usedIds?: string[];
+  /** Another button, to share the row. */
+  beside?: ReactNode;
 };
 
 function RecordPhotosSheet({
@@ -46,7 +49,9 @@ function RecordPhotosSheet({
       footer={
         room > 1 && (
           <Button
-            label={`Add ${countOf(photoIds.length, 'photo')}`}
+            label={
+              photoIds.length > 0 ? `Add ${countOf(photoIds.length, 'photo')}` : 'Tick the photos to add'
+            }
             disabled={photoIds.length === 0}
             onPress={() => add(photoIds)}
           />
@@ -67,7 +72,7 @@ function RecordPhotosSheet({
 
 /** A button that adds photos from the camera, the album or the children's records. */
 export function PhotoSources(props: Props): ReactNode {
-  const { label, childId, editor, place, room, onAdd } = props;
+  const { label, childId, editor, place, room, onAdd, beside } = props;
   const [browsing, setBrowsing] = useState(false);
   return (
     <>
@@ -84,7 +89,10 @@ export function PhotoSources(props: Props): ReactNode {
         ]}
       >
         {(open, busy) => (
-          <Button label={label} icon="camera" variant="soft" small busy={busy} onPress={open} />
+          <Inline>
+            {beside}
+            <Button label={label} icon="camera" variant="soft" small grow busy={busy} onPress={open} />
+          </Inline>
         )}
       </PhotoAdder>
       {browsing && <RecordPhotosSheet {...props} onClose={() => setBrowsing(false)} />}

@@ -1,15 +1,17 @@
 import clamp from 'lodash/clamp';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { photoTargets, placesOf, spotOf, type Focus, type Spot, type Target } from './spot';
+import type { Previewed } from './usePreviewed';
 import { MARGIN, Viewport } from './Viewport';
 import { IconButton } from '../../../components/Button';
 import { placement } from '../../../components/page/pageLayers';
 import { PageView } from '../../../components/page/PageView';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import type { Page, Size } from '../../../pages/page';
+import { useWide } from '../../../hooks/useWide';
+import type { Size } from '../../../pages/page';
 import { LIGHT } from '../../../theme/palette';
 import { SPACE, TARGET } from '../../../theme/tokens';
 import { makeStyles } from '../../../theme/usePalette';
@@ -20,25 +22,24 @@ const WIDEST = 1200;
 const ROOM_FOR_TOOLS = 190;
 const MIDDLE = { x: 0.5, y: 0.5 };
 
-type Props = {
-  pages: Page[];
-  focus?: Focus;
-  /** Fills the width, so that she can read what she types. */
-  closeUp: boolean;
+type Props = Previewed & {
+  /** On a phone, it has the whole screen. */
+  expanded: boolean;
+  onToggleExpanded: () => void;
   onPressPart: (focus: Focus) => void;
-  /** More tools, at the end of the bar. */
-  children?: ReactNode;
 };
 
 function PageInView({
   pages,
   focus,
-  closeUp,
-  onPressPart,
-  children,
+  isWriting,
+  isPrompting,
   size,
+  ...controls
 }: Props & { size: Size }): ReactNode {
+  const { expanded, onToggleExpanded, onPressPart } = controls;
   const styles = useStyles();
+  const wide = useWide();
   const [view, setView] = useState<{ spot: Spot; width?: number; following?: Focus }>({
     spot: { index: 0, ...MIDDLE },
   });
@@ -62,7 +63,9 @@ function PageInView({
     TARGET,
     Math.max(TARGET, across),
   );
-  const width = Math.max(whole, view.width ?? (closeUp || !hasTools ? across : 0));
+  // Close enough to read what she types.
+  const isCloseUp = (isWriting && !wide) || !hasTools;
+  const width = Math.max(whole, view.width ?? (isCloseUp ? across : 0));
   const zoom = (factor: number): void => setView({ ...view, width: clamp(width * factor, whole, WIDEST) });
   const turn = (by: number): void => setView({ ...view, spot: { x: 0.5, y: 0, index: index + by } });
   const marked = focus ? placesOf(pages, focus).filter((place) => place.index === index) : [];
@@ -81,7 +84,10 @@ function PageInView({
           onPressPart={({ part, photoId }: Target) => onPressPart({ part, photoId })}
         />
         {marked.map((region, key) => (
-          <View key={key} style={[placement(region, width / page.width), styles.mark]} />
+          <View
+            key={key}
+            style={[placement(region, width / page.width), styles.mark, isPrompting && styles.veil]}
+          />
         ))}
       </Viewport>
       {hasTools && (
@@ -117,7 +123,13 @@ function PageInView({
             onPress={() => zoom(1 / ZOOM_STEP)}
           />
           <IconButton label="Zoom in" icon="add" disabled={width >= WIDEST} onPress={() => zoom(ZOOM_STEP)} />
-          {children}
+          {!wide && (
+            <IconButton
+              label={expanded ? 'Back to editing' : 'Fill the screen'}
+              icon={expanded ? 'contract' : 'expand'}
+              onPress={onToggleExpanded}
+            />
+          )}
         </Inline>
       )}
     </>
@@ -125,7 +137,7 @@ function PageInView({
 }
 
 /** The live page. It follows the part that she is editing until she pages or zooms for herself. */
-export function Preview(props: Props): ReactNode {
+export const Preview = memo(function Preview(props: Props): ReactNode {
   const styles = useStyles();
   const [size, setSize] = useState<Size>();
   return (
@@ -138,7 +150,7 @@ export function Preview(props: Props): ReactNode {
       {size && <PageInView {...props} size={size} />}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((palette) => ({
   desk: { flex: 1, backgroundColor: palette.divider },
@@ -153,4 +165,5 @@ const useStyles = makeStyles((palette) => ({
     outlineOffset: 2,
     outlineColor: LIGHT.violet,
   },
+  veil: { outlineStyle: 'dashed', backgroundColor: '#FFFFFF99' },
 }));

@@ -10,6 +10,7 @@ import { Field } from '../../../components/fields/Field';
 import { TextField } from '../../../components/fields/TextField';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
+import { nextLine } from '../../../domain/creations/awards';
 import type { Child } from '../../../domain/records/child';
 import type { Recipient } from '../../../domain/records/creation';
 import { LIMITS } from '../../../domain/records/fields';
@@ -46,6 +47,16 @@ export function RecipientFields({ desk, recipient, child, hasSmallPhoto }: Props
         place={childId}
         childId={childId}
         room={1}
+        beside={
+          <Button
+            label="Another line"
+            icon="shuffle"
+            variant="soft"
+            small
+            grow
+            onPress={() => put({ awardLine: nextLine(awards, awardLine, desk.creation.recipients) })}
+          />
+        }
         onAdd={([chosen]) => put({ photoId: chosen })}
       />
       {photoId ? (

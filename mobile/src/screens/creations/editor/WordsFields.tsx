@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { OutcomesField } from './detailFields';
 import { promptFor, ROLES } from './roles';
 import type { Desk } from './useDesk';
 import { Chip } from '../../../components/Chip';
@@ -68,7 +67,6 @@ export function WordsFields({ desk, block }: { desk: Desk; block: Block }): Reac
 
   return (
     <>
-      {role === 'outcomes' && <OutcomesField desk={desk} />}
       {excess > 0 && (
         <Notice
           kind="error"
@@ -82,7 +80,7 @@ export function WordsFields({ desk, block }: { desk: Desk; block: Block }): Reac
           placeholder={promptFor(block, creation)}
           placeholderTextColor={palette.muted}
           multiline
-          autoFocus={role !== 'outcomes'}
+          autoFocus
           value={starter ? followedBy(`${starter} `) : text}
           selection={caretPlaced ? undefined : { start: text.length, end: text.length }}
           onChangeText={write}

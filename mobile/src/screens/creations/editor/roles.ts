@@ -19,6 +19,10 @@ export const ROLES: Record<BlockRole, { name: string; look: Look }> = {
 
 export const TOO_SMALL = 'Photo too small to print sharply';
 
+export function isWritten({ role }: Block): boolean {
+  return role !== 'photos' && role !== 'outcomes';
+}
+
 /** What to put in a block. A template may ask something different of each block that shares a role. */
 export function promptFor(block: Block, creation: Creation): string {
   const template = templateOf(creation);

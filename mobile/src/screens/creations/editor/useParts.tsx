@@ -5,7 +5,7 @@ import { DesignFields } from './DesignFields';
 import { ChildrenField, OutcomesField, TitleFields } from './detailFields';
 import { PhotosFields } from './PhotosFields';
 import { RecipientFields } from './RecipientFields';
-import { promptFor, ROLES, TOO_SMALL } from './roles';
+import { isWritten, promptFor, ROLES, TOO_SMALL } from './roles';
 import type { Desk } from './useDesk';
 import { WordsFields } from './WordsFields';
 import { Avatar } from '../../../components/Avatar';
@@ -85,6 +85,12 @@ export function useParts(desk: Desk, pages: Page[]): Part[] {
     return block.photos.some(({ photoId }) => small.includes(photoId)) ? TOO_SMALL : undefined;
   }
 
+  function fieldsOf(block: Block): ReactNode {
+    if (isWritten(block)) return <WordsFields desk={desk} block={block} />;
+    if (block.role === 'outcomes') return <OutcomesField desk={desk} />;
+    return <PhotosFields desk={desk} pages={pages} block={block} />;
+  }
+
   function blockPart(block: Block, index: number): Part {
     const { name, look } = ROLES[block.role];
     const contents = contentsOf(block, creation);
@@ -96,12 +102,7 @@ export function useParts(desk: Desk, pages: Page[]): Part[] {
       warning: editor.field(`blocks.${index}`).error ?? warningFor(block),
       isBlank: !contents,
       tools: <BlockTools desk={desk} index={index} />,
-      fields:
-        block.role === 'photos' ? (
-          <PhotosFields desk={desk} pages={pages} block={block} />
-        ) : (
-          <WordsFields desk={desk} block={block} />
-        ),
+      fields: fieldsOf(block),
     };
   }
 

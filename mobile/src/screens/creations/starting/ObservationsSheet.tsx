@@ -28,7 +28,7 @@ function ObservationRow({ observation, ...ticking }: RowProps): ReactNode {
       <Row
         title={`${child.firstName} · ${formatDay(date)}`}
         subtitle={excerpt(narrative, 90)}
-        leading={<Avatar person={{ ...child, photoId: photoIds[0] }} />}
+        leading={<Avatar person={{ ...child, photoId: photoIds[0] ?? child.photoId }} />}
         {...ticking}
       />
     )
@@ -40,7 +40,7 @@ export function ObservationsSheet({ source, onPick, onClose }: SourceSheetProps)
   const [childId, setChildId] = useState<string>();
   const [ids, setIds] = useState(source?.kind === 'observations' ? source.ids : []);
   const observations = useAppSelector((state) => selectObservationChoices(state, childId));
-  const isOver = ids.length > MOST_OBSERVATIONS;
+  const isUsable = ids.length > 0 && ids.length <= MOST_OBSERVATIONS;
   return (
     <Sheet
       title="Choose observations"
@@ -48,8 +48,8 @@ export function ObservationsSheet({ source, onPick, onClose }: SourceSheetProps)
       header={<ChildStrip options={children} value={childId} onChange={setChildId} />}
       footer={
         <Button
-          label={isOver ? `Choose up to ${MOST_OBSERVATIONS}` : `Use ${countOf(ids.length, 'observation')}`}
-          disabled={isOver || ids.length === 0}
+          label={isUsable ? `Use ${countOf(ids.length, 'observation')}` : `Tick up to ${MOST_OBSERVATIONS}`}
+          disabled={!isUsable}
           onPress={() => onPick({ kind: 'observations', ids })}
         />
       }

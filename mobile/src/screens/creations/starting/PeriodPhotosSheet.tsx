@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button, IconButton } from '../../../components/Button';
+import { Button } from '../../../components/Button';
+import { DateBar } from '../../../components/DateBar';
 import { Segmented } from '../../../components/Segmented';
 import { Sheet } from '../../../components/Sheet';
-import { Inline, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
 import {
   MOST_SNAPSHOTS,
   suggestedSnapshots,
   weekOfPhotos,
   type PhotosSource,
 } from '../../../domain/creations/material';
-import { formatDay, formatPeriod, shiftDay, today } from '../../../domain/dates';
+import { formatDay, formatPeriod, today, type Day } from '../../../domain/dates';
 import { countOf } from '../../../domain/text';
 import { useRecordsState } from '../../../hooks/useRecords';
 import { selectSnapshotsBetween } from '../../../store/creationSources';
@@ -22,6 +21,10 @@ const SPANS = [
   { value: 'day', label: 'A day' },
   { value: 'week', label: 'A week' },
 ] as const;
+
+function periodOf(span: 'day' | 'week', day: Day): PhotosSource {
+  return span === 'week' ? weekOfPhotos(day) : { kind: 'photos', from: day, to: day };
+}
 
 export function PeriodPhotosSheet({ source, onPick, onClose }: SourceSheetProps): ReactNode {
   const [period, setPeriod] = useState<PhotosSource>(
@@ -34,43 +37,26 @@ export function PeriodPhotosSheet({ source, onPick, onClose }: SourceSheetProps)
   const ids = period.ids ?? suggestedSnapshots(snapshots).map(({ photoId }) => photoId);
   const latest = snapshots.at(-1)?.date ?? from;
 
-  function step(by: number): void {
-    const days = span === 'day' ? by : 7 * by;
-    setPeriod({ kind: 'photos', from: shiftDay(from, days), to: shiftDay(to, days) });
-  }
-
   return (
     <Sheet
       title={`Choose up to ${MOST_SNAPSHOTS} photos`}
       onClose={onClose}
       header={
         <>
-          <Segmented
-            options={SPANS}
-            value={span}
-            onChange={(next) =>
-              setPeriod(next === 'week' ? weekOfPhotos(from) : { kind: 'photos', from: latest, to: latest })
-            }
+          <Segmented options={SPANS} value={span} onChange={(next) => setPeriod(periodOf(next, latest))} />
+          <DateBar
+            unit={span}
+            title={formatPeriod(from, to)}
+            detail={countOf(snapshots.length, 'photo')}
+            value={from}
+            max={today()}
+            onChange={(day) => setPeriod(periodOf(span, day))}
           />
-          <Inline>
-            <IconButton label={`Previous ${span}`} icon="chevron-back" onPress={() => step(-1)} />
-            <Stack grow>
-              <Text variant="subheading" centred>
-                {span === 'day' ? formatDay(from, 'full') : formatPeriod(from, to)}
-              </Text>
-            </Stack>
-            <IconButton
-              label={`Next ${span}`}
-              icon="chevron-forward"
-              disabled={to >= today()}
-              onPress={() => step(1)}
-            />
-          </Inline>
         </>
       }
       footer={
         <Button
-          label={`Use ${countOf(ids.length, 'photo')}`}
+          label={ids.length > 0 ? `Use ${countOf(ids.length, 'photo')}` : 'Tick the photos to use'}
           disabled={ids.length === 0}
           onPress={() => onPick({ ...period, ids })}
         />
