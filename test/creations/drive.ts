@@ -7,7 +7,6 @@ const startingWith = (words: string) => new RegExp(`^${escapeRegExp(words)}`);
 
 export const preview = (page: Page) => page.getByRole('region', { name: 'Preview' });
 export const parts = (page: Page) => page.getByRole('region', { name: 'Parts' });
-export const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 export const openPart = (page: Page, title: string) => tap(parts(page), startingWith(title));
 export const card = (page: Page, title: string) => page.getByRole('button', { name: startingWith(title) });
 

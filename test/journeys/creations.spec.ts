@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import {
   card,
-  choose,
   fromMenu,
   openPart,
   parts,
@@ -11,9 +10,20 @@ import {
   startCreation,
   startFrom,
 } from '../creations/drive';
-import { pdfText } from '../sharing/drive';
-import { button, countTaps, field, fillIn, goBack, openTab, shown, tap, tick } from '../support/controls';
-import { catchDownload, expect, pdfPageCount, test } from '../support/journey';
+import { pdfText, savePdf } from '../sharing/drive';
+import {
+  button,
+  choose,
+  countTaps,
+  field,
+  fillIn,
+  goBack,
+  openTab,
+  shown,
+  tap,
+  tick,
+} from '../support/controls';
+import { expect, pdfPageCount, test } from '../support/journey';
 import { addChild, observe } from '../support/records';
 
 const CHILDREN = [
@@ -26,7 +36,6 @@ const CHILDREN = [
   'Ruby Hale',
 ];
 
-const savePdf = (page: Page) => catchDownload(page, () => tap(page, 'Save PDF'));
 const gallery = (page: Page) => button(page, /^Options for /);
 
 test.use({ now: '2027-03-10T20:00+11:00' });

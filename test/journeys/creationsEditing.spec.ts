@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 import {
   addPart,
   card,
-  choose,
   fromMenu,
   openPart,
   parts,
@@ -12,9 +11,9 @@ import {
   startCreation,
   topOf,
 } from '../creations/drive';
-import { pdfText } from '../sharing/drive';
-import { button, field, fillIn, goBack, openTab, shown, tap, tick } from '../support/controls';
-import { catchDownload, expect, pdfPageCount, pickPictures, test } from '../support/journey';
+import { pdfText, savePdf } from '../sharing/drive';
+import { button, choose, field, fillIn, goBack, openTab, shown, tap, tick } from '../support/controls';
+import { expect, pdfPageCount, pickPictures, test } from '../support/journey';
 
 const onPage = (page: Page, words: string) => button(preview(page), new RegExp(`^Edit ${words}`));
 const editTower = (page: Page) => fromMenu(page, 'The fourth tower', 'Edit');
@@ -61,7 +60,7 @@ test('parts are added, moved and removed, and every step can be undone and redon
 
   await tap(page, 'Save and share');
   await openTab(page, 'Me or coordinator');
-  const words = pdfText((await catchDownload(page, () => tap(page, 'Save PDF'))).bytes);
+  const words = pdfText((await savePdf(page)).bytes);
   expect(words).toMatch(/Mia stayed.*“The fat ones have to go at the bottom” Mia/);
   expect(words).not.toContain('naps');
 });
@@ -203,7 +202,7 @@ test('a long story with ten photos pages and zooms, and too much text is refused
   await expect.poll(titleWidth).toBeCloseTo(whole * 1.5, 0);
 
   await tap(page, 'Save and share');
-  const { bytes } = await catchDownload(page, () => tap(page, 'Save PDF'));
+  const { bytes } = await savePdf(page);
   expect(await pdfPageCount(bytes)).toBe(Number(count));
   expect(pdfText(bytes).match(/grew/g)).toHaveLength(398);
 });

@@ -1,5 +1,5 @@
-import { addPart, card, choose, fromMenu, openPart, startCreation, startFrom } from '../creations/drive';
-import { fillIn, openTab, tap, tick } from '../support/controls';
+import { addPart, card, fromMenu, openPart, startCreation, startFrom } from '../creations/drive';
+import { choose, fillIn, openTab, tap, tick } from '../support/controls';
 import { lookAt, test } from '../support/journey';
 
 test('creations, with no records', async ({ emptyPage: page }) => {

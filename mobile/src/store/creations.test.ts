@@ -32,7 +32,7 @@ function child(firstName: string, lastName: string, years: number, interest?: st
 function observation(id: string, childId: string, narrative: string, more: Partial<Observation> = {}): Filed {
   return {
     collection: 'observations',
-    record: { ...blankObservation(childId), id, date: '2026-03-03', narrative, ...more },
+    record: { ...blankObservation(childId), id, date: '2026-03-03', status: 'final', narrative, ...more },
   };
 }
 
