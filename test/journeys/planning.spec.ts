@@ -65,6 +65,32 @@ test.describe('on Sunday night', () => {
     await expect(button(page, /^Options for /)).toHaveCount(7);
   });
 
+  test('a week later, she carries over what did not happen and marks the rest done', async ({
+    demoPage: page,
+  }) => {
+    await openTab(page, 'Planning');
+    await tap(page, 'Fill my week');
+    await tap(page, 'Add 20 plans to my week');
+    await expect(button(page, 'Undo')).toBeVisible();
+
+    await page.clock.setSystemTime('2027-03-18T09:00+11:00');
+    await page.reload();
+    await openTab(page, 'Planning');
+    await expect(button(page, /^Options for /)).toHaveCount(8);
+    await tap(page, 'Show 12 plans from earlier this week');
+    await expect(button(page, /^Options for /)).toHaveCount(20);
+
+    await page.clock.setSystemTime('2027-03-21T20:00+11:00');
+    await page.reload();
+    await openTab(page, 'Planning');
+    await tap(page, 'Sort out');
+    await page.getByRole('checkbox').first().click();
+    await tap(page, 'Carry over 1, mark 19 done');
+    await expect(button(group(page, 'Monday'), /^Options for /)).toHaveCount(1);
+    await tap(page, 'Previous week');
+    await expect(button(page, /Done$/)).toHaveCount(19);
+  });
+
   test('a caution follows a plan to a day when the baby comes', async ({ demoPage: page }) => {
     await openTab(page, 'Planning');
     await tap(page, 'Plan for Mia');

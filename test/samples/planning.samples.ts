@@ -66,7 +66,7 @@ test('a plan from start to finish', async ({ demoPage: page }) => {
   await lookAt(page, 'plan-editor-new');
   await page.getByRole('radiogroup', { name: 'Matching experiences' }).getByRole('radio').first().click();
   await tick(page, 'Isla');
-  await tap(page, /^Link an observation/);
+  await tap(page, 'Link what it responds to');
   await lookAt(page, 'plan-links');
   await button(page.getByRole('dialog'), 'Done').click();
   await lookAt(page, 'plan-editor');

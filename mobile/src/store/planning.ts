@@ -11,7 +11,7 @@ import { planCautions } from '../domain/ideas/cautions';
 import { inSentence } from '../domain/ideas/sentences';
 import { boardOf, place, type Board, type CautionsOf, type Placed } from '../domain/planning/board';
 import type { Calendar } from '../domain/planning/calendar';
-import { startPlan, type PlanSource, type PlanStart } from '../domain/planning/startPlan';
+import { startPlan, type PlanSource, type PlanStart, type Topic } from '../domain/planning/startPlan';
 import type { Child } from '../domain/records/child';
 import type { Experience } from '../domain/records/experience';
 import type { Plan, Reason } from '../domain/records/plan';
@@ -103,17 +103,20 @@ function reasonFrom(state: RootState, from: PlanSource | undefined): Reason[] {
 }
 
 /** A title from what a reason is about. Only an interest is quoted, since a title goes on the wall. */
-function topicOf(state: RootState, reason: Reason | undefined): Pick<Plan, 'title' | 'kind'> | undefined {
+function topicOf(state: RootState, reason: Reason | undefined): Topic | undefined {
   const cause = reason && selectCause(state, reason);
   if (!cause) return undefined;
-  if (cause.kind === 'interest') return { title: `Exploring ${inSentence(cause.text)}`, kind: 'interest' };
   const [topicId = ''] = subjectOfCause(selectNames(state), cause).topicIds;
-  const name = TOPIC_NAMES[topicId];
-  if (!name) return undefined;
+  const purpose = EXPERIENCES.find(({ topicIds }) => topicIds[0] === topicId)?.slotId;
   const goalTitle = GOAL_TITLES[topicId];
-  return goalTitle
-    ? { title: goalTitle, kind: 'need' }
-    : { title: `Exploring ${inSentence(name)}`, kind: cause.kind === 'goal' ? 'need' : 'interest' };
+  if (goalTitle && cause.kind !== 'interest') return { title: goalTitle, kind: 'need', purpose };
+  const name = cause.kind === 'interest' ? cause.text : TOPIC_NAMES[topicId];
+  if (!name) return undefined;
+  return {
+    title: `Exploring ${inSentence(name)}`,
+    kind: cause.kind === 'goal' ? 'need' : 'interest',
+    purpose,
+  };
 }
 
 /** A new plan, not yet saved, from whatever it starts from. */

@@ -54,10 +54,16 @@ export function leadsOf(
   }
 
   const focuses = children.flatMap((child) =>
-    currentFocuses(child).map(({ kind, id, label, since }) => {
+    currentFocuses(child).map(({ kind, id, label, since, source }) => {
       // Seeing an interest again makes it recent again.
       const seen = observations.filter(({ focusIds }) => focusIds.includes(id)).map(({ date }) => date);
-      return leadOf(id, { kind, childId: child.id, text: label, date: max([since, ...seen]) ?? since });
+      return leadOf(id, {
+        kind,
+        childId: child.id,
+        text: label,
+        source,
+        date: max([since, ...seen]) ?? since,
+      });
     }),
   );
   const open = Object.values(groupBy(followUps, ({ kind, childIds }) => kind + childIds[0]))

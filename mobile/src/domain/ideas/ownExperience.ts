@@ -3,8 +3,9 @@ import compact from 'lodash/compact';
 import { ageBandOf } from '../children';
 import { today } from '../dates';
 import { resourcesOf } from '../planning/resources';
+import { stepsOf } from '../planning/steps';
 import type { Child } from '../records/child';
-import { AGE_BANDS, AGE_NAMES, blankExperience, type Experience } from '../records/experience';
+import { blankExperience, type Experience } from '../records/experience';
 import type { Plan } from '../records/plan';
 import { DEFAULT_PROFILE } from '../records/profile';
 
@@ -17,11 +18,8 @@ export function experienceFromPlan(
   const blank = blankExperience();
   const variations = { ...source?.variations };
   for (const child of children) variations[ageBandOf(child, plan.plannedDate ?? today())] ??= '';
-  const steps = plan.experiences.filter((step) => {
-    const age = AGE_BANDS.find((band) => step.startsWith(`${AGE_NAMES[band]}:`));
-    if (age) variations[age] = step.slice(step.indexOf(':') + 1).trim();
-    return !age;
-  });
+  const written = stepsOf(plan);
+  for (const { age, text } of written.variations) variations[age] = text;
   return {
     ...(source ?? blank),
     id: blank.id,
@@ -29,7 +27,7 @@ export function experienceFromPlan(
     kind: plan.kind,
     slotId: source?.slotId ?? DEFAULT_PROFILE.slots.find(({ id }) => id === plan.slotId)?.id ?? blank.slotId,
     materials: resourcesOf(plan),
-    steps,
+    steps: written.steps,
     variations: Object.keys(variations).length > 0 ? variations : blank.variations,
     intention: plan.rationale,
     tagIds: plan.tagIds,

@@ -6,12 +6,12 @@ import { isPastTense, wordSet, wordsOf, type Span, type Word } from './words';
 
 export type Found<T> = Span & { meaning: T };
 
-type Part = { stem: string; slack: number; isNoun: boolean };
+type Part = { plain: string; stem: string; slack: number; isNoun: boolean };
 
 const FILLERS = wordSet('a an the his her their its my our own some');
 const LONGEST_GAP = 3;
-/** Shorter words are too often one letter from another real word, as "floor" is from "flour". */
-const SHORTEST_RESPELT = 7;
+/** Other words are too often one letter from a real one, as "flour" and "painting" are. */
+const RESPELLABLE = /^(?!.*ing$).{8}/;
 
 /** The items of a comma-separated word list. */
 export function listed(words: string): string[] {
@@ -26,7 +26,12 @@ function partsOf(phrase: string): Part[] {
     .flatMap((run, gaps) =>
       wordsOf(run)
         .filter(({ plain }) => !FILLERS.has(plain))
-        .map(({ stem }, place) => ({ stem, isNoun, slack: gaps > 0 && place === 0 ? LONGEST_GAP : 0 })),
+        .map(({ plain, stem }, place) => ({
+          plain,
+          stem,
+          isNoun,
+          slack: gaps > 0 && place === 0 ? LONGEST_GAP : 0,
+        })),
     );
 }
 
@@ -43,15 +48,18 @@ function endOf(parts: Part[], words: Word[], start: number): number {
 }
 
 /** Makes a function that reads a long word with one letter wrong as the known word. */
-function respeller(known: Set<string>): (word: Word) => Word {
+function respeller(parts: Part[]): (word: Word) => Word {
+  const known = new Set(parts.map(({ stem }) => stem));
   const long = groupBy(
-    [...known].filter(({ length }) => length >= SHORTEST_RESPELT),
-    0,
+    parts.filter(({ plain }) => RESPELLABLE.test(plain)),
+    ({ plain }) => plain[0],
   );
-  const nearest = memoize((stem: string) => long[stem.charAt(0)]?.find((other) => leven(stem, other) === 1));
+  const nearest = memoize((typed: string) =>
+    long[typed.charAt(0)]?.find(({ plain }) => leven(typed.replace(/s$/, ''), plain.replace(/s$/, '')) === 1),
+  );
   return (word) => {
-    const stem = word.stem.length >= SHORTEST_RESPELT && !known.has(word.stem) && nearest(word.stem);
-    return stem ? { ...word, stem } : word;
+    const meant = RESPELLABLE.test(word.plain) && !known.has(word.stem) && nearest(word.plain);
+    return meant ? { ...word, stem: meant.stem } : word;
   };
 }
 
@@ -69,7 +77,7 @@ export function phraseFinder<T>(
     meanings,
   }));
   const byFirstStem = new Map(Object.entries(groupBy(entries, ({ parts }) => parts[0]?.stem)));
-  const respelt = respeller(new Set(entries.flatMap(({ parts }) => parts.map(({ stem }) => stem))));
+  const respelt = respeller(entries.flatMap(({ parts }) => parts));
 
   return (typed) => {
     const words = typed.map(respelt);

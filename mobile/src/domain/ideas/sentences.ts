@@ -2,6 +2,7 @@ import inRange from 'lodash/inRange';
 import lowerFirst from 'lodash/lowerFirst';
 
 import { dayName, daysBetween, formatDay, type Day } from '../dates';
+import type { Focus } from '../records/child';
 import type { Reason } from '../records/plan';
 import { excerpt } from '../text';
 import type { Subject } from './subject';
@@ -15,6 +16,8 @@ export type Cause = {
   childName?: string;
   text: string;
   date: Day;
+  /** How she knows of an interest or goal. */
+  source?: Focus['source'];
   /** The child's interests and goals that it is read in the light of. */
   focuses?: string;
 };
@@ -60,18 +63,20 @@ const PLAIN_PASTS = wordSet('put set hit cut read let saw had did led lay used t
 const PRONOUNS = wordSet('she he they');
 const LONGEST_RETELLING = 14;
 
+/** Where the sentence starts and ends in which a text first names its subject. */
+function sentenceAround(text: string, { highlight = 1 }: Subject): [from: number, to: number] {
+  const ends = [...text.matchAll(/[.!?]+[”"’]?(?=\s|$)|\n/g)].map(
+    ({ 0: mark, index }) => index + mark.length,
+  );
+  return [ends.findLast((end) => end < highlight) ?? 0, ends.find((end) => end >= highlight) ?? text.length];
+}
+
 /** Retells the child's deed in her words when the sentence is a plain one, and otherwise quotes it. */
-function observed(
-  { text, childName = 'A child' }: Cause,
-  { highlight = 1, topicIds }: Subject,
-  time: string,
-): string {
-  const all = wordsOf(text);
-  const ends = all.filter(({ typed }) => SENTENCE_ENDS.test(typed));
-  const from = ends.findLast(({ end }) => end < highlight)?.end ?? 0;
-  const to = ends.find(({ start }) => start >= highlight)?.end ?? text.length;
-  const words = all.filter(
-    ({ start, end, typed }) => start >= from && end <= to && !SENTENCE_ENDS.test(typed),
+function observed({ text, childName = 'A child' }: Cause, about: Subject, time: string): string {
+  const { highlight = 1, topicIds } = about;
+  const [from, to] = sentenceAround(text, about);
+  const words = wordsOf(text.slice(0, to)).filter(
+    ({ start, typed }) => start >= from && !SENTENCE_ENDS.test(typed),
   );
 
   const [name] = wordsOf(childName);
@@ -97,18 +102,24 @@ function observed(
   return `Noted${who} ${time}: ${quoted(text.slice(words[0]?.start, to))}`;
 }
 
+const KNOWN_BY: Record<Focus['source'], string> = {
+  observed: ' is interested in',
+  child: ' has been talking about',
+  family: '’s family mentioned an interest in',
+};
+
 export function sentenceFor(cause: Cause, subject: Subject, today?: Day): string {
-  const { kind, childName, text, date } = cause;
+  const { kind, childName, text, date, source = 'observed' } = cause;
   switch (kind) {
     case 'observation':
       return observed(cause, subject, when(date, today));
     case 'interest':
-      return `${childName} is interested in ${inSentence(text)}.`;
+      return `${childName}${KNOWN_BY[source]} ${inSentence(text)}.`;
     case 'goal':
       return `${childName} is ${goalPhrase(text)}.`;
     case 'evaluation':
       return text
-        ? `A next step for ${childName}: ${quoted(text)}`
+        ? `A next step for ${childName}: ${quoted(text.slice(...sentenceAround(text, subject)))}`
         : `${childName}’s learning was evaluated ${when(date, today)}.`;
     case 'suggestion':
       return `${childName ? `${childName}’s` : 'A'} family suggested: ${quoted(text)}`;

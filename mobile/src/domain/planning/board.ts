@@ -5,11 +5,13 @@ import { ANY_TIME, childrenOf, invitedIn, slotFor, slotOf, workedDays, type Cale
 import type { Caution } from '../ideas/cautions';
 import type { Slot } from '../ideas/slots';
 import type { Child } from '../records/child';
+import type { Experience } from '../records/experience';
 import type { Plan } from '../records/plan';
 
 /** A plan in its place. What depends on who attends is worked out here, so it follows the plan to any day. */
 export type Placed = {
   plan: Plan;
+  experience?: Experience;
   slot: Slot;
   children: Child[];
   /** Those of its children who do not come that day. */
@@ -43,6 +45,7 @@ export function place(plan: Plan, calendar: Calendar, cautionsOf: CautionsOf): P
   const toCome = plan.status === 'planned';
   return {
     plan,
+    experience: calendar.experienceOf(plan.experienceId),
     children,
     slot: slotOf(plan.slotId, calendar.slots),
     away: toCome ? children.filter((child) => !present.includes(child)) : [],

@@ -6,12 +6,13 @@ import { ageBandOf } from '../children';
 import type { Day } from '../dates';
 import { suits } from '../ideas/cautions';
 import type { Child } from '../records/child';
-import { AGE_BANDS, AGE_NAMES, type AgeBand, type Experience } from '../records/experience';
+import { AGE_BANDS, type AgeBand, type Experience } from '../records/experience';
 import { LIMITS } from '../records/fields';
 import { blankPlan, MAX_STEPS, type Plan, type Reason } from '../records/plan';
 import { frameworkFor, tagIdsFor } from '../tags';
 import { excerpt } from '../text';
 import { childrenOf, groupIn, nextDayInCare, slotFor, type Calendar } from './calendar';
+import { stepsOf, variationLine } from './steps';
 
 export type PlanSource =
   | { kind: 'observation' | 'evaluation' | 'experience' | 'plan'; id: string }
@@ -34,10 +35,13 @@ type Given = {
 /** The start of a plan as ids, which is how it travels between screens. */
 export type PlanStart = Given & { from?: PlanSource; experienceId?: string };
 
+/** A title for what a plan is about, and the part of the day that suits it. */
+export type Topic = Pick<Plan, 'title' | 'kind'> & { purpose?: string };
+
 /** The start of a plan with its links followed. */
 type Beginning = Given & {
   /** What the first reason is about, when that was recognised. */
-  topic?: Pick<Plan, 'title' | 'kind'>;
+  topic?: Topic;
   experience?: Experience;
   earlier?: Plan;
 };
@@ -89,14 +93,14 @@ export function fitted(plan: Plan, calendar: Calendar): Plan {
   const children = childrenOf(plan.childIds, calendar);
   const ages = [...children, ...groupIn(plan.slotId, day, calendar)].map((child) => ageBandOf(child, day));
   const variations = (bands: readonly AgeBand[]): string[] =>
-    bands.flatMap((age) =>
-      experience?.variations[age] ? `${AGE_NAMES[age]}: ${experience.variations[age]}` : [],
-    );
+    bands.flatMap((age) => {
+      const text = experience?.variations[age];
+      return text ? variationLine({ age, text }) : [];
+    });
   const own = difference(plan.experiences, variations(AGE_BANDS));
   // A variation that she has reworded is hers, and stands in for the library's.
-  const wanted = AGE_BANDS.filter(
-    (age) => ages.includes(age) && !own.some((step) => step.startsWith(`${AGE_NAMES[age]}:`)),
-  );
+  const reworded = stepsOf({ experiences: own }).variations.map(({ age }) => age);
+  const wanted = AGE_BANDS.filter((age) => ages.includes(age) && !reworded.includes(age));
   return {
     ...plan,
     experiences: [...own, ...variations(wanted)].slice(0, MAX_STEPS),
@@ -112,6 +116,7 @@ export function withExperience(plan: Plan, experience: Experience, calendar: Cal
   const suited = groupIn(slotId, day, calendar).filter((child) =>
     suits(experience, { band: ageBandOf(child, day) }),
   );
+  const followsInterests = plan.reasons.length > 0 && plan.reasons.every(({ kind }) => kind === 'interest');
   return fitted(
     {
       ...plan,
@@ -119,7 +124,7 @@ export function withExperience(plan: Plan, experience: Experience, calendar: Cal
       childIds: plan.childIds.length > 0 ? plan.childIds : suited.map(({ id }) => id),
       experienceId: experience.id,
       title: experience.title,
-      kind: experience.kind === 'need' ? 'need' : plan.kind,
+      kind: experience.kind === 'need' && !followsInterests ? 'need' : plan.kind,
       rationale: experience.intention,
       experiences: experience.steps,
       resources: experience.materials.join('\n').slice(0, LIMITS.note),
@@ -145,12 +150,12 @@ export function startPlan(beginning: Beginning, calendar: Calendar): Plan {
     ...blankPlan(),
     childIds,
     plannedDate,
-    slotId: beginning.slotId ?? earlier?.slotId ?? slotFor(children, plannedDate, undefined, calendar),
+    slotId: beginning.slotId ?? earlier?.slotId ?? slotFor(children, plannedDate, topic?.purpose, calendar),
     experiences: beginning.steps ?? calendar.experienceOf(earlier?.experienceId)?.extensions ?? [],
     tagIds: tagIdsForGroup(children, plannedDate, beginning.tagIds ?? earlier?.tagIds ?? []),
     ...linkedTo(reasons),
     ...(reasons[0] && OPENINGS[reasons[0].kind]),
-    ...topic,
+    ...(topic && { title: topic.title, kind: topic.kind }),
     ...(earlier && {
       extendsPlanId: earlier.id,
       kind: earlier.kind,

@@ -53,10 +53,15 @@ function cycleRows({ steps }: Cycle): Flow[][] {
     noticed = step.kind === 'plan' || step.kind === 'review' ? [] : [...noticed, step];
   }
   rows.at(-1)?.[2].push(...noticed);
-  return rows.map(([before, ...rest], index) => [
-    column([index > 0 && paragraph('Following on from the row above', small), ...before.map(stepFlow)], 5),
-    ...rest.map((some) => column(some.map(stepFlow), 5)),
-  ]);
+  return rows.map(([before, planned, after], index) => {
+    const link =
+      index > 0 ? 'Following on from the plan before' : before.length === 0 && 'Part of the day’s program';
+    return [
+      column([link && paragraph(link, small), ...before.map(stepFlow)], 5),
+      column(planned.map(stepFlow)),
+      after.length > 0 ? column(after.map(stepFlow), 5) : paragraph('Not evaluated yet', small),
+    ];
+  });
 }
 
 function note(text: string | false): DocumentPart {
@@ -95,9 +100,9 @@ function learnerParts(
       kind: 'table',
       heading: `${child.firstName}’s planning cycles`,
       columns: [
-        { title: 'What I noticed', share: 1.4 },
+        { title: 'What I noticed', share: 1.6 },
         { title: 'What I planned' },
-        { title: 'How it went', share: 1.3 },
+        { title: 'How it went', share: 2.2 },
       ],
       rows: [...cycles].reverse().flatMap(cycleRows),
     },

@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 
-import { cautionsFlow, numbered, tickList } from './planParts';
+import { cautionsFlow, stepsFlow, tickList } from './planParts';
 import { formatDay } from '../../domain/dates';
 import type { Caution } from '../../domain/ideas/cautions';
 import { slotOf } from '../../domain/planning/calendar';
@@ -45,7 +45,7 @@ export function planDocument(
       { kind: 'flow', flow: cautionsFlow(own?.cautions ?? []) },
       { kind: 'paragraph', heading: 'Why', text: [own?.reasons.join(' '), plan.rationale].join('\n') },
       tagsPart('', plan.tagIds, context),
-      { kind: 'flow', heading: 'Experiences', flow: numbered(plan.experiences, DOCUMENT_TEXT.cell) },
+      { kind: 'flow', heading: 'Experiences', flow: stepsFlow(plan, own?.experience, DOCUMENT_TEXT.cell) },
       { kind: 'flow', heading: 'Resources', flow: tickList(resourcesOf(plan), DOCUMENT_TEXT.cell) },
       {
         kind: 'list',

@@ -2,6 +2,9 @@ import compact from 'lodash/compact';
 
 import type { Day } from '../../domain/dates';
 import type { Caution } from '../../domain/ideas/cautions';
+import { stepsOf } from '../../domain/planning/steps';
+import { AGE_NAMES, type Experience } from '../../domain/records/experience';
+import type { Plan } from '../../domain/records/plan';
 import { DOCUMENT_COLOURS, DOCUMENT_TEXT } from '../document/style';
 import { card, together } from '../flow/boxes';
 import { drawing, type Flow } from '../flow/flow';
@@ -13,6 +16,7 @@ import { programOf, type ShownPlan } from './program';
 import { outcomeKey, programGrid, type GridLook } from './programGrid';
 
 const { accent, tint, muted } = DOCUMENT_COLOURS;
+const CAUTION_INK = '#7A3E00';
 
 /** For papers that she reads at arm's length and wants few pages of. */
 export const COMPACT: TextStyle = { ...DOCUMENT_TEXT.cell, size: 10, spacing: 1.3 };
@@ -43,12 +47,27 @@ export function programFlow(monday: Day, plans: readonly ShownPlan[], context: P
   );
 }
 
-export function numbered(steps: readonly string[], style: TextStyle): Flow {
-  const number: TextStyle = { ...style, font: DOCUMENT_TEXT.strong.font, colour: accent };
+/** Numbered steps, then what changes for each age, and the hazards of the experience it was made from. */
+export function stepsFlow(plan: Plan, experience: Experience | undefined, style: TextStyle): Flow {
+  const { steps, variations } = stepsOf(plan);
+  const labelled = (label: string, text: string, ems: number, colour: string = accent): Flow =>
+    row([
+      {
+        flow: paragraph(label, { ...style, font: DOCUMENT_TEXT.strong.font, colour }),
+        width: style.size * ems,
+      },
+      paragraph(text, style),
+    ]);
+  const care = experience?.hazards
+    .map(({ note }) => note)
+    .join(' ')
+    .trim();
   return column(
-    steps.map((step, index) =>
-      row([{ flow: paragraph(String(index + 1), number), width: style.size * 1.6 }, paragraph(step, style)]),
-    ),
+    [
+      ...steps.map((step, index) => labelled(String(index + 1), step, 1.6)),
+      ...variations.map(({ age, text }) => labelled(AGE_NAMES[age], text, 7.6)),
+      care ? labelled('Take care', care, 7.6, CAUTION_INK) : false,
+    ],
     style.size * 0.25,
   );
 }
@@ -66,7 +85,7 @@ export function tickList(items: readonly string[], style: TextStyle): Flow {
 export function cautionsFlow(cautions: readonly Caution[]): Flow {
   const lines = cautions.map(({ text, substitute }) => compact([text, substitute]).join(' '));
   return card(
-    paragraph(lines.join('\n'), { ...COMPACT, font: DOCUMENT_TEXT.strong.font, colour: '#7A3E00' }),
+    paragraph(lines.join('\n'), { ...COMPACT, font: DOCUMENT_TEXT.strong.font, colour: CAUTION_INK }),
     [5, 8],
     { fill: '#FDF2D8' },
     6,

@@ -27,7 +27,7 @@ export type Offering = {
 
 export type Program = { days: Day[]; slots: Slot[]; offerings: Offering[] };
 
-/** Where an experience came from. One that serves a goal or a need is simply the educator's idea. */
+/** Where an experience came from. Nothing is said of one that serves a goal or a need. */
 function originOf({ record, children }: ShownPlan): string {
   const has = (kind: Reason['kind']): boolean => record.reasons.some((reason) => reason.kind === kind);
   const whose = (kind: Reason['kind']): string[] =>
@@ -39,7 +39,7 @@ function originOf({ record, children }: ShownPlan): string {
   if (has('suggestion')) return 'A family’s idea';
   if (seen.length > 0) return `From ${joinWords(seen)}’s play`;
   if (keen.length > 0) return `${joinWords(keen)}’s interest${keen.length > 1 ? 's' : ''}`;
-  return record.extendsPlanId ? 'Builds on earlier play' : 'Educator’s idea';
+  return record.extendsPlanId ? 'Builds on earlier play' : '';
 }
 
 /** EYLF and MTOP share their five outcomes, so each is given once. */
@@ -67,13 +67,14 @@ function offeringOf(shown: ShownPlan, { tagOf, profile }: PageContext): Offering
 export function programOf(monday: Day, plans: readonly ShownPlan[], context: PageContext): Program {
   const offerings = plans.map((plan) => offeringOf(plan, context));
   const { slots } = context.profile;
+  const used = [...slots, ANY_TIME].filter((slot) => offerings.some((offering) => offering.slot === slot));
   return {
     days: workedDays(
       monday,
       plans.map(({ record }) => record),
       context.profile,
     ),
-    slots: offerings.some(({ slot }) => slot === ANY_TIME) ? [...slots, ANY_TIME] : slots,
+    slots: used.length > 0 ? used : slots,
     offerings,
   };
 }

@@ -23,6 +23,7 @@ export type GridLook = Density & {
 const GAP = 4;
 const TAB_WIDTH = 20;
 const MOST_OUTCOMES = 5;
+const KEY_TITLE = 'Learning outcomes:';
 /** Spare height is shared out in these proportions. */
 const GIVE = { filled: 400, empty: 90 };
 
@@ -171,5 +172,7 @@ export function outcomeKey({ offerings }: Program, look: GridLook): Flow {
       };
     },
   );
-  return wrapped(cells, 3 * look.scale, true);
+  const quiet = { ...style, colour: look.theme.muted };
+  const title = { flow: middle(paragraph(KEY_TITLE, quiet)), width: textWidth(KEY_TITLE, quiet) + 6 };
+  return wrapped(cells.length > 0 ? [title, ...cells] : [], 3 * look.scale, true);
 }

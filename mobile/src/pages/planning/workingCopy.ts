@@ -14,7 +14,7 @@ import type { Flow } from '../flow/flow';
 import { column, row } from '../flow/stacks';
 import { paragraph } from '../flow/text';
 import type { PageContext } from '../job';
-import { cautionsFlow, COMPACT, numbered, programFlow, tickList } from './planParts';
+import { cautionsFlow, COMPACT, programFlow, stepsFlow, tickList } from './planParts';
 
 const { label, small, strong } = DOCUMENT_TEXT;
 
@@ -42,7 +42,7 @@ function resourcesFlow({ days }: Board): Flow {
       );
       return headed(
         paragraph(`For ${dayName(day)}`.toUpperCase(), label),
-        column([cautionsFlow(allergens), inTwoColumns(items)], 5),
+        together(column([cautionsFlow(allergens), inTwoColumns(items)], 5)),
         4,
       );
     }),
@@ -51,7 +51,7 @@ function resourcesFlow({ days }: Board): Flow {
 }
 
 function planCard(
-  { plan, slot, children, cautions }: Placed,
+  { plan, experience, slot, children, cautions }: Placed,
   { reasonsOf }: Week,
   { tagOf }: PageContext,
 ): Flow {
@@ -68,14 +68,14 @@ function planCard(
   const doing = column(
     [
       cautionsFlow(cautions),
-      numbered(plan.experiences, COMPACT),
+      stepsFlow(plan, experience, COMPACT),
       headed(paragraph('How it went', label), paragraph(plan.followUp, COMPACT), 1),
     ],
     5,
   );
   return together(
     card(
-      row([about, { flow: doing, share: 2.2 }], 14),
+      row([about, { flow: doing, share: 3 }], 14),
       [9, 11],
       { stroke: DOCUMENT_COLOURS.line, strokeWidth: 0.8 },
       9,

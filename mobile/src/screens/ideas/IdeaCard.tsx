@@ -4,11 +4,11 @@ import { LEVEL } from './CardList';
 import { Cautions } from './Cautions';
 import { lookOf } from './looks';
 import { useIdeaActions } from './useIdeaActions';
+import { Why } from './Why';
 import { factsOf } from './wording';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
 import { Inline, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -30,7 +30,7 @@ export function IdeaSummary({ idea: { experience, why, cautions } }: { idea: Ide
         </Stack>
       </Inline>
       {experience.summary ? <Text tone="secondary">{experience.summary}</Text> : null}
-      {why ? <Notice icon="sparkles" text={why} /> : null}
+      <Why text={why} />
       <Cautions cautions={cautions} />
     </Stack>
   );

@@ -45,6 +45,7 @@ const towers = planned('Towers', NEXT_MONDAY, {
 });
 const tea = planned('Tea party', '2027-03-16', {
   kind: 'need',
+  experienceId: 'garden-tea-party',
   childIds: ['isla'],
   reasons: [{ kind: 'goal', sourceId: 'Learning to pour', childId: 'isla' }],
   resources: 'Small jugs\nEgg cups',
@@ -101,11 +102,11 @@ describe('the wall program', () => {
   });
 });
 
-it('puts resources, reasons and allergy cautions on the working copy, which is hers alone', () => {
+it('puts resources, reasons, allergy cautions and hazards on the working copy, which is hers alone', () => {
   const job = workingCopyJob(state, NEXT_MONDAY);
   const pages = pagesOf(state, job);
   expect(job.audiences).toEqual(['educator']);
-  expect(textOf(pages)).toMatch(/Isla must avoid egg.*Small jugs.*Isla is learning to pour/);
+  expect(textOf(pages)).toMatch(/Isla must avoid egg.*Small jugs.*Isla is learning to pour.*Take care/);
   expect(faultsOf(pages)).toEqual([]);
 });
 

@@ -55,7 +55,7 @@ function selectSource(
     }
     default: {
       const focus = selectRecord(state, 'children', childId)?.[`${kind}s`].find(({ id }) => id === sourceId);
-      return focus && { childId, text: focus.label, date: focus.since };
+      return focus && { childId, text: focus.label, date: focus.since, source: focus.source };
     }
   }
 }

@@ -135,7 +135,7 @@ export function PlanEditorScreen({ route: { params } }: ScreenProps<'PlanEditor'
             <TextField label="Rationale" {...note} {...field('rationale')} />
             {outcomes}
             <Button
-              label="Link an observation, evaluation, interest or goal"
+              label="Link what it responds to"
               icon="link"
               variant="soft"
               small

@@ -17,6 +17,9 @@ import { Text } from '../../../components/Text';
 import { distinctName } from '../../../domain/children';
 import { formatDay } from '../../../domain/dates';
 import { childrenOf, namesOf, slotOf } from '../../../domain/planning/calendar';
+import { resourcesOf } from '../../../domain/planning/resources';
+import { stepsOf } from '../../../domain/planning/steps';
+import { AGE_NAMES } from '../../../domain/records/experience';
 import { KIND_NAMES, type Plan } from '../../../domain/records/plan';
 import { useGo } from '../../../hooks/useGo';
 import { useAppSelector, useRecord, useRecords } from '../../../hooks/useRecords';
@@ -63,20 +66,29 @@ function Why({ plan: { reasons, rationale, tagIds } }: { plan: Plan }): ReactNod
   );
 }
 
+function bulleted(lines: readonly string[] = []): string {
+  return lines.map((line) => `• ${line}`).join('\n');
+}
+
 function WhatToDo({ plan }: { plan: Plan }): ReactNode {
   const experience = useCalendar().experienceOf(plan.experienceId);
   if (plan.experiences.length === 0 && !plan.resources) return null;
+  const { steps, variations } = stepsOf(plan);
   return (
     <Card title="What to do">
-      {plan.experiences.map((step, index) => (
+      {steps.map((step, index) => (
         <Inline key={index} top gap="m">
           <Pill label={String(index + 1)} hue="violet" />
           <Text selectable>{step}</Text>
         </Inline>
       ))}
-      <Passage label="Resources" text={plan.resources} />
-      <Passage label="You might ask" text={experience?.questions.join('\n') ?? ''} />
-      <Passage label="Look for" text={experience?.lookFor.join('\n') ?? ''} />
+      {variations.map(({ age, text }, index) => (
+        <Passage key={index} label={AGE_NAMES[age]} text={text} />
+      ))}
+      <Passage label="Take care" text={bulleted(experience?.hazards.flatMap(({ note }) => note || []))} />
+      <Passage label="Resources" text={bulleted(resourcesOf(plan))} />
+      <Passage label="You might ask" text={bulleted(experience?.questions)} />
+      <Passage label="Look for" text={bulleted(experience?.lookFor)} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
@@ -8,6 +9,8 @@ import { nextDayInCare } from '../../../domain/planning/calendar';
 import { repeated } from '../../../domain/planning/rearrange';
 import type { Plan } from '../../../domain/records/plan';
 import { countOf, joinWords } from '../../../domain/text';
+import { placeIn } from '../../../store/planning';
+import { Cautions } from '../../ideas/Cautions';
 import { useCalendar } from '../useCalendar';
 import { useSavePlans } from '../useSavePlans';
 import { DayChoices } from './DayChoices';
@@ -16,13 +19,14 @@ export function RepeatSheet({ plan, onClose }: { plan: Plan; onClose: () => void
   const calendar = useCalendar();
   const savePlans = useSavePlans();
   const [days, setDays] = useState<Day[]>([]);
+  const copies = days.map((day) => repeated(plan, day, calendar));
+  const cautions = copies
+    .flatMap((copy) => placeIn(calendar, copy).cautions)
+    .filter(({ kind }) => kind === 'allergen');
 
   function repeat(): Promise<boolean> {
     onClose();
-    return savePlans(
-      days.map((day) => repeated(plan, day, calendar)),
-      `Repeated on ${joinWords(days.map((day) => formatDay(day, 'weekday')))}`,
-    );
+    return savePlans(copies, `Repeated on ${joinWords(days.map((day) => formatDay(day, 'weekday')))}`);
   }
 
   return (
@@ -30,11 +34,14 @@ export function RepeatSheet({ plan, onClose }: { plan: Plan; onClose: () => void
       title="Repeat on"
       onClose={onClose}
       footer={
-        <Button
-          label={days.length > 0 ? `Repeat on ${countOf(days.length, 'day')}` : 'Choose the days'}
-          disabled={days.length === 0}
-          onPress={repeat}
-        />
+        <>
+          <Cautions cautions={uniqBy(cautions, 'text')} />
+          <Button
+            label={days.length > 0 ? `Repeat on ${countOf(days.length, 'day')}` : 'Choose the days'}
+            disabled={days.length === 0}
+            onPress={repeat}
+          />
+        </>
       }
     >
       <DayChoices

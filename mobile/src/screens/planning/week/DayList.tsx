@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import partition from 'lodash/partition';
+import sumBy from 'lodash/sumBy';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../components/Button';
+import { Button, IconButton } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Inline, Stack } from '../../../components/Stack';
@@ -53,11 +55,18 @@ function PlanRow({
   );
 }
 
+/** More past plans than this would push today off the screen, so they are folded away. */
+const MOST_PAST = 5;
+
 /** The week on a phone: a card for each day. */
 export function DayList({ board, onAdd, ...handlers }: WeekProps): ReactNode {
   const { today } = useCalendar();
   const palette = usePalette();
-  return board.days.map(({ day, present, placed }) => (
+  const [unfolded, setUnfolded] = useState(false);
+  const [past, toCome] = partition(board.days, ({ day }) => day < today);
+  const pastPlans = sumBy(past, ({ placed }) => placed.length);
+  const folded = !unfolded && toCome.length > 0 && pastPlans > MOST_PAST;
+  const cards = (folded ? toCome : board.days).map(({ day, present, placed }) => (
     <View key={day} role="group" aria-label={dayName(day)}>
       <RowGroup style={day === today && { borderColor: palette.violet }}>
         <Inline style={styles.day}>
@@ -84,6 +93,20 @@ export function DayList({ board, onAdd, ...handlers }: WeekProps): ReactNode {
       </RowGroup>
     </View>
   ));
+  return (
+    <>
+      {folded && (
+        <Button
+          label={`Show ${pastPlans} plans from earlier this week`}
+          icon="chevron-down"
+          variant="plain"
+          small
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+      {cards}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

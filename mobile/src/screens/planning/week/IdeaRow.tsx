@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, IconDisc } from '../../../components/Icon';
+import { IconDisc } from '../../../components/Icon';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -10,6 +10,7 @@ import type { Slot } from '../../../domain/ideas/slots';
 import { SPACE } from '../../../theme/tokens';
 import { Cautions } from '../../ideas/Cautions';
 import { lookOf } from '../../ideas/looks';
+import { Why } from '../../ideas/Why';
 import { useCalendar } from '../useCalendar';
 import { slotHue } from './slotHue';
 
@@ -38,10 +39,7 @@ export function IdeaRow({ idea, slot, onOpen, children }: Props): ReactNode {
       <Text variant="detail" tone="muted">
         {idea.experience.summary}
       </Text>
-      <Inline top style={styles.why}>
-        <Icon name="sparkles" size={15} tone="violet" />
-        <Text variant="detail">{idea.why}</Text>
-      </Inline>
+      <Why text={idea.why} />
       <Cautions cautions={idea.cautions.filter(({ kind }) => kind !== 'age')} />
     </Stack>
   );
@@ -50,5 +48,4 @@ export function IdeaRow({ idea, slot, onOpen, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: SPACE.m },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingRight: SPACE.xs },
-  why: { gap: 6 },
 });

@@ -36,7 +36,7 @@ export function Served({
         </Text>
       </Inline>
       {!all && (
-        <Inline wrap gap="none">
+        <Inline wrap gap="none" style={styles.faces}>
           {unserved.map((child) => (
             <Touchable
               key={child.id}
@@ -58,6 +58,8 @@ export function Served({
 
 const useStyles = makeStyles((palette) => ({
   served: { paddingHorizontal: 14, paddingVertical: 10 },
+  // Seven fit across the narrowest phone.
+  faces: { marginRight: -14 },
   child: { justifyContent: 'center' },
   plus: {
     position: 'absolute',
