@@ -1,12 +1,22 @@
 import type { Page } from '@playwright/test';
 
-import { button, countTaps, field, fillIn, goBack, openTab, shown, tap, tick } from '../support/controls';
+import {
+  button,
+  choose,
+  countTaps,
+  field,
+  fillIn,
+  goBack,
+  openTab,
+  shown,
+  tap,
+  tick,
+} from '../support/controls';
 import { catchDownload, expect, pdfPageCount, test } from '../support/journey';
 
 const CHILDREN = ['Arjun', 'Isla', 'Jack', 'Max', 'Mia', 'Noah', 'Ruby'];
 
 const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 
 test.describe('on Sunday night', () => {
   test.use({ now: '2027-03-14T20:00+11:00' });

@@ -1,10 +1,6 @@
-import type { Page } from '@playwright/test';
-
-import { button, field, fillIn, goBack, openTab, shown, tap, tick } from '../support/controls';
+import { button, choose, field, fillIn, goBack, openTab, shown, tap, tick } from '../support/controls';
 import { expect, test } from '../support/journey';
 import { addChild } from '../support/records';
-
-const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true }).click();
 
 test.use({ now: '2027-03-10T20:00+11:00' });
 

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import upperFirst from 'lodash/upperFirst';
@@ -44,8 +45,13 @@ function FocusRow({ child, focus }: { child: Child; focus: KindedFocus }): React
         restingSince ? 'brought back' : 'resting',
       ),
   };
-  const menu: MenuAction[] = [
+  const menu = compact<MenuAction>([
     { label: 'Edit', icon: 'create', onPress: () => go.edit('FocusEditor', { childId: child.id, kind, id }) },
+    kind === 'interest' && {
+      label: 'Start a web',
+      icon: 'git-network',
+      onPress: () => go.edit('WebTheme', { theme: label }),
+    },
     restingSince
       ? { ...rest, icon: 'sunny' }
       : { ...rest, icon: 'moon', detail: 'Kept, but left out of suggestions' },
@@ -55,7 +61,7 @@ function FocusRow({ child, focus }: { child: Child; focus: KindedFocus }): React
       danger: true,
       onPress: () => change(withoutFocus(child, focus), 'deleted'),
     },
-  ];
+  ]);
   const action = restingSince
     ? rest
     : { label: 'Plan it', onPress: () => (hasMatch ? go.edit('PlanEditor', start) : setStarting(true)) };
