@@ -50,7 +50,8 @@ export function bordered(
     box.x,
     box.y,
   );
-  return [border, ...pictureIn(kit, inset(box, 7), picture, top, bottom)];
+  const shadow = { ...border, y: box.y + 2, fill: '#000000', opacity: 0.12 };
+  return [shadow, border, ...pictureIn(kit, inset(box, 7), picture, top, bottom)];
 }
 
 /** A photo on its own stands off a block of colour or, when it leaves room at the sides, lies on a dotted mat. */

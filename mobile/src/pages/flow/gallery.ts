@@ -141,7 +141,8 @@ function arranged(pictures: Picture[], style: GalleryStyle): Flow {
     const used = Math.min(width, (style.height * TOP_CROP) / best.height);
     const squeeze = Math.min(SIDE_CROP, style.height / (best.height * used));
     // A gallery just short of the margins looks like a mistake, so it is cropped a little more to reach them.
-    const flush = used > width * 0.85 ? width : used;
+    // An upright one has no more to lose without losing heads.
+    const flush = used > width * 0.85 && best.height < 1.2 ? width : used;
     return narrowed(best.build(pictures, style, used * squeeze, SIDE_CROP / squeeze - 1), flush)(width);
   };
 }

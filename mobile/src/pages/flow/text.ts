@@ -100,7 +100,9 @@ export function headline(text: string, style: TextStyle, height: number, least =
     const canKeepWords = wholeWords >= Math.max(least, MIN_BODY_SIZE);
     let size = canKeepWords ? Math.min(style.size, wholeWords) : style.size;
     while (size > least && at(size, false).height > height) size = Math.max(least, size * 0.94);
-    return at(size, true);
+    // One line looks better than two that are hardly any larger.
+    const oneLineSize = (width - 0.1) / measure(text, style.font);
+    return at(oneLineSize >= Math.max(least, size * 0.86) ? Math.min(size, oneLineSize) : size, true);
   };
 }
 

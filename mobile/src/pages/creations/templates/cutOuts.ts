@@ -16,6 +16,7 @@ import { swatchAt } from '../../themes/theme';
 import { quoted, takeFirst, type Content, type Person, type Section } from '../content';
 import { dateLine, title, writeOn } from '../elements';
 import { centred, type Kit, type Sheet } from '../kit';
+import { polkaDots } from '../patterns';
 import { artIn, portrait, sprig, wreathed } from '../pictures';
 import { withRemainder } from '../remainder';
 
@@ -91,17 +92,24 @@ function nameLabels({ children, sections }: Content): Sheet[] {
   const [underName, rest] = takeFirst(sections, 'heading', 40);
   const label = (plain: Kit, index: number, child?: Person): Flow => {
     const kit = centred(plain);
-    const { soft, deep } = swatchAt(kit.theme, index);
+    const { bright, deep } = swatchAt(kit.theme, index);
     const face = child
       ? portrait(kit, child, index, 100)
       : drawing(100, (box) => artIn(box, kit.ornaments.emblem, 56));
     const name = child
-      ? headline(child.firstName, { ...kit.text.title, size: 38, colour: deep }, 56)
+      ? headline(child.firstName, { ...kit.text.title, size: 44, colour: deep }, 56)
       : writeOn(kit, 44);
-    const words = column([tappable('children', 'children', name), note(kit, underName), sprig(kit, 28)], 4, {
-      middle: true,
-    });
-    return card(row([{ flow: middle(face), width: 100 }, words], 8), 10, { fill: soft }, kit.theme.radius);
+    const words = column(
+      [tappable('children', 'children', name), note(kit, underName), child && sprig(kit, 28)],
+      4,
+      {
+        middle: true,
+      },
+    );
+    return backed(row([{ flow: middle(face), width: 94 }, words], 9), [22, 17], (box) => [
+      ...polkaDots(box, bright, kit.theme.radius),
+      rectangle(inset(box, 8, 22), { fill: WHITE }, 40),
+    ]);
   };
   return withRemainder(
     labelSheets(children, 4, label, (kit) => title(centred(kit), 20, 1)),
@@ -119,15 +127,14 @@ function flag(kit: Kit, box: Box, letters: string, index: number): Item[] {
   const { soft, bright, deep } = swatchAt(kit.theme, index);
   const face = { x: x + 24, y: y + 50, width: width - 48, height: 336 };
   return [
-    shape(`M0 0H${width}V${height}L${width / 2} ${height - 76}L0 ${height}Z`, { fill: soft }, x, y),
+    shape(`M0 0H${width}V${height}L${width / 2} ${height - 76}L0 ${height}Z`, { fill: bright }, x, y),
     shape(
-      `M14 44V${height - 21}L${width / 2} ${height - 91}L${width - 14} ${height - 21}V44`,
-      { stroke: bright, strokeWidth: 2.5, dash: '9 8' },
+      `M18 44V${height - 27}L${width / 2} ${height - 95}L${width - 18} ${height - 27}V44Z`,
+      { fill: soft, stroke: soft, strokeWidth: 16, dash: '0.01 17' },
       x,
       y,
     ),
-    rectangle({ ...box, height: 44 }, { fill: bright }),
-    ...[36, width - 36].map((across) => circle(x + across, y + 22, 7, { fill: WHITE })),
+    ...[36, width - 36].map((across) => circle(x + across, y + 19, 7, { fill: WHITE })),
     ...(letters.trim()
       ? [
           ...textIn(face, letters, {

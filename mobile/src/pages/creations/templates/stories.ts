@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import takeWhile from 'lodash/takeWhile';
 
 import { joinWords } from '../../../domain/text';
 import { backed, leading, middle, padded, tappable, together } from '../../flow/boxes';
@@ -70,20 +71,19 @@ function letter(kit: Kit): Flow {
   const snapshots = ({ shots }: Section): Flow =>
     column(
       chunk(shots, shots.length > 4 ? 3 : 2).map((some, index) =>
-        snapshotRow(kit, some, kit.grow(90, shots.length > 1 ? 230 : 290), index * 3),
+        snapshotRow(kit, some, shots.length > 1 ? kit.grow(100, 230) : kit.grow(160, 310), index * 3),
       ),
       10,
     );
+  const look = { open: true, titles: { learning: 'What you are learning' }, draw: { photos: snapshots } };
+  const above = takeWhile(kit.sections, ({ role }) => role === 'photos');
   const page = spread(kit, [
     leading(row([heading, { flow: drawing(92, stampArt), width: 78 }], 42)),
+    ...sectionFlows(written, above, look),
     children.length > 0 &&
       !/^(dear|hi|hello)\b/i.test(opening) &&
       leading(tappable('children', 'children', paragraph(greeting, flourished))),
-    ...sectionFlows(written, kit.sections, {
-      open: true,
-      titles: { learning: 'What you are learning' },
-      draw: { photos: snapshots },
-    }),
+    ...sectionFlows(written, kit.sections.slice(above.length), look),
     educatorName !== '' && paragraph(`From ${educatorName}`, { ...flourished, align: 'right' }),
     // The child's portrait is already on the stamp.
     flourish({ ...kit, children: [] }),
