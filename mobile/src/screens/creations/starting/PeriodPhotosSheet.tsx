@@ -10,7 +10,7 @@ import {
   weekOfPhotos,
   type PhotosSource,
 } from '../../../domain/creations/material';
-import { formatDay, formatPeriod, today, type Day } from '../../../domain/dates';
+import { formatPeriod, today, type Day } from '../../../domain/dates';
 import { countOf } from '../../../domain/text';
 import { useRecordsState } from '../../../hooks/useRecords';
 import { selectSnapshotsBetween } from '../../../store/creationSources';
