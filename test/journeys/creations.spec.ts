@@ -116,7 +116,7 @@ test('templates fill from observations, a plan, photos or the child list, or sta
   await openTab(page, 'Creations');
   await tap(page, 'Story');
   await startFrom(page, 'A blank page');
-  await expect(card(page, 'Classic story')).toContainText('What happened?');
+  await expect(card(page, 'Classic story')).toContainText(printed('What did you see and hear?'));
 
   await startFrom(page, 'Observations');
   await tick(page, /Mia wanted her building/);

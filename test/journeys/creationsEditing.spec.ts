@@ -241,8 +241,9 @@ test('the page sits beside the form on a tablet, and above a keyboard’s worth 
   const pad = field(page, 'Learning noticed');
 
   await page.setViewportSize({ width: 1024, height: 768 });
-  await expect.poll(async () => (await onPage(page, 'Mia’s tower').boundingBox()).width).toBeGreaterThan(280);
-  expect((await onPage(page, 'Mia’s tower').boundingBox()).x).toBeGreaterThan(420);
+  const paper = preview(page).locator('svg').first();
+  await expect.poll(async () => (await paper.boundingBox()).height).toBeGreaterThan(550);
+  expect((await paper.boundingBox()).x).toBeGreaterThan(420);
   await expect(pad).toBeFocused();
 
   await page.setViewportSize({ width: 360, height: 400 });

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Gone } from '../../../components/Gone';
@@ -26,7 +26,7 @@ function CreationEditor({ params, saved }: Props): ReactNode {
   const styles = useStyles();
   const wide = useWide();
   const desk = useDesk(params, saved);
-  const { creation, focus, open: setFocus, finishLater } = desk;
+  const { creation, focus, finishLater } = desk;
   const reuse = useReuse();
   const [expanded, setExpanded] = useState(false);
   const listOffsetRef = useRef(0);
@@ -34,17 +34,10 @@ function CreationEditor({ params, saved }: Props): ReactNode {
   const parts = useParts(desk, previewed.pages);
   const open = parts.find(({ id }) => id === (focus?.part === 'date' ? 'title' : focus?.part));
 
-  const openPart = useCallback(
-    (pressed: Focus) => {
-      setFocus(pressed);
-      setExpanded(false);
-    },
-    [setFocus],
-  );
-  const toggleExpanded = useCallback(() => {
-    setFocus(undefined);
-    setExpanded((was) => !was);
-  }, [setFocus]);
+  function show(next: Focus | undefined, fillsScreen: boolean): void {
+    desk.open(next);
+    setExpanded(fillsScreen);
+  }
 
   return (
     <ScreenFrame
@@ -75,9 +68,10 @@ function CreationEditor({ params, saved }: Props): ReactNode {
       <View style={wide ? styles.beside : styles.fill}>
         <Preview
           {...previewed}
+          focus={focus}
           expanded={expanded}
-          onPressPart={openPart}
-          onToggleExpanded={toggleExpanded}
+          onPressPart={(pressed) => show(pressed, false)}
+          onToggleExpanded={() => show(undefined, !expanded)}
         />
         {(wide || !expanded) && (
           <View style={wide ? styles.side : styles.below}>

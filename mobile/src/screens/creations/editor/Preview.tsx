@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { photoTargets, placesOf, spotOf, type Focus, type Spot, type Target } from './spot';
@@ -23,6 +23,7 @@ const ROOM_FOR_TOOLS = 190;
 const MIDDLE = { x: 0.5, y: 0.5 };
 
 type Props = Previewed & {
+  focus?: Focus;
   /** On a phone, it has the whole screen. */
   expanded: boolean;
   onToggleExpanded: () => void;
@@ -137,7 +138,7 @@ function PageInView({
 }
 
 /** The live page. It follows the part that she is editing until she pages or zooms for herself. */
-export const Preview = memo(function Preview(props: Props): ReactNode {
+export function Preview(props: Props): ReactNode {
   const styles = useStyles();
   const [size, setSize] = useState<Size>();
   return (
@@ -150,7 +151,7 @@ export const Preview = memo(function Preview(props: Props): ReactNode {
       {size && <PageInView {...props} size={size} />}
     </View>
   );
-});
+}
 
 const useStyles = makeStyles((palette) => ({
   desk: { flex: 1, backgroundColor: palette.divider },

@@ -11,7 +11,7 @@ export const MARGIN = 10;
 type Props = {
   room: Size;
   content: Size;
-  /** Brought to the middle whenever it changes. */
+  /** Brought to the middle whenever it changes, or the room does. */
   spot: Spot;
   onZoom: (factor: number) => void;
   children: ReactNode;
@@ -47,7 +47,7 @@ export function Viewport({ room, content, spot, onZoom, children }: Props): Reac
     middle.current = { x, y };
     centre();
   });
-  useEffect(() => follow(spot), [spot]);
+  useEffect(() => follow(spot), [spot, room.width, room.height]);
 
   // The picture is only stretched during the pinch, and drawn sharp again at its new size afterwards.
   const pinch = Gesture.Pinch()
