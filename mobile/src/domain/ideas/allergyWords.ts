@@ -134,7 +134,7 @@ const NOT_EATEN: Record<string, AllergyWords> = {
   pollen: { named: 'pollen, flower, blossom, wattle', called: 'hay fever, hayfever', hiddenIn: 'petal, hay' },
   grass: { named: 'grass, lawn', hiddenIn: 'hay' },
   'food colouring': {
-    named: 'food colouring, food coloring, dye, artificial colours',
+    named: 'food colouring, dye, artificial colours',
     hiddenIn: 'sprinkles',
   },
   soap: {

@@ -113,6 +113,7 @@ function allergenCautions(exposure: Exposure, attendees: Attendee[]): Caution[] 
       return { attendee, trigger, source, substitute: usableSubstitute(trigger, exposure, attendees) };
     }),
   );
+  if (clashes.length === 0) return [];
   // One substitute can stand in for several allergens, and is said once.
   return Object.values(groupBy(clashes, ({ substitute, trigger }) => substitute ?? trigger)).map((group) => {
     const who = Object.entries(groupBy(group, 'trigger')).map(([trigger, alike]) =>

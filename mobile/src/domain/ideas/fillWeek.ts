@@ -1,5 +1,6 @@
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
 
 import type { Day } from '../dates';
 import { ideaOf, ideasOf, type Idea } from './idea';
@@ -89,14 +90,21 @@ export function fillWeek(days: Setting[], plans: readonly Plan[]): Proposal[] {
     experience: days[0]?.candidates.find(({ experience }) => experience.id === plan.experienceId)?.experience,
   }));
   const chosen = new Map<Place, Weighed>();
+  // Scores only fall as the week fills, so a place whose last best cannot win need not be weighed again.
+  const ceilings = new Map(places.map((place) => [place, Infinity]));
 
-  while (chosen.size < places.length) {
+  while (ceilings.size > 0) {
     const reweigh = inLightOf(taken);
-    const pairings = places
-      .filter((place) => !chosen.has(place))
-      .flatMap((place) => reweigh(place).map((option) => ({ place, option })));
-    const best = maxBy(pairings, ({ option }) => scoreOf(option));
+    let best: { place: Place; option: Weighed; score: number } | undefined;
+    for (const [place, ceiling] of sortBy([...ceilings], ([, score]) => -score)) {
+      if (best && best.score >= ceiling) break;
+      const option = maxBy(reweigh(place), scoreOf);
+      const score = option ? scoreOf(option) : -Infinity;
+      ceilings.set(place, score);
+      if (option && score > (best?.score ?? -Infinity)) best = { place, option, score };
+    }
     if (!best) break;
+    ceilings.delete(best.place);
     chosen.set(best.place, best.option);
     taken.push({ ...ideaOf(best.option, best.place.setting), plannedDate: best.place.setting.day });
   }

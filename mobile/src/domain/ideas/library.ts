@@ -2,8 +2,8 @@ import once from 'lodash/once';
 import union from 'lodash/union';
 
 import { exposureOf, type Exposure } from './cautions';
-import type { Reader } from './reader';
-import { isNamedIn, keywordsOf, subjectOf, type Subject } from './subject';
+import type { Mention, Reader } from './reader';
+import { byEmphasis, isNamedIn, keywordsOf, thingsIn, type Subject } from './subject';
 import { wordsOf, type Word } from './words';
 import type { Experience } from '../records/experience';
 import type { Reason } from '../records/plan';
@@ -23,17 +23,19 @@ export type Listing = {
 
 export function listingOf(experience: Experience, own: boolean, read: Reader): Listing {
   const { title, summary, intention, materials, steps, topicIds } = experience;
-  const gist = once(() => subjectOf([title, summary, intention].join('\n'), read));
-  const detail = once(() => subjectOf((own ? [...materials, ...steps] : steps).join('\n'), read));
+  const topicsIn = (lines: string[]): Mention[] =>
+    read(lines.join('\n')).filter(({ kind }) => kind !== 'outcome');
+  const gist = once(() => topicsIn([title, summary, intention]));
+  const detail = once(() => topicsIn(own ? [...materials, ...steps] : steps));
   return {
     experience,
     own,
     // She labels no topics on her own experiences, so theirs are read from their words.
-    topicIds: own ? union(gist().topicIds, topicIds, detail().topicIds) : topicIds,
+    topicIds: own ? union(byEmphasis(gist()), topicIds, byEmphasis(detail())) : topicIds,
     keywords: keywordsOf(own ? `${title}\n${summary}` : title),
     exposure: exposureOf(experience, own),
-    mainThings: () => gist().things,
-    allThings: () => detail().things,
+    mainThings: () => thingsIn(gist()),
+    allThings: () => thingsIn(detail()),
     searchWords: once(() => wordsOf([title, summary, intention, ...materials].join(' '))),
   };
 }
@@ -57,11 +59,11 @@ function closenessOfTopic(wanted: Subject, { topicIds, keywords, mainThings, all
   const hasThings = wanted.things.length > 0;
   if (isNamedIn(wanted, { keywords, things: hasThings ? mainThings() : [] })) return CLOSENESS.aboutIt;
   if (wanted.wholeTopicIds.includes(mainTopic)) return CLOSENESS.mainTopic;
-  const isUsed = wanted.things.some((thing) => allThings().includes(thing));
-  if (isUsed && wanted.topicIds.includes(mainTopic)) return CLOSENESS.usesIt;
+  if (wanted.topicIds.includes(mainTopic) && wanted.things.some((thing) => allThings().includes(thing)))
+    return CLOSENESS.usesIt;
   const side = topicIds.findIndex((id) => wanted.wholeTopicIds.includes(id));
   if (side > 0 && side <= SIDE_TOPICS) return CLOSENESS.sideTopic;
-  return isUsed || side > 0 || wanted.openTopicIds.includes(mainTopic) ? CLOSENESS.neighbour : 0;
+  return side > 0 || wanted.openTopicIds.includes(mainTopic) ? CLOSENESS.neighbour : 0;
 }
 
 /** How closely an experience follows a subject. 0 is not at all, and 1 or more is the very thing. */

@@ -10,8 +10,11 @@ type Part = { plain: string; stem: string; slack: number; isNoun: boolean };
 
 const FILLERS = wordSet('a an the his her their its my our own some');
 const LONGEST_GAP = 3;
+
 /** Other words are too often one letter from a real one, as "flour" and "painting" are. */
-const RESPELLABLE = /^(?!.*ing$).{8}/;
+function isRespellable({ plain }: { plain: string }): boolean {
+  return plain.length >= 8 && !plain.endsWith('ing');
+}
 
 /** The items of a comma-separated word list. */
 export function listed(words: string): string[] {
@@ -35,14 +38,14 @@ function partsOf(phrase: string): Part[] {
     );
 }
 
-/** The place just after a phrase that starts here, or 0 if it does not. */
+/** The place just after a phrase that starts here, or 0 if it does not. A gap holds no punctuation. */
 function endOf(parts: Part[], words: Word[], start: number): number {
   let next = start;
   for (const { stem, slack, isNoun } of parts) {
-    const reach = words.slice(next, next + slack + 1);
-    const word = reach.find((one) => one.stem === stem || !/\w/.test(one.stem));
+    const furthest = next + slack;
+    while (next < furthest && words[next]?.stem !== stem && /\w/.test(words[next]?.stem ?? '')) next++;
+    const word = words[next++];
     if (word?.stem !== stem || (isNoun && isPastTense(word))) return 0;
-    next += reach.indexOf(word) + 1;
   }
   return next;
 }
@@ -50,15 +53,12 @@ function endOf(parts: Part[], words: Word[], start: number): number {
 /** Makes a function that reads a long word with one letter wrong as the known word. */
 function respeller(parts: Part[]): (word: Word) => Word {
   const known = new Set(parts.map(({ stem }) => stem));
-  const long = groupBy(
-    parts.filter(({ plain }) => RESPELLABLE.test(plain)),
-    ({ plain }) => plain[0],
-  );
+  const long = groupBy(parts.filter(isRespellable), ({ plain }) => plain[0]);
   const nearest = memoize((typed: string) =>
     long[typed.charAt(0)]?.find(({ plain }) => leven(typed.replace(/s$/, ''), plain.replace(/s$/, '')) === 1),
   );
   return (word) => {
-    const meant = RESPELLABLE.test(word.plain) && !known.has(word.stem) && nearest(word.plain);
+    const meant = !known.has(word.stem) && isRespellable(word) && nearest(word.plain);
     return meant ? { ...word, stem: meant.stem } : word;
   };
 }

@@ -16,6 +16,7 @@ import type { Tag } from '../records/tag';
 /** A day, with what every experience is weighed against worked out once. */
 export type Setting = Situation & {
   day: Day;
+  daysAhead: number;
   dayName: string;
   season: Experience['seasons'][number];
   attendees: Attendee[];
@@ -28,6 +29,7 @@ export function settingOf(situation: Situation, day: Day, present: readonly Chil
   return {
     ...situation,
     day,
+    daysAhead: daysBetween(situation.today, day),
     dayName: day === situation.today ? 'today' : `on ${dayName(day)}`,
     season: SOUTHERN_SEASONS[Math.floor(Number(day.slice(5, 7)) / 3)] ?? 'summer',
     attendees: attendeesOf(present, day),
@@ -61,7 +63,7 @@ export function scaled(pull: Pull, factor: number): Pull {
 }
 
 export function weigh(candidate: Candidate, setting: Setting, invited: Attendee[]): Weighed {
-  const { experience, plannedOn } = candidate;
+  const { experience, plannedIn } = candidate;
   const joining = invited.filter((attendee) => suits(experience, attendee));
   const here = candidate.pulls.flatMap((pull) => {
     const { childId } = pull.lead.reason;
@@ -75,7 +77,7 @@ export function weigh(candidate: Candidate, setting: Setting, invited: Attendee[
     ...cautionsFor(candidate.exposure, setting.attendees),
     ...ageCautions(experience, invited),
   ];
-  const gap = Math.min(DAYS.variety, ...plannedOn.map((day) => Math.abs(daysBetween(day, setting.day))));
+  const gap = Math.min(DAYS.variety, ...plannedIn.map((days) => Math.abs(days - setting.daysAhead)));
   const share = (attendees: Attendee[]): number => attendees.length / Math.max(1, invited.length);
   const merit = sum([
     WEIGHTS.wholeGroup * share(joining),

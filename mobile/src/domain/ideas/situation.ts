@@ -22,8 +22,8 @@ export type Learner = {
 export type Candidate = Listing & {
   pulls: Pull[];
   favourite: boolean;
-  /** The days around now that it is planned for. */
-  plannedOn: Day[];
+  /** When it is planned for, in days from today. */
+  plannedIn: number[];
 };
 
 /** Everything that suggestions are made from. */

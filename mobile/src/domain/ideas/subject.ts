@@ -41,6 +41,10 @@ export function byEmphasis(mentions: Mention[]): string[] {
   return uniq(sortBy(mentions, [({ id }) => -(counts[id] ?? 0), 'end']).map(({ id }) => id));
 }
 
+export function thingsIn(mentions: Mention[]): string[] {
+  return uniq(mentions.flatMap(({ thing }) => thing ?? []));
+}
+
 type Options = {
   names?: readonly string[];
   /** "Pouring" is self-help as a goal and water play as an interest. Longer texts have one main topic. */
@@ -69,7 +73,7 @@ export function subjectOf(text: string, read: Reader, { names, readAs, focuses }
     topicIds: byEmphasis(mentions),
     wholeTopicIds: byEmphasis(mentions.filter(({ kind, thing }) => kind === 'schema' || !thing)),
     openTopicIds: byEmphasis(mentions.filter(({ kind }) => kind === 'interest')),
-    things: uniq(mentions.flatMap(({ thing }) => thing ?? [])),
+    things: thingsIn(mentions),
     keywords: keywordsOf(text, names),
     highlight: mentions[0]?.end,
   };

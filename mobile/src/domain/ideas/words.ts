@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import { stem } from 'porter2';
 
 import { fold } from '../text';
@@ -26,20 +25,26 @@ const OWN_STEMS = wordPairs(`leaves>leaf mice>mouse geese>goose teeth>tooth feet
   herself>self himself>self themself>self themselves>self myself>self training>training trained>training
   animated>animated animatedly>animated watered>watering watering>watering lightly>lightly hugely>hugely
   positive>positive naturally>naturally shopping>shopping gardening>gardening parked>parked parking>parked
-  experience>experience experiences>experience experienced>experience counter>counter`);
+  experience>experience experiences>experience experienced>experience counter>counter
+  colouring>colouring coloring>colouring colourful>colourful`);
 
-const readWord = memoize((typed: string): Pick<Word, 'plain' | 'stem'> => {
+const FORMS = new Map<string, Pick<Word, 'plain' | 'stem'>>();
+
+function formsOf(typed: string): Pick<Word, 'plain' | 'stem'> {
   const plain = fold(typed).replace(/'s$/, '').replace("'", '');
-  return { plain, stem: OWN_STEMS.get(plain) ?? stem(IRREGULAR_PAST.get(plain) ?? plain) };
-});
+  const forms = { plain, stem: OWN_STEMS.get(plain) ?? stem(IRREGULAR_PAST.get(plain) ?? plain) };
+  FORMS.set(typed, forms);
+  return forms;
+}
 
 export function wordsOf(text: string): Word[] {
-  return [...text.matchAll(/[\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)?|[.!?;,\n]/gu)].map(({ 0: typed, index }) => ({
-    typed,
-    ...readWord(typed),
-    start: index,
-    end: index + typed.length,
-  }));
+  let end = 0;
+  return (text.match(/[\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)?|[.!?;,\n]/gu) ?? []).map((typed) => {
+    const forms = FORMS.get(typed) ?? formsOf(typed);
+    const start = text.indexOf(typed, end);
+    end = start + typed.length;
+    return { typed, plain: forms.plain, stem: forms.stem, start, end };
+  });
 }
 
 export function isPastTense({ plain }: Word): boolean {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { LEVEL } from './CardList';
 import { Cautions } from './Cautions';
@@ -36,7 +36,7 @@ export function IdeaSummary({ idea: { experience, why, cautions } }: { idea: Ide
   );
 }
 
-export function IdeaCard({ idea, date }: { idea: Idea; date: Day }): ReactNode {
+export const IdeaCard = memo(function IdeaCard({ idea, date }: { idea: Idea; date: Day }): ReactNode {
   const go = useGo();
   const { id, title } = idea.experience;
   const { plan, favourite } = useIdeaActions(idea, date);
@@ -51,4 +51,4 @@ export function IdeaCard({ idea, date }: { idea: Idea; date: Day }): ReactNode {
       </Inline>
     </Card>
   );
-}
+});

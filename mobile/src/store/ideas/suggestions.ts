@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 
-import { shiftDay, type Day } from '../../domain/dates';
+import { daysBetween, shiftDay, type Day } from '../../domain/dates';
 import { ideasAbout } from '../../domain/ideas/about';
 import { attendingOn } from '../../domain/ideas/attendance';
 import { fillWeek, type Proposal } from '../../domain/ideas/fillWeek';
@@ -33,7 +33,10 @@ const selectSituation = createSelector(
       ...listing,
       pulls: pullsOn(listing, leads),
       favourite: profile.favouriteExperienceIds.includes(listing.experience.id),
-      plannedOn: plansFrom[listing.experience.id]?.flatMap(({ plannedDate }) => plannedDate ?? []) ?? [],
+      plannedIn:
+        plansFrom[listing.experience.id]?.flatMap(({ plannedDate }) =>
+          plannedDate ? daysBetween(today, plannedDate) : [],
+        ) ?? [],
     }));
     return { today, candidates, learners, slots };
   },

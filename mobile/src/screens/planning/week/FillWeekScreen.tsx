@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 
 import { Button, IconButton } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
@@ -12,7 +12,6 @@ import { Grid } from '../../../components/Stack';
 import { dayName, formatDay } from '../../../domain/dates';
 import { swapped } from '../../../domain/ideas/fillWeek';
 import { toggled } from '../../../domain/lists';
-import { boardOf } from '../../../domain/planning/board';
 import { namesOf, slotOf } from '../../../domain/planning/calendar';
 import { startPlan } from '../../../domain/planning/startPlan';
 import { countOf } from '../../../domain/text';
@@ -21,7 +20,7 @@ import { useSession } from '../../../hooks/useSession';
 import { useWide } from '../../../hooks/useWide';
 import type { ScreenProps } from '../../../navigation/routes';
 import { selectProposals } from '../../../store/ideas/suggestions';
-import { selectPlansOfWeek } from '../../../store/planning';
+import { selectBoard } from '../../../store/planning';
 import { LOOKS } from '../../../theme/looks';
 import { useCalendar } from '../useCalendar';
 import { useSavePlans } from '../useSavePlans';
@@ -38,8 +37,11 @@ export function FillWeekScreen({ route: { params } }: ScreenProps<'FillWeek'>): 
   const [proposals, setProposals] = useState(() =>
     selectProposals(store.getState(), calendar.today, monday, calendar.openFrom),
   );
+  const [waiting] = useState(() => selectBoard(store.getState(), calendar.today, monday).unserved);
   const [skipped, setSkipped] = useState<number[]>([]);
   const accepted = useRef(false);
+  // The days in view are drawn first.
+  const daysDrawn = useDeferredValue(7, wide ? 4 : 2);
 
   if (proposals.length === 0) {
     return (
@@ -54,19 +56,13 @@ export function FillWeekScreen({ route: { params } }: ScreenProps<'FillWeek'>): 
     );
   }
 
-  const plans = proposals
-    .filter((_, index) => !skipped.includes(index))
-    .map(({ idea, date, slotId }) => startPlan({ ...idea, date, slotId }, calendar));
-  const { unserved } = boardOf(
-    monday,
-    [...selectPlansOfWeek(store.getState(), monday), ...plans],
-    calendar,
-    () => [],
-  );
+  const kept = proposals.filter((_, index) => !skipped.includes(index));
+  const unserved = waiting.filter(({ id }) => !kept.some(({ idea }) => idea.childIds.includes(id)));
 
   async function accept(): Promise<void> {
     if (accepted.current) return;
     accepted.current = true;
+    const plans = kept.map(({ idea, date, slotId }) => startPlan({ ...idea, date, slotId }, calendar));
     accepted.current = await savePlans(plans, `${countOf(plans.length, 'plan')} added`);
     if (accepted.current) go.back();
   }
@@ -109,9 +105,9 @@ export function FillWeekScreen({ route: { params } }: ScreenProps<'FillWeek'>): 
       wide
       footer={
         <Button
-          label={`Add ${countOf(plans.length, 'plan')} to my week`}
+          label={`Add ${countOf(kept.length, 'plan')} to my week`}
           icon="checkmark"
-          disabled={plans.length === 0}
+          disabled={kept.length === 0}
           onPress={accept}
         />
       }
@@ -125,11 +121,15 @@ export function FillWeekScreen({ route: { params } }: ScreenProps<'FillWeek'>): 
         <Notice kind="success" text="Every child has something. Swap or leave out whatever doesn’t suit." />
       )}
       <Grid columns={wide ? 2 : 1} gap="l">
-        {Object.entries(groupBy(proposals, 'date')).map(([day, onDay]) => (
-          <Section key={day} title={`${dayName(day)} ${formatDay(day, 'short')}`}>
-            <RowGroup>{onDay.map((proposal) => proposalRow(proposal, proposals.indexOf(proposal)))}</RowGroup>
-          </Section>
-        ))}
+        {Object.entries(groupBy(proposals, 'date'))
+          .slice(0, daysDrawn)
+          .map(([day, onDay]) => (
+            <Section key={day} title={`${dayName(day)} ${formatDay(day, 'short')}`}>
+              <RowGroup>
+                {onDay.map((proposal) => proposalRow(proposal, proposals.indexOf(proposal)))}
+              </RowGroup>
+            </Section>
+          ))}
       </Grid>
     </Screen>
   );
