@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, initializeFirestore, setLogLevel } from 'firebase/firestore';
+import { connectFirestoreEmulator, disableNetwork, enableNetwork, getFirestore, initializeFirestore, setLogLevel } from 'firebase/firestore';
 import uniq from 'lodash/uniq';
 
 import { openDevice, SUBSCRIBED, type Device } from './device';
@@ -64,9 +64,22 @@ function isSettled() {
   return idle && uniq(versions).length <= 1;
 }
 
-async function settle() {
-  while (!isSettled()) await sleep(25);
+/**
+ * Now and then the emulator garbles a gRPC stream, which only Node uses, and the SDK then rests for up to 90
+ * seconds. So a long wait opens the streams afresh.
+ */
+async function until(isSo: () => boolean) {
+  for (let turn = 1; !isSo(); turn++) {
+    await sleep(25);
+    if (turn % 200 !== 0) continue;
+    for (const firestore of getApps().map((app) => getFirestore(app))) {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
+    }
+  }
 }
+
+const settle = () => until(isSettled);
 
 describe('against Firestore and its rules', () => syncScenarios(() => ({ addDevice, settle })));
 
@@ -105,15 +118,14 @@ describe('a write that turns up behind a later one', () => {
     await settle();
     if (restarts) await phone.commit([]).then(phone.restart);
     await stampedAt([49, 60]);
-    while (!phone.all('reflections').some(({ text }) => text === 'At 60')) await sleep(25);
+    await until(() => phone.all('reflections').some(({ text }) => text === 'At 60'));
     expect(phone.all('reflections')).toHaveLength(seconds.length + 2);
   });
 
   it('is no longer waited for once all has been quiet', async () => {
     await stampedAt([50]);
     const phone = await addDevice();
-    await settle();
-    await sleep(100);
+    await until(() => phone.state.syncProgress.cursors.reflections !== undefined);
     expect(phone.state.syncProgress.cursors.reflections?.seconds).toBe(50);
   });
 });
