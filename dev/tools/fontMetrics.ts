@@ -1,4 +1,4 @@
-/** Rewrites the width tables that pages are measured with. Run `npx tsx dev/tools/fontMetrics.ts`. */
+/** Rewrites the width tables that pages are measured with. Run `npm run fonts`. */
 import { writeFileSync } from 'node:fs';
 
 import { create } from 'fontkit';

@@ -4,7 +4,7 @@ import { OTHER_SCRIPTS } from './arbitraries';
 import { block, clearedCreation } from './fixtures';
 import { openPrintout, pixelsOf } from './print';
 import { LONG_STORY } from './sampleCreations';
-import { shareRecord } from '../sharing/drive';
+import { fromMenu } from '../creations/drive';
 import { expect, pdfPageCount, test } from '../support/journey';
 import { putOnServer } from '../sync/putOnServer';
 
@@ -21,7 +21,7 @@ async function mismatch(tab: Tab, first: Buffer, second: Buffer) {
 }
 
 async function expectPrintToMatchPreview(app: Tab, title: string, count: number) {
-  await shareRecord(app, title);
+  await fromMenu(app, title, 'Print or send');
   await expect(app.getByText(`Page ${count} of ${count} · for`)).toBeVisible();
   const printout = await openPrintout(app);
   expect(await pdfPageCount(await printout.pdf({ preferCSSPageSize: true }))).toBe(count);

@@ -19,7 +19,7 @@ import { filled, stamp, type Art } from '../themes/art';
 import { swatchAt, type Swatch } from '../themes/theme';
 
 /** How a template wants its sections to differ from the usual. */
-export type Look = {
+type Look = {
   /** Titled sections sit straight on the page instead of on tinted cards. */
   open?: boolean;
   titles?: Partial<Record<Role, string>>;

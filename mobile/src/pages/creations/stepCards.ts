@@ -13,18 +13,18 @@ import { headline } from '../flow/text';
 import { WHITE, type Box, type Item } from '../page';
 import { swatchAt } from '../themes/theme';
 
-export type Step = { shot?: Shot; words?: { part: string; text: string } };
+type Step = { shot?: Shot; words?: { part: string; text: string } };
 
 /** Numbered cards in a grid. A step with no photo shows its number large instead. */
-export function stepCards(kit: Kit, steps: Step[], firstIndex = 0): Flow {
+export function stepCards(kit: Kit, steps: Step[]): Flow {
   // Every frame has the same shape, so that the cards line up.
   const aspect = meanBy(compact(steps.map(({ shot }) => shot)), frameAspect);
   const areUpright = aspect < 0.9;
   const across = steps.length > (areUpright ? 4 : 6) ? 3 : Math.min(2, steps.length);
   const height = kit.grow(90, steps.length > across ? 200 : 330) * (areUpright ? 1.25 : 1);
-  const cards = steps.map(({ shot, words }, offset) => {
-    const swatch = swatchAt(kit.theme, firstIndex + offset);
-    const number = (box: Box): Item[] => badge(kit, box, firstIndex + offset + 1, swatch);
+  const cards = steps.map(({ shot, words }, index) => {
+    const swatch = swatchAt(kit.theme, index);
+    const number = (box: Box): Item[] => badge(kit, box, index + 1, swatch);
     const disc = 14 + kit.size * 1.1;
     const numbered = (box: Box): Item[] => [
       ...pictureIn(kit, box, shot),

@@ -4,7 +4,7 @@ import { isNothing, type Flow, type Piece } from './flow';
 import { column, stack } from './stacks';
 
 /** The same all round, or as in CSS. */
-export type Padding = number | [top: number, right: number, bottom?: number, left?: number];
+type Padding = number | [top: number, right: number, bottom?: number, left?: number];
 
 /** Pads a flow and redraws it, on every page that it reaches. An empty flow stays empty. */
 export function decorated(

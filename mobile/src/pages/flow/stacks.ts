@@ -91,7 +91,7 @@ function abreast(lanes: Lane[]): Piece {
 }
 
 /** A cell has a fixed `width`, or a `share` of what is left. A bare flow has a share of 1. */
-export type Cell = { flow: Flow; width?: number; share?: number };
+type Cell = { flow: Flow; width?: number; share?: number };
 
 /** Side by side, each as tall as the tallest. Long cells carry on together on the next page. */
 export function row(entries: (Cell | MaybeFlow)[], gap = 0): Flow {
