@@ -203,3 +203,15 @@ test('her own template keeps the design and parts, and nothing about the child',
   await expect(shown(page, 'Classic story · Coast · A4')).toBeVisible();
   await expect(parts(page)).not.toContainText(/Mia|tower|1 photo|Family comment/);
 });
+
+test('a recipe saved as a template is not mixed with her latest plan', async ({ demoPage: page }) => {
+  await startCreation(page, 'Experience', 'Recipe or try at home');
+  await openPart(page, 'Steps');
+  await fillIn(page, { Steps: 'Mix\nKnead' });
+  for (const name of ['More', 'Save as my template']) await tap(page, name);
+  await fillIn(page, { 'Template name': 'Playdough' });
+  await tap(page, 'Save template');
+  for (const name of ['More', 'Finish later', 'Experience']) await tap(page, name);
+  await card(page, 'Playdough').click();
+  await expect(button(parts(page), /^Steps/)).toHaveText([/Mix Knead/]);
+});

@@ -10,7 +10,7 @@ import { INTEREST_TOPICS } from '../content/topicNames';
 import type { Filed } from '../domain/collections';
 import { newBlock } from '../domain/creations/blocks';
 import { filterCreations, NO_FILTER } from '../domain/creations/gallery';
-import type { CreationSource } from '../domain/creations/material';
+import { weekOfPhotos, type CreationSource } from '../domain/creations/material';
 import { ownTemplateFrom } from '../domain/creations/ownTemplate';
 import { shiftDay, today } from '../domain/dates';
 import { blankChild } from '../domain/records/child';
@@ -220,6 +220,17 @@ describe('her own templates', () => {
     expect(
       template.blocks.filter(({ text, photos, childId }) => text || photos.length > 0 || childId),
     ).toEqual([]);
+  });
+
+  test('her title stays when a week’s photos fill it', () => {
+    const collage = { ...selectNewCreation(stateWith(), 'display-collage'), title: 'Friday news' };
+    const record = ownTemplateFrom(collage, []);
+    const next = selectNewCreation(
+      stateWith(TOWER, { collection: 'templates', record }),
+      record.id,
+      weekOfPhotos('2026-03-03'),
+    );
+    expect([next.title, ...photosOf(next)]).toEqual(['Friday news', 'p1', 'p2']);
   });
 
   test('a notice keeps its general wording and design for next time', () => {

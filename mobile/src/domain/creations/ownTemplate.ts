@@ -17,6 +17,11 @@ export function namesAChild(text: string, children: readonly Named[]): boolean {
   return cleared !== text;
 }
 
+/** Such a template, a recipe say, is filled from her records only when she asks. */
+export function hasOwnWords({ blocks }: OwnTemplate): boolean {
+  return blocks.some((block) => block.role !== 'heading' && !isEmpty(block));
+}
+
 /** The roles whose wording could serve again. The rest tell of a child, even where they name nobody. */
 function generalRoles({ kind, childIds, sources }: Creation): BlockRole[] {
   if (kind === 'story') return ['heading'];

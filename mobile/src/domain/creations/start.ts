@@ -31,13 +31,15 @@ function filledBlocks({ kind, blocks: slots }: Design, material: Material): Bloc
 export function startCreation(design: Design, material: Material): Creation {
   const { kind, templateId, themeId, paper } = design;
   const isCertificate = kind === 'certificate';
+  // Photos bring only a stock title, which gives way to her template's.
+  const title = material.sources.length > 0 ? material.title || design.title : design.title || material.title;
   return {
     id: newId(),
     kind,
     templateId,
     themeId,
     paper,
-    title: (!isCertificate && material.title) || design.title,
+    title: isCertificate ? design.title : title,
     date: (!isCertificate && material.date) || today(),
     status: 'draft',
     childIds: material.childIds,

@@ -8,7 +8,8 @@ import { Grid, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { CreationSource } from '../../../domain/creations/material';
-import { CREATION_KINDS } from '../../../domain/records/creation';
+import { hasOwnWords } from '../../../domain/creations/ownTemplate';
+import { CREATION_KINDS, type OwnTemplate } from '../../../domain/records/creation';
 import { useGo } from '../../../hooks/useGo';
 import { useRecordsState } from '../../../hooks/useRecords';
 import { useSave } from '../../../hooks/useSave';
@@ -43,8 +44,30 @@ function TemplateChoice({ id, name, description, from, width }: ChoiceProps): Re
   );
 }
 
-export function NewCreationScreen({ route: { params } }: ScreenProps<'NewCreation'>): ReactNode {
+function OwnChoice({
+  template: { id, name },
+  ...filling
+}: Pick<ChoiceProps, 'from' | 'width'> & { template: OwnTemplate }): ReactNode {
   const save = useSave();
+  const remove = (): unknown =>
+    save([{ collection: 'templates', deleteId: id }], { message: 'Template deleted', undo: true });
+  return (
+    <Stack gap="none">
+      <TemplateChoice id={id} name={name} description="Your own template" {...filling} />
+      <Button
+        label="Delete"
+        name={`Delete the template ${name}`}
+        icon="trash-outline"
+        variant="plain"
+        small
+        danger
+        onPress={remove}
+      />
+    </Stack>
+  );
+}
+
+export function NewCreationScreen({ route: { params } }: ScreenProps<'NewCreation'>): ReactNode {
   const state = useRecordsState();
   const { columns, width } = useThumbnailGrid(230);
   const [kind, setKind] = useState(params.kind ?? 'story');
@@ -57,28 +80,19 @@ export function NewCreationScreen({ route: { params } }: ScreenProps<'NewCreatio
   return (
     <Screen wide>
       <Segmented options={KIND_OPTIONS} value={kind} onChange={setKind} />
-      <SourceRow value={from} onChange={(source) => setChosen({ from: source })} />
+      {(kind !== 'certificate' || chosen) && (
+        <SourceRow value={from} onChange={(source) => setChosen({ from: source })} />
+      )}
       <Grid columns={columns}>
         {own
           .filter((template) => template.kind === kind)
-          .map(({ id, name }) => (
-            <Stack key={id} gap="none">
-              <TemplateChoice id={id} name={name} description="Your own template" from={from} width={width} />
-              <Button
-                label="Delete"
-                name={`Delete the template ${name}`}
-                icon="trash-outline"
-                variant="plain"
-                small
-                danger
-                onPress={() =>
-                  save([{ collection: 'templates', deleteId: id }], {
-                    message: 'Template deleted',
-                    undo: true,
-                  })
-                }
-              />
-            </Stack>
+          .map((template) => (
+            <OwnChoice
+              key={template.id}
+              template={template}
+              from={chosen || !hasOwnWords(template) ? from : undefined}
+              width={width}
+            />
           ))}
         {TEMPLATES.filter((template) => template.kind === kind).map((template) => (
           <TemplateChoice key={template.id} {...template} from={from} width={width} />
