@@ -10,7 +10,7 @@ import type { KeyValueStorage } from '../../mobile/src/services/storage';
 export type StoreMode = 'working' | 'unreachable' | 'refusing';
 
 /** With what happens in the store while the app is not looking. */
-export type LocalBilling = Billing & {
+type LocalBilling = Billing & {
   expire: (at: number) => Promise<void>;
   renew: () => Promise<Purchase>;
 };

@@ -14,7 +14,7 @@ import { blankDailyRecord } from '../records/dailyRecord';
 import { day } from '../records/fields';
 
 /** A field in her words. Of a list, only the items that the other version lacks are given. */
-export type Difference = { label: string; later: string[]; earlier: string[]; inBoth: number };
+type Difference = { label: string; later: string[]; earlier: string[]; inBoth: number };
 
 /** What a child, tag or other linked thing is called, if it still exists. */
 type NameOf = (id: string) => string | undefined;

@@ -15,7 +15,7 @@ export const BOTH_DEVICES = 'both';
 type Outcome = { kept: Entry; copy?: Entry };
 
 /** Two versions of one record, with the name of their collection, which narrows their type. */
-export type Pair = {
+type Pair = {
   [C in CollectionName]: [collection: C, first: Content<C>, second: Content<C>];
 }[CollectionName];
 
