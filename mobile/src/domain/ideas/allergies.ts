@@ -36,7 +36,7 @@ const ALLERGY = /allerg|anaphyla|intoleran|epi[ -]?pen|anapen|adrenaline|ascia|f
 const REACTS = anyOf(
   ALLERGY,
   /react|sensitiv|avoid|free\b|away from|keep \w* ?off|\bstill\b/,
-  /rash|hives|welts|sick|vomit|swell|itch|wheez|upset|flare|worse|irritat|trigger|eczema|diarrh|pain/,
+  /rash|hives|welts|sick|vomit|swell|itch|wheez|upset|flare|worse|irritat|trigger|eczema|dermatitis|diarrh|pain/,
 );
 const WARNS = anyOf(REACTS, /\b(no|not|never|cannot|cant|dont)\b|n't/);
 const DENIES = anyOf(
@@ -52,14 +52,14 @@ const QUALIFIES = /\b(only|unless|if|baked|cooked|small amounts?|everything|mayb
 const ROUTINE = /\b(loves?|likes?|enjoys?|favourite|bottles?|drinks|eats|apply)\b/;
 const OPENS_LIST = anyOf(
   /(?:allerg|anaphyla|intoleran|react|sensitiv|fpies)\w* ?(?:to\b|[:=-])/,
-  /pen for\b|\bavoids?\b|^no\b|^is to\b|away from\b|triggered by\b/,
+  /pen for\b|\bavoids?\b|^no\b(?=(?: \S+){1,3}$)|^is to\b|away from\b|triggered by\b/,
   /(?:not|n'?t|never) (?:to )?(?:have|eat|touch|give|use|tolerate|allowed)\b/,
-  /(?:rash|hives|sick|flares?(?: up)?) (?:from|with|after)\b/,
+  /(?:rash|hives|sick|eczema|dermatitis|flares?(?: up)?) (?:from|with|after)\b/,
 );
 const FOLLOWS_NAME =
   /^(?:.*\b(?:has|an?|is) )?(.+?)[ :-]+(?:allerg|anaphyla|intoleran|free\b|(?:gives?|makes?|causes?) .*(?:rash|hives|sick|itch|vomit|wheez))/;
 const VAGUE =
-  /\b(raw|fresh|cooked|whole|all|any|anything|some|most|eating|has|an?|severe|severely|highly|very|mild|possible|suspected|multiple|several|many|other|foods?|products?|it|they|them|this|that|which|her|him|allerg\w*|risk of|see .*|refer .*)\b/g;
+  /\b(just|raw|fresh|cooked|whole|all|any|anything|some|most|eating|has|an?|severe|severely|highly|very|mild|possible|suspected|multiple|several|many|other|foods?|products?|it|they|them|this|that|which|her|him|allerg\w*|risk of|see .*|refer .*)\b/g;
 
 /** "raw tomato on her skin" is "tomato". */
 function thingIn(words: string): string {
@@ -79,36 +79,38 @@ function withRespellings(thing: string): string[] {
   return thing ? [thing, ...near.map(([trigger]) => trigger)] : [];
 }
 
-type Part = { triggers: string[]; forbids: boolean; isRoutine: boolean };
+type Part = { triggers: string[]; forbids: boolean; isAllowed: boolean };
 
-/** The parts of one sentence of a health note, less those that plainly allow something. */
+/** The parts of one sentence of a health note. */
 function partsOf(sentence: string): Part[] {
-  // A part of a word or two continues the list before it, as in "allergic to mango and lychee".
-  let list: 'avoided' | 'allowed' | 'routine' | undefined = /allerg(y|ies)\)?$/.test(sentence)
-    ? 'avoided'
-    : undefined;
+  let list: 'avoided' | 'allowed' | undefined = /allerg(y|ies)\)?$/.test(sentence) ? 'avoided' : undefined;
+  const isQualified = QUALIFIES.test(sentence);
   const isInPassing = !WARNS.test(sentence.replace(DENIES, '')) && sentence.includes(' ');
-  return sentence.split(/[,/&+()]| and | or (?!intol)|(?= but | however )/).flatMap((typed) => {
+  return sentence.split(/[,/&+()]| and | or (?!intol)|(?= but | however )/).map((typed) => {
     const whole = typed.replace(/^ (but|however) /, '').trim();
-    const part = QUALIFIES.test(sentence) ? whole : whole.replace(DENIES, '');
+    const part = isQualified ? whole : whole.replace(DENIES, '');
     const words = wordsOf(part);
-    const conditions = findConditions(words);
+    const [named, conditions] = [findNamed(words), findConditions(words)];
     const [, opening] = part.split(OPENS_LIST);
+    // A word or two continues "allergic to mango and lychee", but only a bare name continues what is allowed.
+    const continues =
+      whole === typed.trim() &&
+      (list === 'avoided'
+        ? words.length <= 2
+        : named.some(({ first, last }) => last - first === words.length - 1));
     if (opening !== undefined) list = 'avoided';
     else if (WARNS.test(part) || conditions.length > 0) list = undefined;
-    else if (part !== whole) list = 'allowed';
-    else if (ROUTINE.test(part) && !QUALIFIES.test(sentence)) list = 'routine';
-    else if (words.length > 2 || whole !== typed.trim()) list = undefined;
-    if (list === 'allowed') return [];
+    else if (part !== whole || (ROUTINE.test(part) && !isQualified)) list = 'allowed';
+    else if (!continues) list = undefined;
 
-    const known = [...findNamed(words), ...conditions]
+    const known = [...named, ...conditions]
       .map(({ meaning }) => meaning)
       .filter((trigger) => !(isInPassing && ALLERGY_WORDS[trigger]?.everyday));
     const thing = thingIn(opening ?? FOLLOWS_NAME.exec(part)?.[1] ?? (list === 'avoided' ? part : ''));
     return {
       triggers: known.length > 0 ? known : withRespellings(thing),
       forbids: list === 'avoided' || REACTS.test(part),
-      isRoutine: list === 'routine',
+      isAllowed: list === 'allowed',
     };
   });
 }
@@ -118,7 +120,7 @@ function triggersInSentence(sentence: string): string[] {
   const parts = partsOf(sentence);
   // In "loves cheese, but it makes her sick", the warning is about what came before.
   const pointsBack = parts.some(({ forbids, triggers }) => forbids && triggers.length === 0);
-  return parts.flatMap(({ triggers, isRoutine }) => (isRoutine && !pointsBack ? [] : triggers));
+  return parts.flatMap(({ triggers, isAllowed }) => (isAllowed && !pointsBack ? [] : triggers));
 }
 
 const readNote = memoize((note: string): { triggers: string[]; isUnread: boolean } => {
@@ -132,6 +134,7 @@ const readNote = memoize((note: string): { triggers: string[]; isUnread: boolean
       fold(sentence)
         .replace(/[–—]/g, '-')
         .replace(/\bn\/a\b/g, 'na')
+        .replace(/\Bfree\b/g, ' free')
         .replace(/\bal+[eu]r?g/g, 'allerg')
         .replace(/\ban+a(ph|f)[aiy]?l+[ae]/g, 'anaphyla')
         .replace(/\bintol+[aeo]?r[ae]n/g, 'intoleran')

@@ -2,7 +2,7 @@ import { listed } from './phrases';
 import type { Allergen } from '../records/allergens';
 
 /** The words for one thing that a child may have to avoid. Model-labelled. */
-export type AllergyWords = {
+type AllergyWords = {
   /** These count in a health note and in a plan. */
   named?: string;
   /** These count only in a health note, as "coeliac" does. */
@@ -53,11 +53,11 @@ const LISTED: Record<Allergen, AllergyWords> = {
     hiddenIn: `${BREAD}, birdseed, bird seed, sushi`,
   },
   fish: {
-    named: 'fish, seafood, tuna, salmon, sardine, anchovy, barramundi, cod',
+    named: 'fish, seafood, sea food, tuna, salmon, sardine, anchovy, barramundi, cod',
     hiddenIn: 'sushi, Worcestershire',
   },
   shellfish: {
-    named: `shellfish, shell fish, seafood, prawn, shrimp, crab, lobster, crayfish, yabby, oyster, mussel, scallop,
+    named: `shellfish, shell fish, seafood, sea food, prawn, shrimp, crab, lobster, crayfish, yabby, oyster, mussel, scallop,
       squid, calamari`,
     called: 'crustacean, mollusc',
     hiddenIn: 'shell, seashell, cuttlebone',
@@ -73,7 +73,7 @@ const FRUIT = `apple, pear, banana, mango, pineapple, grape, lychee, pawpaw, pas
   blackberry, avocado`;
 const VEGETABLES = `carrot, pumpkin, zucchini, broccoli, cucumber, capsicum, celery, lettuce, spinach, beetroot,
   eggplant, mushroom, onion, garlic`;
-const PANTRY = `honey, cocoa, cinnamon, ginger, mustard, yeast, vinegar, mint, basil, parsley, cress, sunflower,
+const PANTRY = `honey, cinnamon, ginger, mustard, yeast, vinegar, mint, basil, parsley, cress, sunflower,
   buckwheat, quinoa, chia`;
 const ANY_FRUIT = 'fruit, fruit salad, smoothie, jam, juice';
 const ANY_VEGETABLE = 'vegetable, veggie, vegie, soup, salad';
@@ -116,6 +116,7 @@ const OTHER_FOODS: Record<string, AllergyWords> = {
   },
   corn: { named: 'corn, maize, popcorn, cornflour, polenta', hiddenIn: 'oobleck, goop, cornflakes' },
   rice: { named: 'rice, rice flour, rice milk', hiddenIn: 'fried rice, sushi' },
+  chocolate: { named: 'chocolate, choc, cocoa, cacao', hiddenIn: 'Milo, brownie, lamington, Nutella' },
   coconut: { named: 'coconut, coconut milk', hiddenIn: 'lamington, bliss ball, Anzac' },
   meat: {
     named: 'meat, beef, pork, ham, bacon, sausage, gelatine',
@@ -163,7 +164,7 @@ export const ALLERGY_WORDS: Record<string, AllergyWords> = {
 
 export const FOODS = Object.keys({ ...LISTED, ...OTHER_FOODS }).filter((name) => name !== 'latex');
 
-export const ALLERGY_DECOYS = `shaving cream, sun cream, nappy cream, eczema cream, barrier cream, steroid cream,
+export const ALLERGY_DECOYS = `shaving cream, sun cream, nappy cream, eczema cream, barrier cream, steroid cream, apply … cream,
   gum nut, nuts and bolts, mud cake, sand cake, cake tin, muffin tin, muffin tray, cookie cutter, biscuit cutter,
   baking tray, baking dish, baking paper, baking soda, breast milk, toy fish, paper fish, plastic fish, cardboard fish,
   go fish, crab walk, snail shell, salad spinner, bean bag, cotton wool, veggie patch, traffic jam, orange chalk,

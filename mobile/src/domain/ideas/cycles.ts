@@ -21,7 +21,7 @@ export type CycleStep = {
 /** A chain from what was noticed, through what was planned and how it went, to what came next. */
 export type Cycle = { id: string; steps: CycleStep[] };
 
-export type Links = {
+type Links = {
   causeOf: (reason: Reason) => Cause | undefined;
   observationsDuring: (planId: string) => readonly Observation[];
 };

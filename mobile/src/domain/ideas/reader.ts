@@ -8,7 +8,7 @@ import type { Child } from '../records/child';
 
 export type MentionKind = 'interest' | 'schema' | 'goal' | 'outcome';
 
-export type Vocabulary = {
+type Vocabulary = {
   /**
    * The words for each topic, or each EYLF outcome. Commas separate things, and slashes separate the ways
    * of saying one thing. The first thing is the topic as a whole.

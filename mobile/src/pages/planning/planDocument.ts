@@ -15,7 +15,7 @@ import type { PageContext } from '../job';
 import { tagsPart } from '../records/documents';
 
 /** These have not been through the privacy gate, so they are printed only on her own copy. */
-export type WorkingNotes = { reasons: string[]; cautions: Caution[]; experience?: Experience };
+type WorkingNotes = { reasons: string[]; cautions: Caution[]; experience?: Experience };
 
 export function planDocument(
   { record: plan, children, audience }: Cleared<'plans'>,
