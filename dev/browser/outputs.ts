@@ -25,7 +25,7 @@ async function compose(href: string, file: OutFile): Promise<boolean> {
 }
 
 /** Loaded on first use, which keeps its libraries out of start-up and away from Expo Go. */
-async function pdfOf(printable: Printable): Promise<Blob> {
+async function pdfOf(printable: Printable): Promise<Uint8Array<ArrayBuffer>> {
   return (await import('./paintPdf')).paintPdf(printable);
 }
 
@@ -45,8 +45,8 @@ async function removeZip(): Promise<void> {
 }
 
 export const browserOutputs: Outputs = {
-  pdf: async (printable) => outFile(`${printable.name}.pdf`, await pdfOf(printable)),
-  pdfBytes: async (printable) => new Uint8Array(await (await pdfOf(printable)).arrayBuffer()),
+  pdf: async (printable) => outFile(`${printable.name}.pdf`, new Blob([await pdfOf(printable)], { type: 'application/pdf' })),
+  pdfBytes: pdfOf,
   image: async (printable) => outFile(`${printable.name}.jpg`, await jpegOf(printable, IMAGE_WIDTH)),
   print,
   share: download,

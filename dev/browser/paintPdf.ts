@@ -1,3 +1,5 @@
+import { Buffer } from 'buffer';
+
 import { create, type Font } from 'fontkit';
 import memoize from 'lodash/memoize';
 import PDFDocument from 'pdfkit';
@@ -17,8 +19,8 @@ import { roundedPath } from '../../mobile/src/pages/shapes';
 import type { Printable } from '../../mobile/src/services/outputs';
 
 type Picture = PDFKit.Mixins.ImageSrc;
-/** `openImage` is missing from the published types. It embeds a picture once, however often it is drawn. */
-type Pdf = PDFKit.PDFDocument & { openImage: (bytes: Uint8Array) => Picture };
+/** The published types lack these two, which spare opening a picture or a font each time it is used. */
+type Pdf = PDFKit.PDFDocument & { openImage: (bytes: Uint8Array) => Picture; font: (font: Font, size: number) => Pdf };
 
 /** About 430 dots an inch. */
 const PIXELS_PER_POINT = 6;
@@ -65,26 +67,26 @@ function paintLineAsPicture(pdf: Pdf, line: TextLine): void {
 }
 
 async function paintLine(pdf: Pdf, line: TextLine): Promise<void> {
-  const bytes = await fontBytes(line.font);
+  const font = openFont(await fontBytes(line.font));
   const hasGlyph = (character: string): boolean =>
-    openFont(bytes).hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+    font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
   if (![...line.text].every(hasGlyph)) return paintLineAsPicture(pdf, line);
-  pdf.font(bytes, line.size).fillColor(line.colour);
+  pdf.font(font, line.size).fillColor(line.colour);
   const left = (line.width - pdf.widthOfString(line.text)) * ALIGNMENT[line.align];
   pdf.text(line.text, left, baselineOf(line), { baseline: 'alphabetic', lineBreak: false });
 }
 
 /** A browser cannot print to a file as a phone does, so this draws the same pages straight into a PDF. */
-export async function paintPdf({ name, pages, photoFiles }: Printable): Promise<Blob> {
+export async function paintPdf({ name, pages, photoFiles }: Printable): Promise<Uint8Array<ArrayBuffer>> {
   const pdf = new PDFDocument({
     autoFirstPage: false,
     font: '',
     lang: 'en-AU',
     info: { Title: name },
   }) as Pdf;
-  const chunks: BlobPart[] = [];
+  const chunks: Uint8Array[] = [];
   const ended = new Promise((resolve) =>
-    pdf.on('data', (chunk: BlobPart) => chunks.push(chunk)).on('end', resolve),
+    pdf.on('data', (chunk: Uint8Array) => chunks.push(chunk)).on('end', resolve),
   );
   const sources: Partial<Record<string, Picture>> = {};
   for (const photoId of assetsOf(pages).photoIds) {
@@ -109,5 +111,5 @@ export async function paintPdf({ name, pages, photoFiles }: Printable): Promise<
   }
   pdf.end();
   await ended;
-  return new Blob(chunks, { type: 'application/pdf' });
+  return Buffer.concat(chunks);
 }
