@@ -45,7 +45,8 @@ async function removeZip(): Promise<void> {
 }
 
 export const browserOutputs: Outputs = {
-  pdf: async (printable) => outFile(`${printable.name}.pdf`, new Blob([await pdfOf(printable)], { type: 'application/pdf' })),
+  pdf: async (printable) =>
+    outFile(`${printable.name}.pdf`, new Blob([await pdfOf(printable)], { type: 'application/pdf' })),
   pdfBytes: pdfOf,
   image: async (printable) => outFile(`${printable.name}.jpg`, await jpegOf(printable, IMAGE_WIDTH)),
   print,

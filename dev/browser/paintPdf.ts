@@ -20,7 +20,10 @@ import type { Printable } from '../../mobile/src/services/outputs';
 
 type Picture = PDFKit.Mixins.ImageSrc;
 /** The published types lack these two, which spare opening a picture or a font each time it is used. */
-type Pdf = PDFKit.PDFDocument & { openImage: (bytes: Uint8Array) => Picture; font: (font: Font, size: number) => Pdf };
+type Pdf = PDFKit.PDFDocument & {
+  openImage: (bytes: Uint8Array) => Picture;
+  font: (font: Font, size: number) => Pdf;
+};
 
 /** About 430 dots an inch. */
 const PIXELS_PER_POINT = 6;
@@ -68,8 +71,7 @@ function paintLineAsPicture(pdf: Pdf, line: TextLine): void {
 
 async function paintLine(pdf: Pdf, line: TextLine): Promise<void> {
   const font = openFont(await fontBytes(line.font));
-  const hasGlyph = (character: string): boolean =>
-    font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+  const hasGlyph = (character: string): boolean => font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
   if (![...line.text].every(hasGlyph)) return paintLineAsPicture(pdf, line);
   pdf.font(font, line.size).fillColor(line.colour);
   const left = (line.width - pdf.widthOfString(line.text)) * ALIGNMENT[line.align];

@@ -1,6 +1,5 @@
 import {
   catchImage,
-  choose,
   compose,
   leftOut,
   logDemoDay,
@@ -9,7 +8,7 @@ import {
   savePdf,
   shareRecord,
 } from '../sharing/drive';
-import { button, countTaps, fillIn, goBack, openTab, shown, tap, tick } from '../support/controls';
+import { button, choose, countTaps, fillIn, goBack, openTab, shown, tap, tick } from '../support/controls';
 import { expect, test } from '../support/journey';
 import { addChild, observe } from '../support/records';
 
@@ -46,7 +45,7 @@ test('acceptance 12: sharing to social warns, and the image has the first name o
 test('a group story is posted without Arjun, and e-mailed to each family by itself', async ({
   demoPage: page,
 }) => {
-  await shareRecord(page, 'A river appeared', /^A bridge for Teddy/);
+  await shareRecord(page, 'A river appeared', /A bridge for Teddy/);
   await tap(page, 'Social');
   await expect(leftOut(page)).toContainText(
     'Arjun’s name and photos: the family has said no to social media.',
@@ -106,7 +105,7 @@ test('Send today home steps through the families, and picks up where she stopped
   const murrays = await compose(page, 'E-mail');
   expect(murrays.to).toBe('mailto:kate.murray@example.com');
   expect(murrays.file.name).toBe('2027-03-11 Daily record - Isla and Jack.pdf');
-  expect(pdfText(murrays.file.bytes)).toMatch(/Isla Murray.*Spaghetti bolognese.*Jack Murray/);
+  expect(pdfText(murrays.file.bytes)).toMatch(/Isla’s day.*Spaghetti bolognese.*Jack’s day/);
   expect(pdfText(murrays.file.bytes)).not.toMatch(/Arjun|Mia|Ruby/);
 
   await expect(shown(page, /^Erin Hale/)).toBeVisible();
@@ -161,7 +160,7 @@ test('nothing leaves until she has said who is in a photo, who has agreed and wh
 test('what is printed follows the audience, and private records are never posted', async ({
   demoPage: page,
 }) => {
-  await shareRecord(page, 'A river appeared', /^A bridge for Teddy/);
+  await shareRecord(page, 'A river appeared', /A bridge for Teddy/);
   await expect(page.getByRole('tab', { name: 'Wall display' })).toHaveAttribute('aria-selected', 'true');
   await openTab(page, 'Families');
   await choose(page, 'Mia');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { logDemoDay, openPortfolio, shareRecord } from '../sharing/drive';
+import { compose, logDemoDay, openPortfolio, shareRecord } from '../sharing/drive';
 import { button, fillIn, goBack, openTab, tap, tick } from '../support/controls';
 import { catchDownload, lookAt, saveSample, test } from '../support/journey';
 import { addChild, observe } from '../support/records';
@@ -22,13 +22,13 @@ test('each kind of record as a PDF and a post', async ({ demoPage: page }) => {
   }
 
   for (const [name, words, title, posted] of [
-    ['observation', 'Mia’s tower fell', undefined, true],
+    ['observation', 'Teddy kept sliding', undefined, true],
     ['evaluation', 'treats a collapse', /2027/, false],
     ['plan', 'Snail trails', undefined, true],
     ['daily-record', 'Isla library', /^Daily record/, true],
     ['reflection', 'Whose spill is it', undefined, false],
     ['program-web', 'Who lives in our garden', undefined, true],
-    ['group-story', 'A river appeared', /^A bridge for Teddy/, true],
+    ['group-story', 'A river appeared', /A bridge for Teddy/, true],
   ] as const) {
     await shareRecord(page, words, title);
     await keepBoth(name, posted);
@@ -40,7 +40,7 @@ test('each kind of record as a PDF and a post', async ({ demoPage: page }) => {
 });
 
 test('sharing a group story', async ({ demoPage: page }) => {
-  await shareRecord(page, 'A river appeared', /^A bridge for Teddy/);
+  await shareRecord(page, 'A river appeared', /A bridge for Teddy/);
   await openTab(page, 'Families');
   await lookAt(page, 'share');
   for (const way of ['E-mail', 'Social', 'Image']) {
@@ -75,10 +75,12 @@ test('the privacy gate’s questions', async ({ emptyPage: page }) => {
 });
 
 test('sending today home', async ({ demoPage: page, demoAccount }) => {
-  await logDemoDay(demoAccount.uid, '2027-03-11');
   await tap(page, /^Send today home/);
+  await lookAt(page, 'send-today-empty');
+  await logDemoDay(demoAccount.uid, '2027-03-11');
   await page.getByRole('radio', { name: 'Isla and Jack' }).click();
   await lookAt(page, 'send-today');
+  await saveSample('sharing/day-message.jpg', (await compose(page, 'Message')).file.bytes);
 });
 
 test('exporting', async ({ demoPage: page }) => {

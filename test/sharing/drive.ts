@@ -10,11 +10,9 @@ import { catchDownload } from '../support/files';
 import { putOnServer } from '../sync/putOnServer';
 
 export const leftOut = (page: Page) => page.getByRole('group', { name: 'Left out' }).last();
-export const choose = (page: Page, name: string | RegExp) =>
-  page.getByRole('radio', { name, exact: true }).last().click();
 
 /** From anywhere, to the Share screen of the record that a search finds. */
-export async function shareRecord(page: Page, words: string, title = new RegExp(`^${words}`)) {
+export async function shareRecord(page: Page, words: string, title = new RegExp(words)) {
   if (!(await button(page, 'Search').isVisible())) await page.reload();
   await tap(page, 'Search');
   await field(page, 'Search everything').fill(words);

@@ -23,7 +23,7 @@ export type Copy = {
   questions: Question[];
   /** Laid out when first asked for. There are none when everything was withheld. */
   pages: () => Page[];
-  /** What an image of it shows. */
+  /** What a message, an image or a post shows. */
   image: () => Page[];
 };
 
@@ -66,7 +66,8 @@ export function copyFor(job: ShareJob, audience: Audience, known: Known, given: 
     ...accountOf(all),
     pages,
     image: once(() => {
-      const image = isEmpty ? undefined : job.image?.(cleared, context);
+      const draw = audience.kind === 'social' ? job.image : job.card;
+      const image = isEmpty ? undefined : draw?.(cleared, context);
       return image ? [image] : pages();
     }),
   };

@@ -22,6 +22,8 @@ export type ShareJob = {
   records: Filed[];
   /** It is given only the records that were not withheld. */
   layOut: (cleared: Cleared[], context: PageContext) => Page[];
-  /** Its image, where there is a better one for the audience than the pages. */
+  /** All that the pages say, as one picture to be read on a phone. Without it, the pages are the picture. */
+  card?: (cleared: Cleared[], context: PageContext) => Page | undefined;
+  /** The same for social media, where a few large words are all that can be read. */
   image?: (cleared: Cleared[], context: PageContext) => Page | undefined;
 };

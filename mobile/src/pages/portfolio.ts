@@ -21,7 +21,7 @@ import { summarise } from '../domain/summary';
 
 /** On the low side, so that only a portfolio that is sure to be too large is refused unmade. */
 const BYTES_IN_A_PDF = 12_000;
-const RECORDS_IN_A_BREATH = 40;
+const RECORDS_IN_A_BREATH = 20;
 
 export type PortfolioOrder = { child: Child; from: Day; to: Day; audience: Audience; jobs: ShareJob[] };
 export type Portfolio = Bundle<Page[]> & Account;

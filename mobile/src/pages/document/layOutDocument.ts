@@ -32,7 +32,7 @@ export type PlainDocument = {
 
 const FOOTER_HEIGHT = 22;
 
-function masthead({ label = '', title, subtitle = '' }: PlainDocument, { logo }: Letterhead): Flow {
+export function masthead({ label = '', title, subtitle = '' }: PlainDocument, { logo }: Letterhead): Flow {
   const words = column(
     [
       paragraph(label.toUpperCase(), DOCUMENT_TEXT.label),

@@ -14,6 +14,7 @@ import { layOutCreation } from '../creations/layOutCreation';
 import { layOutDocument, type PlainDocument } from '../document/layOutDocument';
 import type { PageContext, ShareJob } from '../job';
 import type { Page } from '../page';
+import { layOutCard } from './card';
 import { dayDocument } from './dayDocument';
 import { evaluationDocument, observationDocument, reflectionDocument } from './documents';
 import { momentImage } from './momentImage';
@@ -28,24 +29,34 @@ const CREATION_TITLES: Record<CreationKind, string> = {
   certificate: 'Certificate',
 };
 
+type Describe<C extends CollectionName> = (
+  cleared: Cleared<C>,
+  context: PageContext,
+  all: Cleared[],
+) => PlainDocument;
+
 /** Lays out a plain document for each record of the collection. */
 export function documentsOf<C extends CollectionName>(
   collection: C,
-  describe: (cleared: Cleared<C>, context: PageContext, all: Cleared[]) => PlainDocument,
+  describe: Describe<C>,
 ): ShareJob['layOut'] {
   return (all, context) =>
     only(all, collection).flatMap((each) => layOutDocument(describe(each, context, all), context));
 }
 
-/** An A4 page is unreadable in a feed. Everyone else gets the pages, with nothing cut. */
+function cardOf<C extends CollectionName>(collection: C, describe: Describe<C>): ShareJob['card'] {
+  return (all, context) =>
+    layOutCard(
+      only(all, collection).map((each) => describe(each, context, all)),
+      context,
+    );
+}
+
 function feedImageOf<C extends CollectionName>(
   collection: C,
   draw: (cleared: Cleared<C>, context: PageContext) => Page,
 ): ShareJob['image'] {
-  return (all, context) => {
-    const [main] = only(all, collection);
-    return main?.audience.kind === 'social' ? draw(main, context) : undefined;
-  };
+  return (all, context) => only(all, collection).map((each) => draw(each, context))[0];
 }
 
 export const planImage = feedImageOf('plans', (cleared, context) =>
@@ -59,6 +70,7 @@ export function observationJob(record: Observation): ShareJob {
     audiences: ['family', 'wall', 'educator', 'social'],
     records: [{ collection: 'observations', record }],
     layOut: documentsOf('observations', observationDocument),
+    card: cardOf('observations', observationDocument),
     image: feedImageOf('observations', (cleared, context) =>
       momentImage(cleared, 'A moment to keep', cleared.record.narrative, context),
     ),
@@ -84,6 +96,7 @@ export function evaluationJob(record: Evaluation, observations: Observation[]): 
       ...observations.map((each): Filed => ({ collection: 'observations', record: printed(each) })),
     ],
     layOut: documentsOf('evaluations', evaluationDocument),
+    card: cardOf('evaluations', evaluationDocument),
   };
 }
 
@@ -95,6 +108,7 @@ export function dayJob(first: DailyRecord, ...siblings: DailyRecord[]): ShareJob
     audiences: ['family', 'educator', 'social'],
     records: [first, ...siblings].map((record) => ({ collection: 'dailyRecords', record })),
     layOut: documentsOf('dailyRecords', dayDocument),
+    card: cardOf('dailyRecords', dayDocument),
     image: feedImageOf('dailyRecords', (cleared, context) =>
       momentImage(cleared, 'Our day', cleared.record.entries.map(({ detail }) => detail).join('\n'), context),
     ),
@@ -108,6 +122,7 @@ export function reflectionJob(record: Reflection): ShareJob {
     audiences: ['educator'],
     records: [{ collection: 'reflections', record }],
     layOut: documentsOf('reflections', reflectionDocument),
+    card: cardOf('reflections', reflectionDocument),
   };
 }
 

@@ -33,12 +33,12 @@ export function DeliveryStep({ delivery, channels, gate, onAddContact, onOpened,
   const { copy, family } = delivery;
   const { outputs } = useServices();
   const { photoFiles } = useSession();
-  const pages = copy.pages();
-  const picture = usePicture(pages);
+  const shown = channels.includes('sms') ? copy.image() : copy.pages();
+  const picture = usePicture(shown);
   const { compose, lacking, shareInstead, busy, failure } = useCompose(
     delivery,
     {
-      mail: () => outputs.pdf({ name: copy.name, pages, photoFiles }),
+      mail: () => outputs.pdf({ name: copy.name, pages: copy.pages(), photoFiles }),
       sms: () => picture.capture(copy.name),
     },
     onOpened,
@@ -50,7 +50,7 @@ export function DeliveryStep({ delivery, channels, gate, onAddContact, onOpened,
   const offered = family?.contacts.filter((contact) => addressesOf(contact).length > 0) ?? [];
   const ticked = offered.filter(({ id }) => !untickedIds.includes(id));
   const canOpen = (channel: Channel): boolean =>
-    (channel === 'sms' ? picture.ready : pages.length > 0) &&
+    (channel === 'sms' ? picture.ready : shown.length > 0) &&
     !gate.waitsOn(copy.questions) &&
     (!family || ticked.some((contact) => addressesOf(contact, [channel]).length > 0));
 
@@ -87,7 +87,7 @@ export function DeliveryStep({ delivery, channels, gate, onAddContact, onOpened,
       )}
       <Questions questions={copy.questions} gate={gate} />
       <LeftOut account={copy} gate={gate} />
-      <WhoIsMarked photoIds={assetsOf(pages).photoIds} gate={gate} />
+      <WhoIsMarked photoIds={assetsOf(shown).photoIds} gate={gate} />
       {picture.preview}
     </>,
     <>

@@ -1,10 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MIA, observation } from '../../../../test/sharing/service';
 import { findButton, renderApp, signedInPhone } from '../../../../test/support/renderApp';
 import { DISK_FULL } from '../../domain/export/failures';
 
-const press = async (name) => fireEvent.press(await findButton(name));
+async function press(name, times = 1) {
+  const button = await findButton(name);
+  await act(async () => {
+    for (let count = 0; count < times; count += 1) fireEvent.press(button);
+  });
+}
 
 test('a full disk is explained, a double tap shares once, and with no mail app the share sheet stands in', async () => {
   const outputs = {
@@ -26,9 +31,7 @@ test('a full disk is explained, a double tap shares once, and with no mail app t
 
   await press('E-mail');
   await press('Open e-mail');
-  const anotherWay = await findButton('Share another way');
-  fireEvent.press(anotherWay);
-  fireEvent.press(anotherWay);
+  await press('Share another way', 2);
   await screen.findByText('Share sheet opened');
   expect(outputs.share.mock.calls).toEqual([[{ name: '2027-03-04 Observation - Mia' }]]);
 });
