@@ -3,20 +3,24 @@ import { render, screen } from '@testing-library/react-native';
 import { phoneStorage } from './phoneStorage';
 import { silentServer } from './silentServer';
 import { createApp } from '../../mobile/src';
-import type { Change } from '../../mobile/src/domain/collections';
 import { phoneServices } from '../../mobile/src/services/phone/deviceServices';
 import type { Services } from '../../mobile/src/services/services';
 import type { KeyValueStorage } from '../../mobile/src/services/storage';
 import { entitlementHeard } from '../../mobile/src/store/access';
-import { commit } from '../../mobile/src/store/commit';
 import { openStore } from '../../mobile/src/store/openStore';
 import { writePreferences } from '../../mobile/src/store/preferences';
+import { entriesPut, type FiledEntry } from '../../mobile/src/store/records';
 
-export const ACCOUNT = { uid: 'tess', email: 'tess@example.test' };
+// The whole app runs on real timers and promises, so its updates cannot all fall inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+const ACCOUNT = { uid: 'tess', email: 'tess@example.test' };
 
 /** A phone on which a subscribed educator is signed in, with these records. */
 export async function signedInPhone<T extends KeyValueStorage>(
-  records: Change[],
+  entries: FiledEntry[],
   storage: T = phoneStorage() as never,
 ) {
   await writePreferences(storage, { theme: 'system', deviceRuleSeen: true, account: ACCOUNT });
@@ -29,7 +33,7 @@ export async function signedInPhone<T extends KeyValueStorage>(
       originalTransactionId: '',
     }),
   );
-  store.dispatch(commit(records));
+  store.dispatch(entriesPut(entries));
   await close();
   return storage;
 }

@@ -1,9 +1,9 @@
 import type { CollectionName } from '@fairywren/common';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import orderBy from 'lodash/orderBy';
 
 import { selectChildren } from './people';
 import type { Bucket, Records } from './records';
-import { newestFirst } from './selectors';
 import type { RootState } from './state';
 import { selectTags } from './tags';
 import { fullName } from '../domain/children';
@@ -57,26 +57,20 @@ const hitsIn = weakMapMemoize((bucket: Bucket, collection: CollectionName): Hit[
     }),
 );
 
-function monthsOf(records: Records): (() => Hit[])[] {
-  return SEARCHED.flatMap((collection) =>
-    Object.values(records[collection]).map((bucket) => () => hitsIn(bucket, collection)),
+/** The work of building the index, latest month first, in steps small enough to run between keystrokes. */
+export function indexingSteps(records: Records): (() => Hit[])[] {
+  const months = SEARCHED.flatMap((collection) =>
+    Object.entries(records[collection]).map(([month, bucket]) => ({ month, bucket, collection })),
+  );
+  return orderBy(months, 'month', 'desc').map(
+    ({ bucket, collection }) =>
+      () =>
+        hitsIn(bucket, collection),
   );
 }
 
-const indexOf = weakMapMemoize((records: Records) =>
-  newestFirst(
-    monthsOf(records).flatMap((month) => month()),
-    ({ date }) => date,
-  ),
-);
-
-/** The work of building the index, in steps small enough to run between keystrokes. */
-export function indexingSteps({ records }: RootState): (() => unknown)[] {
-  return [...monthsOf(records), () => indexOf(records)];
-}
-
-/** Records, latest first, with every word in their text, a linked child's name or a tag. */
-export function search(state: RootState, words: readonly string[]): Hit[] {
+/** The records with every word in their text, a linked child's name or a tag. */
+export function search(state: RootState, index: Hit[], words: readonly string[]): Hit[] {
   const names = [
     ...selectChildren(state).map((child) => ({ id: child.id, name: fold(fullName(child)) })),
     ...selectTags(state).map((tag) => ({ id: tag.id, name: fold(tagText(tag)) })),
@@ -84,5 +78,5 @@ export function search(state: RootState, words: readonly string[]): Hit[] {
   return words.reduce((hits, word) => {
     const namedIds = new Set(names.filter(({ name }) => ` ${name}`.includes(` ${word}`)).map(({ id }) => id));
     return hits.filter((hit) => hit.folded.includes(word) || hit.linkIds.some((id) => namedIds.has(id)));
-  }, indexOf(state.records));
+  }, index);
 }

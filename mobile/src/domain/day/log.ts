@@ -19,7 +19,7 @@ const logShape = detailsSchema.extend({
 /** One thing that happened to several children: filled in once, and adjusted for any who differed. */
 export type Log = z.infer<typeof logShape>;
 
-export function typeOf(kind: LogKind): MomentType {
+function typeOf(kind: LogKind): MomentType {
   if (kind === 'waking') return 'sleep';
   return kind === 'arrival' || kind === 'departure' ? 'attendance' : kind;
 }
@@ -85,7 +85,7 @@ export function recordsFrom(kind: LogKind, log: Log, days: readonly ChildDay[]):
     .map(({ record, moment }) => withMoment(record, moment));
 }
 
-export type Problem = { field: keyof Details; message: string };
+type Problem = { field: keyof Details; message: string };
 
 /** What stops a moment from being saved, and the field to say it beside. */
 export function problemWith(kind: LogKind, { record, moment }: PlacedMoment): Problem | undefined {

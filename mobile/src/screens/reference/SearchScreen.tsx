@@ -1,11 +1,12 @@
 import countBy from 'lodash/countBy';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useSearch } from './useSearch';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/fields/TextField';
+import { Notice } from '../../components/Notice';
 import { RecordRow } from '../../components/RecordRow';
 import { ListScreen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -36,15 +37,14 @@ function HitRow({ hit: { collection, record, linkIds }, words }: { hit: Hit; wor
 export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [chosenKind, setKind] = useState<string>();
-  const settled = fold(useDeferredValue(query));
+  const settled = fold(query);
   const words = useMemo(() => settled.split(' ').filter(Boolean), [settled]);
-  const hits = useSearch(words);
+  const { hits, complete } = useSearch(words);
   const counts = useMemo(() => countBy(hits, 'collection'), [hits]);
   const kind = chosenKind && counts[chosenKind] ? chosenKind : undefined;
-  const shown = useMemo(() => (hits ?? []).filter((hit) => !kind || hit.collection === kind), [hits, kind]);
+  const shown = useMemo(() => hits.filter((hit) => !kind || hit.collection === kind), [hits, kind]);
 
   function nothing(): ReactElement {
-    if (!hits) return <Skeleton />;
     if (words.length === 0) {
       return (
         <Text tone="muted" centred>
@@ -52,6 +52,7 @@ export function SearchScreen(): ReactNode {
         </Text>
       );
     }
+    if (!complete) return <Skeleton />;
     return (
       <EmptyState
         look={{ icon: 'search', hue: 'grey' }}
@@ -65,7 +66,8 @@ export function SearchScreen(): ReactNode {
   const header = (
     <>
       <SearchField label="Search everything" value={query} onChange={setQuery} autoFocus />
-      {shown.length > 0 && (
+      {shown.length > 0 && !complete && <Notice icon="hourglass" text="Still looking in earlier months…" />}
+      {shown.length > 0 && complete && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
           <Inline>
             {SEARCHED.filter((name) => counts[name]).map((name) => (

@@ -2,25 +2,30 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useRecordsState } from '../../hooks/useRecords';
 import { indexingSteps, search, type Hit } from '../../store/search';
-import type { RootState } from '../../store/state';
+import { newestFirst } from '../../store/selectors';
 
-const SLICE_MS = 20;
+const SLICE_MS = 15;
 
-/** The records that match, or undefined while the index is first built, a slice at a time. */
-export function useSearch(words: readonly string[]): Hit[] | undefined {
+/** The records that match, latest first. The latest months can be searched while older ones are being indexed. */
+export function useSearch(words: readonly string[]): { hits: Hit[]; complete: boolean } {
   const state = useRecordsState();
-  const [indexed, setIndexed] = useState<RootState>();
+  const [{ index, complete }, setIndexed] = useState({ index: [] as Hit[], complete: false });
 
   useEffect(() => {
-    const steps = indexingSteps(state);
+    const steps = indexingSteps(state.records);
+    const months: Hit[][] = [];
     let timer = setTimeout(function work() {
+      const isFirst = months.length === 0;
       const until = performance.now() + SLICE_MS;
-      while (steps.length > 0 && performance.now() < until) steps.shift()?.();
+      while (steps.length > 0 && performance.now() < until) months.push(steps.shift()?.() ?? []);
       if (steps.length > 0) timer = setTimeout(work);
-      else setIndexed(state);
+      if (isFirst || steps.length === 0) {
+        setIndexed({ index: newestFirst(months.flat(), ({ date }) => date), complete: steps.length === 0 });
+      }
     });
     return () => clearTimeout(timer);
   }, [state]);
 
-  return useMemo(() => (words.length === 0 ? [] : indexed && search(indexed, words)), [indexed, words]);
+  const hits = useMemo(() => (words.length === 0 ? [] : search(state, index, words)), [state, index, words]);
+  return { hits, complete };
 }
