@@ -37,7 +37,7 @@ export function Row({
   const tickable = checked !== undefined;
   const content = (
     <>
-      {leading ?? (look && <IconDisc {...look} square />)}
+      {leading ? <View aria-hidden>{leading}</View> : look && <IconDisc {...look} square />}
       <View style={styles.words}>
         <Text variant="subheading" tone={tone} numberOfLines={2}>
           {title}
