@@ -4,13 +4,16 @@ import { expect, type Page, type ViewportSize } from '@playwright/test';
 import { saveSample } from './files';
 
 const PHONE = { width: 390, height: 844 };
-const SIZES = [{ width: 1024, height: 768 }, { width: 360, height: 740 }, PHONE];
+const SMALL_PHONE = { width: 360, height: 740 };
+const SIZES = [{ width: 1024, height: 768 }, SMALL_PHONE, PHONE];
+const LARGE_TEXT = 1.25;
 const LONGEST_SCROLL = 2400;
 const HIDE_DEV_TOOLS = '[data-testid=stand-in-handle] { display: none !important }';
 
 /**
- * Writes out/samples/screens/NAME-WIDTH-SCHEME.png for each size in light and dark, and NAME-whole.png when
- * the screen scrolls. A serious or critical accessibility fault fails the test without stopping it.
+ * Writes out/samples/screens/NAME-WIDTH-SCHEME.png for each size in light and dark, NAME-large-text.png, and
+ * NAME-whole.png when the screen scrolls.
+ * A serious or critical accessibility fault fails the test without stopping it.
  */
 export async function lookAt(page: Page, name: string) {
   const original = page.viewportSize() ?? PHONE;
@@ -19,6 +22,9 @@ export async function lookAt(page: Page, name: string) {
     for (const size of SIZES) await photograph(page, size, `${name}-${size.width}-${colorScheme}`);
     expect.soft(await seriousFaults(page), `accessibility of ${name} (${colorScheme})`).toEqual([]);
   }
+  await page.evaluate(scaleText, LARGE_TEXT);
+  await photograph(page, SMALL_PHONE, `${name}-large-text`);
+  await page.evaluate(scaleText, 1 / LARGE_TEXT);
   const hidden = Math.min(await heightOutOfView(page), LONGEST_SCROLL);
   if (hidden > 0) await photograph(page, { ...PHONE, height: PHONE.height + hidden }, `${name}-whole`);
   await page.setViewportSize(original);
@@ -32,6 +38,15 @@ async function photograph(page: Page, size: ViewportSize, name: string) {
     `screens/${name}.png`,
     await page.screenshot({ animations: 'disabled', style: HIDE_DEV_TOOLS }),
   );
+}
+
+/** Runs in the page. Text that sets its own size, as a printed page's does, is left alone, as on a phone. */
+function scaleText(factor: number) {
+  for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+    for (const name of ['fontSize', 'lineHeight']) {
+      if (style?.[name]?.endsWith('px')) style[name] = `${parseFloat(style[name]) * factor}px`;
+    }
+  }
 }
 
 function heightOutOfView(page: Page) {

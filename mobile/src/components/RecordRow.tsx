@@ -1,4 +1,5 @@
 import type { CollectionName } from '@fairywren/common';
+import compact from 'lodash/compact';
 import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,8 +15,9 @@ import { COLLECTIONS, type Filed } from '../domain/collections';
 import { formatDay } from '../domain/dates';
 import type { Stored } from '../domain/stored';
 import { summarise } from '../domain/summary';
-import { excerpt } from '../domain/text';
+import { excerpt, joinWords } from '../domain/text';
 import { useOpenRecord } from '../hooks/useOpenRecord';
+import { useRecords } from '../hooks/useRecords';
 import { LOOKS } from '../theme/looks';
 import type { Hue } from '../theme/palette';
 import { RADIUS } from '../theme/tokens';
@@ -29,18 +31,31 @@ export function StatusPill({ status }: { status: keyof typeof STATUS_HUES | 'fin
   return status !== 'final' && <Pill label={upperFirst(status)} hue={STATUS_HUES[status]} />;
 }
 
-type Props<C extends CollectionName> = { collection: C; record: Stored<C>; subtitle?: string };
+type Props<C extends CollectionName> = {
+  collection: C;
+  record: Stored<C>;
+  subtitle?: string;
+  /** Says whom it is about, for a list of several children's records. */
+  named?: boolean;
+};
 
 /** Any record as a card in a list. Tapping it opens the record. */
-export function RecordRow<C extends CollectionName>({ collection, record, subtitle }: Props<C>): ReactNode {
+export function RecordRow<C extends CollectionName>({
+  collection,
+  record,
+  subtitle,
+  named,
+}: Props<C>): ReactNode {
   const openRecord = useOpenRecord();
   const filed = { collection, record } as Filed;
-  const { title, date, photoIds } = summarise(filed);
+  const { title, date, photoIds, childIds } = summarise(filed);
+  const children = useRecords('children', named && collection !== 'children' ? childIds : []);
+  const names = joinWords(children.map(({ firstName }) => firstName));
   return (
     <RowGroup>
       <Row
         title={excerpt(title) || upperFirst(COLLECTIONS[collection].noun)}
-        subtitle={subtitle && excerpt(subtitle)}
+        subtitle={excerpt(compact([names, subtitle]).join(': '))}
         look={LOOKS[collection]}
         leading={photoIds[0] ? <PhotoView photoId={photoIds[0]} style={styles.photo} /> : undefined}
         onPress={() => openRecord({ collection, id: record.id })}

@@ -51,5 +51,5 @@ export function snippet(text: string, words: readonly string[]): string {
   const tidy = text.replace(/\s+/g, ' ');
   const places = words.map((word) => fold(tidy).indexOf(word)).filter((place) => place >= 0);
   const start = places.length > 0 ? tidy.lastIndexOf(' ', Math.min(...places) - LEAD_IN) : -1;
-  return start > 0 ? `…${tidy.slice(start + 1)}` : tidy;
+  return start > LEAD_IN / 2 ? `…${tidy.slice(start + 1)}` : tidy;
 }

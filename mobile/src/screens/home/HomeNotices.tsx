@@ -5,6 +5,7 @@ import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
 import { useServerSession } from '../../hooks/useServerSession';
 import type { Destination } from '../../navigation/routes';
+import { selectChildren, selectProfile } from '../../store/people';
 import { AccessNotice } from '../account/AccessNotice';
 import { SyncNotice } from '../sync/SyncNotice';
 
@@ -15,6 +16,10 @@ export function HomeNotices(): ReactNode {
   const draft = useAppSelector(({ drafts, status }) =>
     status.openEditors === 0 ? Object.values(drafts).at(-1) : undefined,
   );
+  const isUnsigned = useAppSelector((state) => {
+    const { displayName, serviceName } = selectProfile(state);
+    return selectChildren(state).length > 0 && !displayName && !serviceName;
+  });
   return (
     <>
       {lapsed && (
@@ -34,6 +39,13 @@ export function HomeNotices(): ReactNode {
             label: 'Continue',
             onPress: () => go.to(...([draft.route.name, draft.route.params] as Destination)),
           }}
+        />
+      )}
+      {isUnsigned && (
+        <Notice
+          icon="person"
+          text="Add your name and service, to go on everything you print."
+          action={{ label: 'Add them', onPress: () => go.to('ProfileEditor') }}
         />
       )}
     </>

@@ -14,24 +14,13 @@ import { Inline } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { COLLECTIONS } from '../../domain/collections';
 import { snippet, wordsOf } from '../../domain/search';
-import { countOf, fold, joinWords } from '../../domain/text';
-import { useRecords } from '../../hooks/useRecords';
+import { countOf, fold } from '../../domain/text';
 import { SEARCHED, type Hit } from '../../store/search';
 
-function HitRow({ hit: { collection, record, linkIds }, words }: { hit: Hit; words: string[] }): ReactNode {
-  const names = joinWords(
-    useRecords('children', collection === 'children' ? [] : linkIds).map((child) => child.firstName),
-  );
+function HitRow({ hit: { collection, record }, words }: { hit: Hit; words: string[] }): ReactNode {
   const found = snippet(wordsOf(record), words);
-  return (
-    <RecordRow
-      collection={collection}
-      record={record}
-      subtitle={[names, found.startsWith('…') || collection === 'dailyRecords' ? found : '']
-        .filter(Boolean)
-        .join(': ')}
-    />
-  );
+  const isInTitle = !found.startsWith('…') && collection !== 'dailyRecords' && collection !== 'evaluations';
+  return <RecordRow collection={collection} record={record} named subtitle={isInTitle ? '' : found} />;
 }
 
 export function SearchScreen(): ReactNode {

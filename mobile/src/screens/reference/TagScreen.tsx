@@ -53,7 +53,7 @@ export function TagScreen({ route: { params } }: ScreenProps<'Tag'>): ReactNode 
     <ListScreen
       header={header}
       items={tagged}
-      renderItem={({ collection, record }) => <RecordRow collection={collection} record={record} />}
+      renderItem={({ collection, record }) => <RecordRow collection={collection} record={record} named />}
     />
   );
 }

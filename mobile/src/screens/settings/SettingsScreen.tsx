@@ -44,7 +44,7 @@ export function SettingsScreen(): ReactNode {
           }
           onPress={() => go.to('ProfileEditor')}
         >
-          <Text variant="detail" tone="muted">
+          <Text variant="detail" tone="muted" numberOfLines={1}>
             {account.email}
           </Text>
         </Row>
