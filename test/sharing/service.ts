@@ -31,10 +31,10 @@ export function contact(name: string, changes: Partial<Contact> = {}): Contact {
 }
 
 export const MIA = child('Mia', 'Green', { contacts: [contact('Sarah Whitlam')] });
-export const ARJUN = child('Arjun', 'Rao', { consents: { display: YES, social: NO } });
+const ARJUN = child('Arjun', 'Rao', { consents: { display: YES, social: NO } });
 export const ISLA = child('Isla', 'Murray');
-export const JACK = child('Jack', 'Murray');
-export const NOAH = child('Noah', 'Tran', { consents: {} });
+const JACK = child('Jack', 'Murray');
+const NOAH = child('Noah', 'Tran', { consents: {} });
 
 /** A photo's id says who is in it: "mia+arjun", "mia#2", "nobody" or "unmarked". */
 export function photoOf(id: string): Photo {

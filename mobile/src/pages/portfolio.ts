@@ -23,7 +23,7 @@ import { summarise } from '../domain/summary';
 const BYTES_IN_A_PDF = 12_000;
 const RECORDS_IN_A_BREATH = 20;
 
-export type PortfolioOrder = { child: Child; from: Day; to: Day; audience: Audience; jobs: ShareJob[] };
+type PortfolioOrder = { child: Child; from: Day; to: Day; audience: Audience; jobs: ShareJob[] };
 export type Portfolio = Bundle<Page[]> & Account;
 
 /** One PDF for each record, and each photo once, as the privacy gate clears them. No page is laid out yet. */

@@ -7,7 +7,7 @@ import { ARTICLES, GRAMMAR, HOUSEHOLDS, OBJECTS, PREPOSITIONS, RELATIVES, TITLES
 
 export type { Named } from './nameIndex';
 
-export type NameRules = {
+type NameRules = {
   children: readonly Named[];
   /** Of the children who share a first name, those whom it most likely means. */
   likeliest: (namesakes: Named[]) => Named[];

@@ -22,7 +22,7 @@ test('a full disk is explained, a double tap shares once, and with no mail app t
     { collection: 'children', record: MIA },
     { collection: 'observations', record: observation('mia', 'A tall tower.') },
   ]);
-  renderApp({ storage, outputs });
+  renderApp({ storage, outputs, network: { watch: () => () => undefined } });
   for (const name of [/Mia Green/, /A tall tower/, 'Share']) await press(name);
 
   outputs.pdf.mockRejectedValueOnce(new Error('write failed: ENOSPC (No space left on device)'));

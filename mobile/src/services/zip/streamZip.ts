@@ -4,7 +4,7 @@ import JSZip from 'jszip';
 import noop from 'lodash/noop';
 import once from 'lodash/once';
 
-export type ZipEntry = { path: string; read: () => Promise<Uint8Array> };
+type ZipEntry = { path: string; read: () => Promise<Uint8Array> };
 
 /**
  * jszip holds every input in memory unless it looks like a Node stream. This one is read only when jszip
