@@ -9,7 +9,7 @@ import type { Tag } from '../records/tag';
 /** Its outcomes are codes that the two learning frameworks share, such as "4.2". */
 export type AwardLine = { text: string; youngest: AgeBand; outcomes: string[]; topicIds: string[] };
 
-export type Strengths = {
+type Strengths = {
   age: AgeBand;
   interests: { label: string; topicIds: readonly string[] }[];
   /** An outcome appears once for each time it was observed. */
