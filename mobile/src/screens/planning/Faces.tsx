@@ -7,7 +7,7 @@ import type { Child } from '../../domain/records/child';
 import { joinWords } from '../../domain/text';
 
 /** A group of children at a glance. */
-export function Faces({ of, size = 26 }: { of: readonly Child[]; size?: number }): ReactNode {
+export function Faces({ of, size }: { of: readonly Child[]; size: number }): ReactNode {
   if (of.length === 0) return null;
   return (
     <Inline
@@ -24,4 +24,4 @@ export function Faces({ of, size = 26 }: { of: readonly Child[]; size?: number }
   );
 }
 
-const styles = StyleSheet.create({ faces: { gap: 2, flexShrink: 1 } });
+const styles = StyleSheet.create({ faces: { gap: 1, flexShrink: 1 } });

@@ -78,7 +78,7 @@ export function DayList({ board, onAdd, ...handlers }: WeekProps): ReactNode {
               {day === today ? 'Today' : formatDay(day, 'short')}
             </Text>
           </Stack>
-          <Faces of={present} />
+          <Faces of={present} size={22} />
           <Touchable
             aria-label={`Add to ${dayName(day)}`}
             onPress={() => onAdd({ date: day })}
