@@ -96,3 +96,10 @@ test('tags, references and search', async ({ demoPage: page }) => {
   await tap(page, /^4.2/);
   await lookAt(page, 'tag');
 });
+
+test('the guide', async ({ emptyPage: page }) => {
+  await tap(page, 'Guide');
+  await lookAt(page, 'guide');
+  await tap(page, /^Your first week/);
+  await lookAt(page, 'guide-article');
+});

@@ -1,4 +1,27 @@
-type Icon = 'compass' | 'document-text' | 'hand-left' | 'library' | 'ribbon' | 'star' | 'sync';
+type Icon =
+  | 'alert-circle'
+  | 'bulb'
+  | 'calendar'
+  | 'camera'
+  | 'card'
+  | 'cloud-done'
+  | 'color-palette'
+  | 'compass'
+  | 'document-text'
+  | 'eye'
+  | 'folder-open'
+  | 'git-network'
+  | 'hand-left'
+  | 'happy'
+  | 'library'
+  | 'paper-plane'
+  | 'pricetags'
+  | 'print'
+  | 'ribbon'
+  | 'shield-checkmark'
+  | 'star'
+  | 'sunny'
+  | 'sync';
 
 /** A page of reading, in References or the Guide. */
 export type Article = {
