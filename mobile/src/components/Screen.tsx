@@ -31,7 +31,7 @@ export function ScreenFrame({ footer, wide, children }: FrameProps): ReactNode {
     // Android draws edge to edge, so it no longer resizes the window for the keyboard either.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={headerHeight}
+      keyboardVerticalOffset={headerHeight - bottom.paddingBottom}
       style={[styles.page, edges]}
     >
       <View style={[styles.fill, !footer && bottom]}>{children}</View>

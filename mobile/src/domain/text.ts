@@ -21,9 +21,11 @@ export function joinWords(words: readonly string[], conjunction = 'and'): string
   return `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`;
 }
 
+const NUMBERS = new Intl.NumberFormat('en-AU');
+
 /** "1 photo", "2 photos". */
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en-AU')} ${count === 1 ? one : many}`;
+  return `${NUMBERS.format(count)} ${count === 1 ? one : many}`;
 }
 
 /** The start of a text on one line, cut between words. */
@@ -35,4 +37,9 @@ export function excerpt(text: string, length = 140): string {
       .trim(),
     { length, separator: ' ', omission: '…' },
   );
+}
+
+/** A word list that is written as running text. */
+export function wordSet(words: string): Set<string> {
+  return new Set(words.trim().split(/\s+/));
 }

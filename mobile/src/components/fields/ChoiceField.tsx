@@ -4,6 +4,7 @@ import { WEEKDAY_NAMES, WEEKDAYS, type Weekday } from '../../domain/dates';
 import { toggled } from '../../domain/lists';
 import { Chip } from '../Chip';
 import { Inline } from '../Stack';
+import { Strip } from '../Strip';
 import { Field, type InputProps, type Labelled, type Option } from './Field';
 
 /** Options from a table of names. */
@@ -17,27 +18,43 @@ type Props<T> = Labelled & {
   onChange: (value: T) => void;
 };
 
-/** One of a few. */
-export function ChoiceField<T extends string | number>({
+function Choices<T extends string | number>({
+  label,
   options,
   value,
   onChange,
-  ...labelled
-}: Props<T>): ReactNode {
+  wrap,
+}: Props<T> & { wrap?: boolean }): ReactNode {
   return (
-    <Field {...labelled}>
-      <Inline wrap role="radiogroup" aria-label={labelled.label}>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            label={option.label}
-            single
-            checked={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </Inline>
+    <Inline wrap={wrap} role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          single
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+/** One of a few. */
+export function ChoiceField<T extends string | number>(props: Props<T>): ReactNode {
+  return (
+    <Field {...props}>
+      <Choices {...props} wrap />
     </Field>
+  );
+}
+
+/** One of many, on a single line. */
+export function ChoiceStrip<T extends string>(props: Props<T>): ReactNode {
+  return (
+    <Strip>
+      <Choices {...props} />
+    </Strip>
   );
 }
 

@@ -1,5 +1,6 @@
+import { wordSet } from '../text';
 import { listed, phraseFinder } from './phrases';
-import { isPastTense, wordSet, type Word } from './words';
+import { isPastTense, type Word } from './words';
 
 const CLAUSE_ENDS = wordSet('. ! ? ; but then until although though however whereas');
 const JOINERS = wordSet(', and so');

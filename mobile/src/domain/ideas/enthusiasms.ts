@@ -1,9 +1,10 @@
 import takeWhile from 'lodash/takeWhile';
 import upperFirst from 'lodash/upperFirst';
 
+import { wordSet } from '../text';
 import { listed, phraseFinder } from './phrases';
 import { sift } from './reader';
-import { isPastTense, wordSet } from './words';
+import { isPastTense } from './words';
 
 const findCues = phraseFinder(
   listed(`love, adore, obsessed with, obsessed w, obsession with, fascinated by, fascinated with, interested in,

@@ -2,7 +2,8 @@ import leven from 'leven';
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 
-import { isPastTense, wordSet, wordsOf, type Span, type Word } from './words';
+import { wordSet } from '../text';
+import { isPastTense, wordsOf, type Span, type Word } from './words';
 
 export type Found<T> = Span & { meaning: T };
 

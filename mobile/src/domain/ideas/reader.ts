@@ -1,9 +1,10 @@
 import memoize from 'lodash/memoize';
 
 import { fullName } from '../children';
+import { wordSet } from '../text';
 import { unwelcomeWords } from './attitude';
 import { listed, phraseFinder } from './phrases';
-import { typedBetween, wordSet, wordsOf, type Word } from './words';
+import { typedBetween, wordsOf, type Word } from './words';
 import type { Child } from '../records/child';
 
 export type MentionKind = 'interest' | 'schema' | 'goal' | 'outcome';

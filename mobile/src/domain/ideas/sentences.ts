@@ -4,9 +4,9 @@ import lowerFirst from 'lodash/lowerFirst';
 import { dayName, daysBetween, formatDay, type Day } from '../dates';
 import type { Focus } from '../records/child';
 import type { Reason } from '../records/plan';
-import { excerpt } from '../text';
+import { excerpt, wordSet } from '../text';
 import type { Subject } from './subject';
-import { isPastTense, typedBetween, wordSet, wordsOf } from './words';
+import { isPastTense, typedBetween, wordsOf } from './words';
 
 /** What a reason links to. */
 export type Cause = {

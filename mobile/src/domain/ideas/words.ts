@@ -1,13 +1,9 @@
 import { stem } from 'porter2';
 
-import { fold } from '../text';
+import { fold, wordSet } from '../text';
 
 /** A word or a punctuation mark, and where it sits in its text. */
 export type Word = { typed: string; plain: string; stem: string; start: number; end: number };
-
-export function wordSet(words: string): Set<string> {
-  return new Set(words.split(/\s+/));
-}
 
 function wordPairs(pairs: string): Map<string, string> {
   return new Map([...wordSet(pairs)].map((pair) => pair.split('>') as [string, string]));

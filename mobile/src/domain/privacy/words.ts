@@ -1,6 +1,4 @@
-function wordSet(words: string): Set<string> {
-  return new Set(words.trim().split(/\s+/));
-}
+import { wordSet } from '../text';
 
 export const TITLES = wordSet('mr mrs ms miss mx master dr doctor prof');
 

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { CardList } from './CardList';
-import { ChoiceStrip } from './ChoiceStrip';
 import { FollowUpCard } from './FollowUpCard';
 import { STEP_LOOKS } from './looks';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ChoiceStrip } from '../../components/fields/ChoiceField';
 import { Notice } from '../../components/Notice';
 import { Inline, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';

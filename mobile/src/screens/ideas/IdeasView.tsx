@@ -1,7 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { CardList } from './CardList';
-import { ChoiceStrip } from './ChoiceStrip';
 import { DayChooser, useSetting } from './DayChooser';
 import { ActiveFilters, FiltersSheet } from './FiltersSheet';
 import { IdeaCard } from './IdeaCard';
@@ -9,7 +8,7 @@ import { noMatchFor, StartersSheet, type Unmatched } from './StartersSheet';
 import { UnmatchedInterests } from './UnmatchedInterests';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { optionsOf } from '../../components/fields/ChoiceField';
+import { ChoiceStrip, optionsOf } from '../../components/fields/ChoiceField';
 import { SearchField } from '../../components/fields/TextField';
 import { Inline, Stack } from '../../components/Stack';
 import { mentionsIn } from '../../content/vocabulary';
