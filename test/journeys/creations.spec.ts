@@ -56,7 +56,7 @@ test('an open observation becomes a story’s PDF in 4 taps', async ({ emptyPage
   expect(taps).toBeLessThanOrEqual(4);
   expect(await pdfPageCount(pdf.bytes)).toBe(1);
   for (const words of ['Mia Green', narrative, 'Problem solving'])
-    expect(pdfText(pdf.bytes)).toContain(words);
+    expect(await pdfText(pdf.bytes)).toContain(words);
   expect(pdf.bytes.toString('latin1').match(/DCTDecode/g)).toHaveLength(2);
 
   await goBack(page);
@@ -75,7 +75,7 @@ test('seven certificates make one PDF of exactly seven pages in 8 taps', async (
   });
   expect(taps).toBeLessThanOrEqual(8);
   expect(await pdfPageCount(pdf.bytes)).toBe(7);
-  const words = pdfText(pdf.bytes);
+  const words = await pdfText(pdf.bytes);
   for (const name of CHILDREN) expect(words).toContain(name);
   expect(words).toContain('For noticing and caring about the smallest creatures');
   expect(words.match(/10 March 2027/g)).toHaveLength(7);
@@ -106,8 +106,8 @@ test('each certificate takes its own line and photo, and a family gets only thei
   await page.getByRole('radio', { name: /Isla/ }).click();
   const { bytes } = await savePdf(page);
   expect(await pdfPageCount(bytes)).toBe(2);
-  expect(pdfText(bytes)).toMatch(/Isla Murray For pouring the tea.*Jack Murray/);
-  expect(pdfText(bytes)).not.toContain('Mia');
+  expect(await pdfText(bytes)).toMatch(/Isla Murray For pouring the tea.*Jack Murray/);
+  expect(await pdfText(bytes)).not.toContain('Mia');
 });
 
 test('templates fill from observations, a plan, photos or the child list, or start blank', async ({

@@ -60,7 +60,7 @@ test('parts are added, moved and removed, and every step can be undone and redon
 
   await tap(page, 'Save and share');
   await openTab(page, 'Me or coordinator');
-  const words = pdfText((await savePdf(page)).bytes);
+  const words = await pdfText((await savePdf(page)).bytes);
   expect(words).toMatch(/Mia stayed.*“The fat ones have to go at the bottom” Mia/);
   expect(words).not.toContain('naps');
 });
@@ -204,7 +204,7 @@ test('a long story with ten photos pages and zooms, and too much text is refused
   await tap(page, 'Save and share');
   const { bytes } = await savePdf(page);
   expect(await pdfPageCount(bytes)).toBe(Number(count));
-  expect(pdfText(bytes).match(/grew/g)).toHaveLength(398);
+  expect((await pdfText(bytes)).match(/grew/g)).toHaveLength(398);
 });
 
 test('a draft, and an unsaved edit to a finished creation, survive a restart', async ({ demoPage: page }) => {

@@ -48,7 +48,7 @@ test('from signing up to a printed story, and all of it is there with the server
   const { bytes } = await savePdf(page);
   const pages = (await PDFDocument.load(bytes)).getPages();
   expect(pages.map((each) => each.getSize())).toEqual([{ width: 595, height: 842 }]);
-  expect(pdfText(bytes)).toContain(NARRATIVE);
+  expect(await pdfText(bytes)).toContain(NARRATIVE);
   expect(pdfPhotoCount(bytes)).toBe(2);
 
   await cutOffEmulators(page);

@@ -23,7 +23,7 @@ test('acceptance 12: sharing to social warns, and the image has the first name o
     await tap(page, 'Make a story');
     await tap(page, /^Classic story/);
     await tap(page, 'Save and share');
-    expect(pdfText((await savePdf(page)).bytes)).toContain('Mia Green used green paint.');
+    expect(await pdfText((await savePdf(page)).bytes)).toContain('Mia Green used green paint.');
   });
   expect(taps).toBe(4);
 
@@ -60,14 +60,14 @@ test('a group story is posted without Arjun, and e-mailed to each family by itse
   expect(raos.to).toBe('mailto:priya.rao@example.com,vikram.rao@example.com');
   expect(raos.subject).toMatch(/^Learning story - A bridge for Teddy/);
   expect(raos.body).toMatch(/^Hi Priya and Vikram,\s+Here is the learning story for Arjun\./);
-  expect(pdfText(raos.file.bytes)).toContain('Arjun found just the right block');
-  expect(pdfText(raos.file.bytes)).not.toMatch(/Mia counted|Green/);
+  expect(await pdfText(raos.file.bytes)).toContain('Arjun found just the right block');
+  expect(await pdfText(raos.file.bytes)).not.toMatch(/Mia counted|Green/);
 
   await tick(page, /^Joy Green/);
   const greens = await compose(page, 'Open e-mail');
   expect(greens.to).toBe('mailto:sam.green@example.com');
-  expect(pdfText(greens.file.bytes)).toContain('Mia counted the blocks');
-  expect(pdfText(greens.file.bytes)).not.toMatch(/Arjun found|Rao/);
+  expect(await pdfText(greens.file.bytes)).toContain('Mia counted the blocks');
+  expect(await pdfText(greens.file.bytes)).not.toMatch(/Arjun found|Rao/);
   await expect(shown(page, 'Opened for every family')).toBeVisible();
 });
 
@@ -105,8 +105,8 @@ test('Send today home steps through the families, and picks up where she stopped
   const murrays = await compose(page, 'E-mail');
   expect(murrays.to).toBe('mailto:kate.murray@example.com');
   expect(murrays.file.name).toBe('2027-03-11 Daily record - Isla and Jack.pdf');
-  expect(pdfText(murrays.file.bytes)).toMatch(/Isla’s day.*Spaghetti bolognese.*Jack’s day/);
-  expect(pdfText(murrays.file.bytes)).not.toMatch(/Arjun|Mia|Ruby/);
+  expect(await pdfText(murrays.file.bytes)).toMatch(/Isla’s day.*Spaghetti bolognese.*Jack’s day/);
+  expect(await pdfText(murrays.file.bytes)).not.toMatch(/Arjun|Mia|Ruby/);
 
   await expect(shown(page, /^Erin Hale/)).toBeVisible();
   await goBack(page);
@@ -135,7 +135,7 @@ test('nothing leaves until she has said who is in a photo, who has agreed and wh
   await tap(page, 'No, keep it');
   await tap(page, 'Not sure: leave out for now');
   const cautious = (await savePdf(page)).bytes;
-  expect(pdfText(cautious)).toContain('Green paint dripped on a friend.');
+  expect(await pdfText(cautious)).toContain('Green paint dripped on a friend.');
   expect(pdfPhotoCount(cautious)).toBe(0);
 
   await tap(page, 'Answer');
@@ -147,7 +147,7 @@ test('nothing leaves until she has said who is in a photo, who has agreed and wh
   await tap(page, 'Undo');
   await tap(page, 'Yes for Mia');
   const agreed = (await savePdf(page)).bytes;
-  expect(pdfText(agreed)).toContain('Green paint dripped on Mia.');
+  expect(await pdfText(agreed)).toContain('Green paint dripped on Mia.');
   expect(pdfPhotoCount(agreed)).toBe(1);
 
   await goBack(page);

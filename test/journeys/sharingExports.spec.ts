@@ -57,9 +57,10 @@ test('acceptance 9: a portfolio for March holds one PDF for each record, and the
     'Photos/2027-03-31 Observation - Mia.jpg',
   ]);
   const [snail, second, third, ...photos] = Object.values(files);
-  expect(pdfText(snail)).toMatch(/Mia Green Monday 1 March 2027.*Mia met a snail\./);
+  expect(await pdfText(snail)).toMatch(/Mia Green Monday 1 March 2027.*Mia met a snail\./);
   expect(photos.map((photo) => snail.includes(photo))).toEqual([true, true, false]);
-  expect([second, third].map((pdf) => /built a tower|fell down/.exec(pdfText(pdf))?.[0]).sort()).toEqual([
+  const sameDay = await Promise.all([second, third].map(pdfText));
+  expect(sameDay.map((words) => /built a tower|fell down/.exec(words)?.[0]).sort()).toEqual([
     'built a tower',
     'fell down',
   ]);
@@ -80,7 +81,7 @@ test('over 500 MB she narrows the range, and a missing photo is reported but sto
 
   await fillIn(page, { From: '2027-03-01' });
   const pdfs = Object.values((await exportZip(page)).files);
-  expect(pdfs.map(pdfText)).toEqual([expect.stringContaining('Mia dug a moat.')]);
+  expect(await Promise.all(pdfs.map(pdfText))).toEqual([expect.stringContaining('Mia dug a moat.')]);
   expect(pdfs.map(pdfPhotoCount)).toEqual([0]);
   await tap(page, 'See which');
   await expect(shown(page, 'Photos/2027-03-01 Observation - Mia.jpg')).toBeVisible();
@@ -150,7 +151,8 @@ test('both exports hold an archived child, and work after the subscription ends'
     'Photos',
     'Plans',
   ]);
-  const words = portfolio.flatMap(([path, bytes]) => (path.endsWith('.pdf') ? pdfText(bytes) : [])).join();
+  const pdfs = portfolio.flatMap(([path, bytes]) => (path.endsWith('.pdf') ? [bytes] : []));
+  const words = (await Promise.all(pdfs.map(pdfText))).join();
   expect(words).toContain('Mia counted the blocks');
   expect(words).not.toMatch(/Arjun found just the right block|Rao|Murray|Tran\b|Hale|allerg|Slow breath/);
 });

@@ -1,7 +1,6 @@
-import { execFileSync } from 'node:child_process';
-
 import { expect, type Page } from '@playwright/test';
 import JSZip from 'jszip';
+import { extractText } from 'unpdf';
 
 import { demoDailyRecords } from '../../dev/demo/records/dailyRecords';
 import { shiftDay } from '../../mobile/src/domain/dates';
@@ -75,8 +74,9 @@ export async function catchImage(page: Page, action: () => Promise<unknown>) {
   return { ...file, ...drawn };
 }
 
-export function pdfText(bytes: Uint8Array) {
-  return execFileSync('pdftotext', ['-raw', '-', '-'], { input: bytes }).toString().replace(/\s+/g, ' ');
+export async function pdfText(bytes: Uint8Array) {
+  const { text } = await extractText(new Uint8Array(bytes));
+  return text.join(' ').replace(/\s+/g, ' ');
 }
 
 export function pdfPhotoCount(bytes: Buffer) {

@@ -36,7 +36,8 @@ export function PurchaseButtons({ purchasing }: { purchasing: Purchasing | null 
         <Button label={LABELS[main]} grow busy={busyWith === main} onPress={() => take(main)} />
       </Inline>
       <Text variant="detail" tone="muted" centred>
-        {trialOffered || standing === 'trial' ? 'After the trial it renews' : 'It renews'} monthly until you cancel.
+        {trialOffered || standing === 'trial' ? 'After the trial it renews' : 'It renews'} monthly until you
+        cancel.
       </Text>
     </>
   );

@@ -99,8 +99,18 @@ function ConflictView(conflict: Conflict): ReactNode {
         </Grid>
         {original && (
           <Grid columns={2} gap="s">
-            <Button label="Keep later" variant="soft" small onPress={keep('original', 'Later version kept')} />
-            <Button label="Keep earlier" variant="soft" small onPress={keep('copy', 'Earlier version kept')} />
+            <Button
+              label="Keep later"
+              variant="soft"
+              small
+              onPress={keep('original', 'Later version kept')}
+            />
+            <Button
+              label="Keep earlier"
+              variant="soft"
+              small
+              onPress={keep('copy', 'Earlier version kept')}
+            />
           </Grid>
         )}
       </Card>

@@ -59,7 +59,11 @@ function EntryRow({ collection, entry }: FiledEntry): ReactNode {
   return (
     <RowGroup>
       {isLive(entry) ? (
-        <Row title="Photo" subtitle={formatDay((entry as Stored<'photos'>).date)} leading={<PhotoView photoId={entry.id} style={styles.photo} />} />
+        <Row
+          title="Photo"
+          subtitle={formatDay((entry as Stored<'photos'>).date)}
+          leading={<PhotoView photoId={entry.id} style={styles.photo} />}
+        />
       ) : (
         <Row
           title={`${upperFirst(COLLECTIONS[collection].noun)} deleted`}
