@@ -5,9 +5,11 @@ import { Snackbar } from 'react-native-paper';
 import { UNDO_MS } from '../domain/stored';
 import { useAppSelector } from '../hooks/useRecords';
 import { useSession } from '../hooks/useSession';
-import { SnackbarContext, type Snack } from '../hooks/useSnackbar';
+import { SnackbarContext, SnackbarLiftContext, type Snack } from '../hooks/useSnackbar';
 
 const PLAIN_MS = 2500;
+/** Clear of the tab bar or of a pinned Save. */
+const BOTTOM = 72;
 
 /** Shows passing messages, and a lasting one for as long as saving to the device fails. */
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
@@ -18,10 +20,15 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
     (snack: Snack) => setShown((last) => ({ snack, count: (last?.count ?? 0) + 1 })),
     [],
   );
-  const place = { wrapperStyle: styles.wrapper, style: styles.bar, visible: true };
+  const [bottom, setBottom] = useState(BOTTOM);
+  const lift = useCallback((by: number) => {
+    setBottom((last) => last + by);
+    return () => setBottom((last) => last - by);
+  }, []);
+  const place = { wrapperStyle: [styles.wrapper, { bottom }], style: styles.bar, visible: true };
   return (
     <SnackbarContext value={show}>
-      {children}
+      <SnackbarLiftContext value={lift}>{children}</SnackbarLiftContext>
       {storageFailing && (
         <Snackbar {...place} duration={Infinity} onDismiss={flush} action={{ label: 'Retry' }}>
           Your latest changes aren’t saved on this device yet. It may be full: free some space and keep
@@ -44,7 +51,6 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  // Clear of the tab bar and of a pinned Save.
-  wrapper: { bottom: 72, alignItems: 'center', paddingHorizontal: 16 },
+  wrapper: { alignItems: 'center', paddingHorizontal: 16 },
   bar: { width: '100%', maxWidth: 520, borderRadius: 12 },
 });

@@ -20,6 +20,7 @@ import type { Plan } from '../../../domain/records/plan';
 import { useGo } from '../../../hooks/useGo';
 import { useAppSelector } from '../../../hooks/useRecords';
 import { useSave } from '../../../hooks/useSave';
+import { useSnackbarAboveTabFooter } from '../../../hooks/useSnackbar';
 import { useWide } from '../../../hooks/useWide';
 import { selectBoard, selectUndatedPlans, selectWeek } from '../../../store/planning';
 import { LOOKS } from '../../../theme/looks';
@@ -49,6 +50,7 @@ export function WeekView({ header, monday, onTurn }: Props): ReactNode {
   const { menu, carryOver, printOuts } = useWeekActions(monday, setSheet);
   const open = openPlaces(board, calendar);
   const Days = wide ? WeekGrid : DayList;
+  useSnackbarAboveTabFooter();
 
   function add(opening: Opening): void {
     setSheet(

@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { formatBytes } from '../../../domain/export/bundle';
 import { countOf } from '../../../domain/text';
 import { useServices } from '../../../hooks/useSession';
+import { useSnackbarLift } from '../../../hooks/useSnackbar';
 import { useTask } from '../../../hooks/useTask';
 import type { Written } from '../../../services/zip/writeBundle';
 import { MAX_WIDTH, SPACE } from '../../../theme/tokens';
@@ -82,11 +83,15 @@ function Ready({ title, written, offerNow, children }: Finished & { children: Re
   );
 }
 
+const USUAL_HEIGHT = 62;
+
 type Props = { run: ExportRun; onCancel: () => void; onDismiss: () => unknown };
 
 export function ExportBar({ run, onCancel, onDismiss }: Props): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const lift = useSnackbarLift();
+  useEffect(() => lift(USUAL_HEIGHT), [lift]);
   const dismiss = <IconButton label="Dismiss export" icon="close" tone="muted" onPress={onDismiss} />;
   return (
     <View role="group" aria-label="Export" style={[styles.bar, { paddingBottom: bottom }]}>
