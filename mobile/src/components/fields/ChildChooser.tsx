@@ -56,6 +56,8 @@ type Props = InputProps<string[]> & {
   single?: boolean;
   /** Whether one tap can choose them all. */
   everyone?: boolean;
+  /** Who is in the house, if that tap should leave out the rest. */
+  hereIds?: string[];
 };
 
 export function ChildChooser({
@@ -64,11 +66,13 @@ export function ChildChooser({
   options,
   single,
   everyone = !single,
+  hereIds = [],
   ...labelled
 }: Props): ReactNode {
   const children = useAppSelector(selectChildren);
   const shown = options ?? children.filter((child) => child.active || value.includes(child.id));
-  const allChosen = shown.every((child) => value.includes(child.id));
+  const allIds = hereIds.length > 0 ? hereIds : shown.map((child) => child.id);
+  const allChosen = allIds.every((id) => value.includes(id));
   return (
     <Field
       {...labelled}
@@ -87,9 +91,9 @@ export function ChildChooser({
         ))}
         {everyone && shown.length > 2 && (
           <Choice
-            label="Everyone"
+            label={hereIds.length > 0 ? 'All here' : 'Everyone'}
             checked={allChosen}
-            onPress={() => onChange(allChosen ? [] : shown.map((child) => child.id))}
+            onPress={() => onChange(allChosen ? [] : allIds)}
           >
             <IconDisc icon="people" hue="grey" size={SIZE} />
           </Choice>

@@ -144,6 +144,24 @@ describe('who is chosen to begin with', () => {
     ]);
   });
 
+  test('the school run checks out only school children, and home time leaves those staying the night', () => {
+    const days = [mia, jack].map((day) => logged(day, ['arrival', '07:00']));
+    days.push(logged(isla, ['arrival', '07:00', { nextDay: true }]));
+    expect(names(likelyFor('departure', days, '08:30'))).toEqual(['Jack']);
+    expect(names(likelyFor('departure', days, '17:30'))).toEqual(['Mia', 'Jack']);
+  });
+
+  test('breakfast after a night’s stay is not for those yet to arrive', () => {
+    const guest = nextMorning(logged(jack, ['arrival', '15:15', { nextDay: true }]));
+    expect(names(likelyFor('meal', [nextMorning(mia), guest], '07:00'))).toEqual(['Jack']);
+  });
+
+  test('nappies and naps are not for school children, though bedtime is', () => {
+    const days = [isla, jack].map((day) => logged(day, ['arrival', '15:00']));
+    for (const kind of ['toilet', 'sleep']) expect(names(likelyFor(kind, days, '15:30'))).toEqual(['Isla']);
+    expect(names(likelyFor('sleep', days, '19:30'))).toEqual(['Isla', 'Jack']);
+  });
+
   test('lunch is for those checked in and awake or, with no check-ins, those due', () => {
     expect(names(likelyFor('meal', [mia, isla, arjun, jack], '11:45'))).toEqual(['Mia', 'Isla']);
     const days = [

@@ -1,9 +1,19 @@
 import { z } from 'zod';
 
+import { isSchoolAge } from '../children';
 import type { Time } from '../dates';
 import { newId } from '../ids';
 import { withMoment, type Moment, type MomentType } from './moments';
-import { isDue, ongoing, presenceOf, presentAt, type ChildDay, type PlacedMoment } from './presence';
+import {
+  BEDTIME,
+  isDue,
+  leavingAt,
+  ongoing,
+  presenceOf,
+  presentAt,
+  type ChildDay,
+  type PlacedMoment,
+} from './presence';
 import { dailyRecordSchema, detailsSchema, type DailyRecord, type Details } from '../records/dailyRecord';
 import { childIds, id } from '../records/fields';
 
@@ -48,9 +58,12 @@ export function eligibleFor(kind: LogKind, days: readonly ChildDay[]): ChildDay[
 export function likelyFor(kind: LogKind, days: readonly ChildDay[], time: Time): ChildDay[] {
   if (kind === 'medication') return [];
   if (kind === 'arrival') return eligibleFor(kind, days).filter((day) => isDue(day, time));
-  return eligibleFor(kind, presentAt(days, time)).filter(
+  const present = eligibleFor(kind, presentAt(days, time)).filter(
     (day) => kind === 'waking' || presenceOf(day) !== 'asleep',
   );
+  if (kind === 'departure') return leavingAt(present, time);
+  const isForLittleOnes = kind === 'toilet' || (kind === 'sleep' && time < BEDTIME);
+  return present.filter(({ child, record }) => !isForLittleOnes || !isSchoolAge(child, record.date));
 }
 
 export function blankLog(given: Pick<Log, 'childIds' | 'time' | 'meal'>): Log {

@@ -19,12 +19,13 @@ export type PlacedMoment = { record: DailyRecord; moment: Moment };
 
 export type Presence = 'here' | 'asleep' | 'left' | 'away';
 
-const BEDTIME = '18:00';
+export const BEDTIME = '18:00';
+const SCHOOL_STARTS = '09:15';
 const SCHOOL_ENDS = '14:30';
 const EARLY_MINUTES = 90;
 
 /** An attendance left open without either sign is a forgotten check-out. */
-function stayedOvernight(record: DailyRecord): boolean {
+export function stayedOvernight(record: DailyRecord): boolean {
   return momentsOf(record).some(
     ({ type, time, nextDay, endTime }) => nextDay || (type === 'sleep' && !endTime && time >= BEDTIME),
   );
@@ -54,11 +55,15 @@ export function isPresent(day: ChildDay): boolean {
   return ['here', 'asleep'].includes(presenceOf(day));
 }
 
+function hasSchool({ child, record }: ChildDay): boolean {
+  return isSchoolAge(child, record.date) && weekdayOf(record.date) <= 5;
+}
+
 /** Whether a child would usually be here at this time. School children follow last week's hours. */
 export function isDue(day: ChildDay, time: Time): boolean {
-  const { child, record, weekBefore, expected } = day;
+  const { record, weekBefore, expected } = day;
   if (!expected) return false;
-  if (!isSchoolAge(child, record.date) || weekdayOf(record.date) > 5) return presenceOf(day) !== 'left';
+  if (!hasSchool(day)) return presenceOf(day) !== 'left';
   const usual = weekBefore.attendances.length > 0 ? weekBefore.attendances : undefined;
   if (!usual)
     return time >= SCHOOL_ENDS && !record.attendances.some(({ departure = '' }) => departure >= SCHOOL_ENDS);
@@ -71,6 +76,13 @@ export function isDue(day: ChildDay, time: Time): boolean {
 
 /** Who is here. Until she has checked anyone in, that is whoever is due. */
 export function presentAt(days: readonly ChildDay[], time: Time): ChildDay[] {
-  const checksIn = days.some(({ record }) => record.attendances.length > 0);
+  const checksIn = days.some((day) => day.record.attendances.length > 0 || ongoing(day, 'attendance'));
   return days.filter((day) => isPresent(day) || (!checksIn && isDue(day, time)));
+}
+
+/** Of those here, who would be going: in the morning only the school children, and never tonight's guests. */
+export function leavingAt(present: readonly ChildDay[], time: Time): ChildDay[] {
+  const toSchool = time < SCHOOL_STARTS ? present.filter(hasSchool) : [];
+  if (toSchool.length > 0) return toSchool;
+  return present.filter(({ record }) => !record.attendances.some(({ nextDay }) => nextDay));
 }

@@ -1,6 +1,7 @@
 import type { Day } from '../dates';
 import type { Calendar } from './calendar';
 import type { Plan } from '../records/plan';
+import { fold } from '../text';
 
 /** Each answer to "How did it go?" writes the first sentence of the follow-up note. */
 export const VERDICTS = [
@@ -20,6 +21,14 @@ export function withVerdict(note: string, sentence: string): string {
 export function asDone(plan: Plan, today: Day): Plan & { plannedDate: Day } {
   const plannedDate = plan.plannedDate && plan.plannedDate < today ? plan.plannedDate : today;
   return { ...plan, plannedDate, status: 'done' };
+}
+
+/** The plans of a day that a logged activity shows to have happened, as done. */
+export function doneBy(activity: string, day: Day, plans: readonly Plan[]): Plan[] {
+  return plans
+    .filter(({ status, plannedDate }) => status === 'planned' && plannedDate === day)
+    .filter(({ title }) => fold(activity).startsWith(fold(title)))
+    .map((plan) => asDone(plan, day));
 }
 
 /** What evaluating starts from: those of its children who were there. */

@@ -1,5 +1,5 @@
 import { firstOpenDay, openingMonday } from './calendar';
-import { asEvaluated, VERDICTS, withVerdict } from './evaluate';
+import { asEvaluated, doneBy, VERDICTS, withVerdict } from './evaluate';
 import { carriedOver, copiedForward, repeated } from './rearrange';
 import { resourcesList } from './resources';
 import { calendarOf, NEXT_MONDAY, planned, SEVEN, THURSDAY, TODAY } from '../../../../test/ideas/service';
@@ -94,4 +94,15 @@ it('lists each resource once, however it was typed', () => {
     { item: 'Paint, red and blue', days: [TODAY] },
     { item: 'Chalk', days: [THURSDAY] },
   ]);
+});
+
+it('a logged activity marks done only the plan of that day that it names', () => {
+  const plans = [
+    plan('Snail trails', TODAY),
+    plan('Snail trails', THURSDAY),
+    plan('Snail trails', TODAY, { status: 'evaluated' }),
+    plan('Towers', TODAY),
+  ];
+  expect(doneBy('snail trails, then a story', TODAY, plans)).toEqual([{ ...plans[0], status: 'done' }]);
+  expect(doneBy('', TODAY, plans)).toEqual([]);
 });

@@ -100,11 +100,11 @@ export function evaluationJob(record: Evaluation, observations: Observation[]): 
   };
 }
 
-/** One day, for a child or for siblings together. */
+/** One day or one overnight stay, for a child or for siblings together. */
 export function dayJob(first: DailyRecord, ...siblings: DailyRecord[]): ShareJob {
   return {
     title: 'Daily record',
-    date: first.date,
+    date: siblings.reduce((latest, { date }) => (date > latest ? date : latest), first.date),
     audiences: ['family', 'educator', 'social'],
     records: [first, ...siblings].map((record) => ({ collection: 'dailyRecords', record })),
     layOut: documentsOf('dailyRecords', dayDocument),

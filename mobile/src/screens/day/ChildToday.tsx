@@ -19,7 +19,7 @@ export function ChildToday({ day }: { day: ChildDay }): ReactNode {
     <Inline>
       {presence !== 'away' && <Pill {...PILLS[presence]} />}
       <Text variant="detail" tone="muted">
-        {countsOf(day.record) || 'No entries today'}
+        {countsOf(day.record).replace(/(\d) /g, '$1\u00a0') || 'No entries today'}
       </Text>
     </Inline>
   );

@@ -9,18 +9,19 @@ import { RowGroup } from '../../components/Card';
 import { DateBar } from '../../components/DateBar';
 import { EmptyState } from '../../components/EmptyState';
 import { optionsOf } from '../../components/fields/ChoiceField';
+import { Notice } from '../../components/Notice';
 import { RecordRow } from '../../components/RecordRow';
 import { Screen } from '../../components/Screen';
 import { Inline } from '../../components/Stack';
 import { SyncBadge } from '../../components/SyncBadge';
-import { daysBetween, formatDay, WEEKDAY_NAMES, weekdayOf, type Day } from '../../domain/dates';
+import { dayName, daysBetween, formatDay, type Day } from '../../domain/dates';
 import { MOMENT_NAMES } from '../../domain/day/timeline';
 import type { Child } from '../../domain/records/child';
 import { dailyRecordId } from '../../domain/records/dailyRecord';
 import { useGo } from '../../hooks/useGo';
 import { useAppSelector, useRecord } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { selectDayCopies } from '../../store/days';
+import { selectDayCopies, selectNightBefore } from '../../store/days';
 import { LOOKS } from '../../theme/looks';
 
 type Props = { child: Child; date?: Day; header: ReactNode };
@@ -33,6 +34,7 @@ export function DailyRecordView({ child, date: opening, header }: Props): ReactN
   const id = dailyRecordId(child.id, date);
   const record = useRecord('dailyRecords', id);
   const copies = useAppSelector((state) => selectDayCopies(state, id, 'withConflictCopies'));
+  const night = useAppSelector((state) => selectNightBefore(state, child.id, date));
   const add = { label: 'New entry', icon: 'add', onPress: () => setAdding(true) } as const;
 
   return (
@@ -55,13 +57,20 @@ export function DailyRecordView({ child, date: opening, header }: Props): ReactN
       <RowGroup>
         <DateBar
           unit="day"
-          title={['Today', 'Yesterday'][daysBetween(date, today)] ?? WEEKDAY_NAMES[weekdayOf(date)]}
+          title={['Today', 'Yesterday'][daysBetween(date, today)] ?? dayName(date)}
           detail={formatDay(date, 'long')}
           value={date}
           max={today}
           onChange={setDate}
         />
       </RowGroup>
+      {night && (
+        <Notice
+          icon="moon"
+          text={`${child.firstName} stayed overnight. The sleep and the stay are under ${dayName(night.date)}.`}
+          action={{ label: 'See the night', onPress: () => setDate(night.date) }}
+        />
+      )}
       {copies.map((copy) => (
         <RecordRow key={copy.id} collection="dailyRecords" record={copy} />
       ))}

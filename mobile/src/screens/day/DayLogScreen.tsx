@@ -14,7 +14,8 @@ import { ChildChooser } from '../../components/fields/ChildChooser';
 import { PhotoField } from '../../components/fields/PhotoField';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { formatDay, toTime } from '../../domain/dates';
+import type { Change } from '../../domain/collections';
+import { formatDay, mondayOf, toTime } from '../../domain/dates';
 import {
   blankLog,
   chosenFor,
@@ -27,14 +28,17 @@ import {
   type LogKind,
 } from '../../domain/day/log';
 import { momentsOf, removalOf } from '../../domain/day/moments';
-import { countOf } from '../../domain/text';
+import { presentAt } from '../../domain/day/presence';
+import { doneBy } from '../../domain/planning/evaluate';
 import { useEditor } from '../../hooks/useEditor';
 import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
+import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectChildDays } from '../../store/days';
+import { selectPlansOfWeek } from '../../store/planning';
 
 const NOBODY: Partial<Record<LogKind, string>> = {
   arrival: 'Everyone is checked in',
@@ -47,6 +51,7 @@ export function DayLogScreen({ route: { params } }: ScreenProps<'DayLog'>): Reac
   const { title, noun, ...look } = LOG_LOOKS[kind];
   const go = useGo();
   const save = useSave();
+  const { store } = useSession();
   const today = useToday();
   const days = useAppSelector((state) => selectChildDays(state, date, childId));
   // Saving changes who is eligible, and the form should hold still while it slides away.
@@ -65,16 +70,27 @@ export function DayLogScreen({ route: { params } }: ScreenProps<'DayLog'>): Reac
     },
     onSave: (log) => {
       const records = recordsFrom(kind, log, days);
-      const whom = records.length > 1 ? ` for ${countOf(records.length, 'child', 'children')}` : '';
+      const whom =
+        records.length > 1 ? `${records.length} children` : chosenFor(kind, log, days)[0]?.child.firstName;
+      const plans = kind === 'activity' ? selectPlansOfWeek(store.getState(), mondayOf(date)) : [];
+      const done = doneBy(log.detail, date, plans);
       return save(
-        records.map((each) => ({ collection: 'dailyRecords', record: each })),
-        { message: `${upperFirst(noun)} saved${whom}`, undo: true },
+        [
+          ...records.map((each): Change => ({ collection: 'dailyRecords', record: each })),
+          ...done.map((plan): Change => ({ collection: 'plans', record: plan })),
+        ],
+        {
+          message: `${upperFirst(noun)} saved${done.length > 0 ? ', and its plan marked done' : ` for ${whom}`}`,
+          undo: true,
+        },
       );
     },
     onSaved: go.back,
   });
   const { values, field, set } = editor;
   const chosen = chosenFor(kind, values, days);
+  const here = kind in NOBODY ? [] : presentAt(days, values.time);
+  const hereIds = here.map(({ child }) => child.id);
 
   function remove(): void {
     if (!record || !moment) return;
@@ -106,6 +122,7 @@ export function DayLogScreen({ route: { params } }: ScreenProps<'DayLog'>): Reac
           <ChildChooser
             label={date === today ? 'Who' : `Who, on ${formatDay(date, 'spoken')}`}
             options={options}
+            hereIds={hereIds}
             single={kind === 'medication'}
             {...field('childIds')}
           />

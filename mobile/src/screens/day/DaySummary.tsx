@@ -30,7 +30,7 @@ export function DaySummary({ record }: { record: DailyRecord }): ReactNode {
                 {timed ? length : count}
               </Text>
               <Text variant="caption" tone="muted" centred>
-                {label}
+                {type === 'meal' && count === 1 ? 'Meal' : label}
               </Text>
             </>
           </RowGroup>

@@ -5,13 +5,12 @@ import { useGate } from './useGate';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { addresseesOf } from '../../domain/privacy/families';
-import { dailyRecordId } from '../../domain/records/dailyRecord';
 import { useGo } from '../../hooks/useGo';
 import { useAppDispatch, useAppSelector, useRecordsState } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { dayJob } from '../../pages/records/jobs';
 import { dayOpened } from '../../store/dayRound';
-import { selectRecord } from '../../store/selectors';
+import { selectDayToSend } from '../../store/days';
 import { selectFamilies } from '../../store/sharing';
 import { LOOKS } from '../../theme/looks';
 
@@ -25,9 +24,9 @@ export function SendTodayScreen(): ReactNode {
   const days = useMemo(
     () =>
       selectFamilies(state).flatMap((household) => {
-        const [first, ...siblings] = household.children
-          .flatMap(({ id }) => selectRecord(state, 'dailyRecords', dailyRecordId(id, today)) ?? [])
-          .filter(({ attendances, entries }) => attendances.length + entries.length > 0);
+        const [first, ...siblings] = household.children.flatMap(({ id }) =>
+          selectDayToSend(state, id, today),
+        );
         if (!first) return [];
         const job = dayJob(first, ...siblings);
         return addresseesOf(job.records, [household]).map((family) => ({ job, family }));
