@@ -3,6 +3,18 @@ import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 
 import {
+  selectActiveChildren,
+  selectAlsoRecorded,
+  selectObservationsOf,
+  selectObservationsOn,
+  selectPlansFrom,
+} from './people';
+import { selectObservationsDuring } from './planning';
+import { createIndex, newestFirst, selectAll, selectRecord } from './selectors';
+import type { RootState } from './state';
+import { TOPIC_NAMES } from '../content/topicNames';
+import { mentionsIn } from '../content/vocabulary';
+import {
   fromObservations,
   fromPlan,
   fromSnapshots,
@@ -16,10 +28,8 @@ import {
 } from '../domain/creations/material';
 import { daysBetween, shiftDay, today, type Day } from '../domain/dates';
 import { selectExperience } from './ideas/library';
-import { selectActiveChildren, selectObservationsOf, selectPlansFrom } from './people';
-import { selectObservationsDuring } from './planning';
-import { createIndex, newestFirst, selectAll, selectRecord } from './selectors';
-import type { RootState } from './state';
+import { selectNames } from './ideas/reasons';
+import { notice } from '../domain/ideas/notice';
 import type { CreationKind } from '../domain/records/creation';
 import type { Observation } from '../domain/records/observation';
 
@@ -28,7 +38,6 @@ const RECENT_OBSERVATIONS = 5;
 const selectStoriesFrom = createIndex('creations', ({ kind, sources }) =>
   kind === 'story' ? sources.map(({ id }) => id) : [],
 );
-const selectObservationsOn = createIndex('observations', ({ date }) => [date]);
 const selectDaysWithPhotos = createIndex('dailyRecords', ({ childId, date, entries }) =>
   entries.some(({ photoIds }) => photoIds.length > 0) ? [childId, date] : [],
 );
@@ -63,14 +72,20 @@ export function selectSnapshotsOf(state: RootState, childId?: string): Snapshot[
   ).reverse();
 }
 
+/** The child's interest that she linked to an observation or, failing that, one that its words show. */
+function selectInterestIn(state: RootState, observation: Observation): string | undefined {
+  const child = selectRecord(state, 'children', observation.childId);
+  const linked = child?.interests.find(({ id }) => observation.focusIds.includes(id));
+  if (!child || linked) return linked?.label;
+  const reading = { read: mentionsIn, names: selectNames(state), topicNames: TOPIC_NAMES };
+  return notice(observation, child, reading).offers.find(({ focus }) => focus?.kind === 'interest')?.label;
+}
+
 function selectObserved(state: RootState, ids: string[]): Material {
   const observations = ids.flatMap((id) => selectRecord(state, 'observations', id) ?? []);
   const [first] = observations;
-  const interest = selectRecord(state, 'children', first?.childId)?.interests.find(({ id }) =>
-    first?.focusIds.includes(id),
-  );
   return fromObservations(observations, {
-    title: selectRecord(state, 'plans', first?.planId)?.title ?? interest?.label,
+    title: selectRecord(state, 'plans', first?.planId)?.title ?? (first && selectInterestIn(state, first)),
     plannedNext: uniq(ids.flatMap((id) => selectPlansFrom(state, id)).map(({ title }) => title)),
   });
 }
@@ -111,7 +126,8 @@ function selectUntold(state: RootState): Observation | undefined {
 export function selectLikelySource(state: RootState, kind: CreationKind): CreationSource | undefined {
   if (kind === 'story') {
     const observation = selectUntold(state);
-    return observation && { kind: 'observations', ids: [observation.id] };
+    const told = observation && [observation, ...selectAlsoRecorded(state, observation)];
+    return told && { kind: 'observations', ids: told.map(({ id }) => id) };
   }
   if (kind === 'experience') {
     const plans = selectPlanChoices(state);

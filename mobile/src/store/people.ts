@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { createIndex, selectAll, selectRecord } from './selectors';
 import type { RootState } from './state';
 import { fullName } from '../domain/children';
+import type { Observation } from '../domain/records/observation';
 import { DEFAULT_PROFILE, PROFILE_ID, type Profile } from '../domain/records/profile';
 
 export function selectProfile(state: RootState): Profile {
@@ -23,6 +24,18 @@ export const selectActiveChildren = createSelector([selectChildren], (children) 
 export const selectObservationsOf = createIndex('observations', ({ childId }) => [childId], {
   newestBy: ({ date }) => date,
 });
+
+export const selectObservationsOn = createIndex('observations', ({ date }) => [date]);
+
+/** The same moment as recorded for other children, in the same words. */
+export function selectAlsoRecorded(
+  state: RootState,
+  { childId, date, narrative }: Observation,
+): Observation[] {
+  return selectObservationsOn(state, date).filter(
+    (other) => narrative !== '' && other.narrative === narrative && other.childId !== childId,
+  );
+}
 
 export const selectEvaluationsOf = createIndex('evaluations', ({ childId }) => [childId], {
   newestBy: ({ periodEnd }) => periodEnd,

@@ -34,6 +34,14 @@ describe('a new plan', () => {
     });
   });
 
+  it('from a moment recorded for two children is for both, on a day that they share', () => {
+    const seen = ['mia', 'noah'].map((childId) => observed(childId, TODAY, 'They built a bridge.'));
+    const state = stateOf(SEVEN, ...seen, observed('isla', TODAY, 'Isla poured.'));
+    const plan = planFrom(state, TODAY, { from: { kind: 'observation', id: seen[0].record.id } });
+    expect(plan).toMatchObject({ childIds: ['mia', 'noah'], plannedDate: NEXT_MONDAY });
+    expect(plan.reasons.map(({ sourceId }) => sourceId)).toEqual(seen.map(({ record }) => record.id));
+  });
+
   it('from an evaluation links to it', () => {
     const { record } = evaluated('mia', TODAY, { nextSteps: 'Offer planks.' });
     const state = stateOf([MIA], { collection: 'evaluations', record });

@@ -21,6 +21,7 @@ import { selectRoll, selectSlots } from './ideas/attendance';
 import { selectExperience } from './ideas/library';
 import { selectCause, selectNames, subjectOfCause } from './ideas/reasons';
 import { selectPapers } from './ideas/recent';
+import { selectAlsoRecorded } from './people';
 import { createIndex, selectAll, selectRecord } from './selectors';
 import type { RootState } from './state';
 
@@ -102,6 +103,15 @@ function reasonFrom(state: RootState, from: PlanSource | undefined): Reason[] {
   return cause ? [{ ...reason, childId: cause.childId }] : [];
 }
 
+/** A moment that was recorded for several children leads to one plan for them all. */
+function sharedWith(state: RootState, { kind, sourceId }: Reason): Reason[] {
+  const observation = kind === 'observation' && selectRecord(state, 'observations', sourceId);
+  if (!observation) return [];
+  return selectAlsoRecorded(state, observation)
+    .filter(({ childId }) => selectRecord(state, 'children', childId)?.active)
+    .map(({ id, childId }) => ({ kind, sourceId: id, childId }));
+}
+
 /** A title from what a reason is about. Only an interest is quoted, since a title goes on the wall. */
 function topicOf(state: RootState, reason: Reason | undefined): Topic | undefined {
   const cause = reason && selectCause(state, reason);
@@ -121,7 +131,9 @@ function topicOf(state: RootState, reason: Reason | undefined): Topic | undefine
 
 /** A new plan, not yet saved, from whatever it starts from. */
 export function planFrom(state: RootState, today: Day, { from, experienceId, ...given }: PlanStart): Plan {
-  const reasons = unionBy(reasonFrom(state, from), given.reasons, 'sourceId');
+  const asked = [...reasonFrom(state, from), ...(given.reasons ?? [])];
+  const shared = given.childIds ? [] : asked.flatMap((reason) => sharedWith(state, reason));
+  const reasons = unionBy(asked, shared, 'sourceId');
   const tagged =
     from?.kind === 'observation' || from?.kind === 'evaluation'
       ? selectRecord(state, `${from.kind}s`, from.id)

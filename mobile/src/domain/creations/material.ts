@@ -83,6 +83,11 @@ export function fromPlan(plan: Plan, observations: readonly Observation[], summa
   const paragraphs = isAboutAll
     ? child
     : observations.flatMap(({ narrative, childId }) => written('child', narrative, childId));
+  // An observation written from a plan starts as her note on that child.
+  const notes = plan.participants.filter(
+    ({ childId, note }) =>
+      !observations.some((each) => each.childId === childId && each.narrative.includes(note)),
+  );
   const resources = plan.resources.split(plan.resources.includes('\n') ? '\n' : /[,;](?![^(]*\))/);
   return {
     title: plan.title,
@@ -93,10 +98,7 @@ export function fromPlan(plan: Plan, observations: readonly Observation[], summa
     blocks: {
       photos,
       text: isAboutAll && text.length > 0 ? text : written('text', summary),
-      child: [
-        ...paragraphs,
-        ...plan.participants.flatMap(({ note, childId }) => written('child', note, childId)),
-      ],
+      child: [...paragraphs, ...notes.flatMap(({ note, childId }) => written('child', note, childId))],
       list: written('list', compact(resources.map((item) => upperFirst(item.trim()))).join('\n')),
       steps: written('steps', compact(plan.experiences.filter((step) => step !== summary)).join('\n')),
     },

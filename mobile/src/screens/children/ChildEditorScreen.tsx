@@ -94,7 +94,14 @@ export function ChildEditorScreen({ route }: ScreenProps<'ChildEditor'>): ReactN
         />
       </Card>
       <Card title="Learning">
-        <FocusListField label="Interests" noun="interest" example="snails" {...field('interests')} />
+        <FocusListField
+          label="Interests"
+          noun="interest"
+          example="snails, diggers"
+          hint="What the family has told you. Observations will add more."
+          separator={/[,;，、]\s*/}
+          {...field('interests')}
+        />
         <FocusListField label="Goals" noun="goal" example="taking turns" {...field('goals')} />
       </Card>
       <Card title="Health">

@@ -39,6 +39,7 @@ function startObservation(child: Child, plan: Plan | undefined): Observation {
     date,
     planId: plan.id,
     setting: plan.title,
+    narrative: plan.participants.find(({ childId }) => childId === child.id)?.note ?? '',
     tagIds: tagIdsFor(child, date, plan.tagIds),
   };
 }

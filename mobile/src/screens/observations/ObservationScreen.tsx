@@ -1,4 +1,6 @@
+import partition from 'lodash/partition';
 import { useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { AlsoForSheet } from './AlsoForSheet';
 import { Button } from '../../components/Button';
@@ -17,10 +19,11 @@ import { SyncBadge } from '../../components/SyncBadge';
 import { TagPills } from '../../components/TagPills';
 import { Text } from '../../components/Text';
 import { formatDay } from '../../domain/dates';
+import { joinWords } from '../../domain/text';
 import { useGo } from '../../hooks/useGo';
 import { useAppSelector, useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectActiveChildren, selectPlansFrom } from '../../store/people';
+import { selectActiveChildren, selectAlsoRecorded, selectPlansFrom } from '../../store/people';
 import { LOOKS } from '../../theme/looks';
 
 export function ObservationScreen({ route: { params } }: ScreenProps<'Observation'>): ReactNode {
@@ -30,11 +33,19 @@ export function ObservationScreen({ route: { params } }: ScreenProps<'Observatio
   const child = useRecord('children', observation?.childId);
   const during = useRecord('plans', observation?.planId);
   const plans = useAppSelector((state) => selectPlansFrom(state, id));
-  const others = useAppSelector(selectActiveChildren).filter((other) => other.id !== child?.id);
+  const copies = useAppSelector(
+    (state) => (observation ? selectAlsoRecorded(state, observation) : []),
+    shallowEqual,
+  );
+  const [copiedTo, others] = partition(
+    useAppSelector(selectActiveChildren).filter((other) => other.id !== child?.id),
+    (other) => copies.some(({ childId }) => childId === other.id),
+  );
   const [copying, setCopying] = useState(false);
   if (!observation || !child) return <Gone collection="observations" />;
 
   const edit = (): Promise<void> => go.edit('ObservationEditor', { id });
+  const ids = [id, ...copies.map((copy) => copy.id)];
   const shown = [...child.interests, ...child.goals].filter((focus) =>
     observation.focusIds.includes(focus.id),
   );
@@ -51,9 +62,7 @@ export function ObservationScreen({ route: { params } }: ScreenProps<'Observatio
           <Button
             label="Make a story"
             grow
-            onPress={() =>
-              go.edit('NewCreation', { kind: 'story', from: { kind: 'observations', ids: [id] } })
-            }
+            onPress={() => go.edit('NewCreation', { kind: 'story', from: { kind: 'observations', ids } })}
           />
         </Inline>
       }
@@ -75,6 +84,12 @@ export function ObservationScreen({ route: { params } }: ScreenProps<'Observatio
           <SyncBadge record={observation} />
         </ChildByline>
         {observation.narrative ? <Text selectable>{observation.narrative}</Text> : null}
+        {copiedTo.length > 0 && (
+          <Text variant="detail" tone="muted">
+            {joinWords(copiedTo.map(({ firstName }) => firstName))} {copiedTo.length > 1 ? 'have' : 'has'}{' '}
+            this observation too
+          </Text>
+        )}
         <PhotoGallery photoIds={observation.photoIds} />
         {shown.length > 0 && (
           <Inline wrap gap="xs">
