@@ -25,13 +25,19 @@ function isTooAlike(one: Experience, other: Experience): boolean {
 }
 
 /** Makes a function that weighs a place's options again in the light of what the week already holds. */
-function inLightOf(taken: Taken[]): (place: Place) => Weighed[] {
+function inLightOf(taken: Taken[], days: Setting[]): (place: Place) => Weighed[] {
   const used = new Set(taken.map(({ experience }) => experience?.id));
   const topics = countBy(taken.flatMap(({ experience }) => experience?.topicIds[0] ?? []));
   const served = new Set(taken.flatMap(({ childIds }) => childIds));
   const reasons = taken.flatMap((plan) => plan.reasons);
   const heard = new Set(reasons.map(({ childId }) => childId));
   const uses = countBy(reasons, 'sourceId');
+  const daysHere = countBy(
+    days.flatMap(({ attendees }) => attendees),
+    'id',
+  );
+  const voiceOf = (childId?: string): number =>
+    heard.has(childId) ? 1 : WEIGHTS.unheard + WEIGHTS.fewDays / (daysHere[childId ?? ''] ?? days.length);
 
   return ({ setting, options }) => {
     const thatDay = taken.flatMap(
@@ -52,10 +58,7 @@ function inLightOf(taken: Taken[]): (place: Place) => Weighed[] {
           .filter(({ aside, lead }) => !aside || !uses[lead.reason.sourceId])
           .map((pull) => {
             const { sourceId, childId } = pull.lead.reason;
-            return scaled(
-              pull,
-              WEIGHTS.usedLead ** (uses[sourceId] ?? 0) * (heard.has(childId) ? 1 : WEIGHTS.unheard),
-            );
+            return scaled(pull, WEIGHTS.usedLead ** (uses[sourceId] ?? 0) * voiceOf(childId));
           })
           .sort((a, b) => b.strength - a.strength),
       }));
@@ -94,7 +97,7 @@ export function fillWeek(days: Setting[], plans: readonly Plan[]): Proposal[] {
   const ceilings = new Map(places.map((place) => [place, Infinity]));
 
   while (ceilings.size > 0) {
-    const reweigh = inLightOf(taken);
+    const reweigh = inLightOf(taken, days);
     let best: { place: Place; option: Weighed; score: number } | undefined;
     for (const [place, ceiling] of sortBy([...ceilings], ([, score]) => -score)) {
       if (best && best.score >= ceiling) break;
@@ -109,7 +112,7 @@ export function fillWeek(days: Setting[], plans: readonly Plan[]): Proposal[] {
     taken.push({ ...ideaOf(best.option, best.place.setting), plannedDate: best.place.setting.day });
   }
 
-  const reweigh = inLightOf(taken);
+  const reweigh = inLightOf(taken, days);
   const said = new Set<string>();
   return places.flatMap((place) => {
     const { setting, slotId } = place;

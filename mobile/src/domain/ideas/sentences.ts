@@ -94,7 +94,7 @@ function observed({ text, childName = 'A child' }: Cause, about: Subject, time: 
     topicIds.length > 0 &&
     inRange(span.last - span.first, 1, LONGEST_RETELLING) &&
     !LOOSE_ENDS.has(words[span.last]?.plain ?? '') &&
-    !/["“”‘(]/.test(deed);
+    !/["“”‘(]|\b(together|each other|both|their)\b/.test(deed);
   if (verb && (isPastTense(verb) || PLAIN_PASTS.has(verb.plain)) && isPlain)
     return `${childName} ${deed} ${time}.`;
 

@@ -27,6 +27,8 @@ export const WEIGHTS = {
   unserved: 20,
   unheard: 2,
   usedLead: 0.3,
+  /** Added to `unheard`, divided by the days a child comes, so that a full-timer does not take a part-timer's day. */
+  fewDays: 6,
   /** A second messy experience in a day, or a second on one topic. */
   sameDay: -2,
 } as const;

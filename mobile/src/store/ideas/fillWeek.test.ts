@@ -5,6 +5,7 @@ import { selectProposals } from './suggestions';
 import { anyChildren } from '../../../../test/ideas/anyChildren';
 import {
   child,
+  focus,
   idsOf,
   ISLA,
   JACK,
@@ -32,6 +33,16 @@ describe('filling a week', () => {
       'jack',
       'mia',
     ]);
+  });
+
+  it('keeps the two afternoons that Ruby and Max come for their own interests', () => {
+    const interests = { ruby: [focus('Birds')], max: [focus('Dinosaurs')] };
+    const proposals = fill(
+      stateOf(SEVEN.map((one) => ({ ...one, interests: interests[one.id] ?? one.interests }))),
+    );
+    expect(proposals.flatMap(({ idea }) => idea.reasons.map(({ childId }) => childId))).toEqual(
+      expect.arrayContaining(['jack', 'max', 'ruby']),
+    );
   });
 
   it('serves every attending child on a day they come, and repeats nothing however she swaps', () => {

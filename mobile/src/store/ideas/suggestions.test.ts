@@ -1,5 +1,5 @@
 import { selectHasMatch } from './library';
-import { selectIdeas, selectProposals } from './suggestions';
+import { selectIdeas, selectIdeasAbout, selectProposals } from './suggestions';
 import {
   ARJUN,
   child,
@@ -40,6 +40,18 @@ describe('suggestions', () => {
         { kind: 'goal', sourceId: 'Learning to pour', childId: 'isla' },
       ],
     });
+  });
+
+  it('quote what children did together, which cannot be retold of one', () => {
+    const state = stateOf([ISLA], observed('isla', TODAY, 'Mia and Isla built a bridge together.'));
+    expect(ideasOn(state)[0].why).toContain('Noted today: “Mia and Isla built a bridge together.”');
+  });
+
+  it('on a subject put something new ahead of what is already planned that week', () => {
+    const closest = (...plans) =>
+      idsOf(selectIdeasAbout(stateOf([MIA], ...plans), TODAY, THURSDAY, 'A tower', ['mia']))[0];
+    const experienceId = closest();
+    expect(closest(planned('Towers', TODAY, { experienceId }))).not.toBe(experienceId);
   });
 
   it.each([

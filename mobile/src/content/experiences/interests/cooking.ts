@@ -133,7 +133,7 @@ export const COOKING: Entry[] = [
       'Give each baker a piece to push, fold and turn until it is smooth.',
       'Put it all back in the bowl, mark the level, and go and play for an hour.',
       'Punch it down, shape the rolls and rest them while the oven heats.',
-      'Bake at 200 degrees for about 15 minutes.',
+      'Give them about 15 minutes at 200 degrees.',
     ],
     variations: {
       toddler: 'Poking, slapping and tearing all count as kneading.',
