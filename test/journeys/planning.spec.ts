@@ -195,7 +195,6 @@ test.describe('during the week', () => {
     await tap(page, 'Save');
 
     await tap(page, /^Family input/);
-    await tap(page, 'Add a suggestion');
     await fillIn(page, { 'What did they suggest?': 'Could they do some baking?' });
     await tap(page, 'Save');
     await expect(page.getByRole('tab', { name: 'Follow up (1)' })).toBeVisible();

@@ -54,7 +54,8 @@ export function copyFor(job: ShareJob, audience: Audience, known: Known, given: 
   const all = job.records.map((filed) => clear(filed, audience, known));
   const cleared = all[0]?.withheld ? [] : all.filter(({ withheld }) => !withheld);
   const context = contextFor(audience, given);
-  const subject = [job.title, topicOf(cleared)].filter(Boolean).join(' - ');
+  const topic = topicOf(cleared);
+  const subject = topic.startsWith(`${job.title} `) ? topic : [job.title, topic].filter(Boolean).join(' - ');
   // A report with no records has not been through the gate, so only she may have it.
   const isEmpty = cleared.length === 0 && audience.kind !== 'educator';
   const pages = once(() => (isEmpty ? [] : job.layOut(cleared, context)));

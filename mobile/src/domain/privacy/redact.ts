@@ -19,7 +19,7 @@ function redactPlan(plan: Plan, viewer: Viewer): Plan {
   const isTheirs = about.length > 0 && about.every(owns);
   // Naming the child that a need is planned for would tell everyone the child's goal.
   const isNeed = plan.kind === 'need';
-  const why = 'Whose need an experience is for: goals are private.';
+  const why = 'Which child’s goal a plan is for: goals are private.';
   const read = (text: string): string => viewer.read(text, { namelessBecause: isNeed ? why : undefined });
   const named = (childId: string): boolean => (isNeed ? owns(childId) : sees(childId));
   return {

@@ -127,7 +127,10 @@ function elementsOf(pack: Pack, context: PageContext): Element[] {
     },
     {
       code: '1.3.2',
-      holds: `${countOf(reflections.length, 'reflection')} on my practice and my weeks.`,
+      holds:
+        reflections.length > 0
+          ? `${countOf(reflections.length, 'reflection')} on my practice and my weeks.`
+          : 'No reflections are included in this pack.',
       parts: reflections.map(({ title, date, text }) => ({
         kind: 'flow',
         heading: title || 'Reflection',
@@ -233,8 +236,9 @@ export function coordinatorPack(pack: Pack, context: PageContext): PlainDocument
       note(
         'This pack holds children’s names, goals and notes. It is for the educator and her coordinator, and not for display.',
       ),
-      ...elements.flatMap((element): DocumentPart[] => [
-        { kind: 'pageBreak' },
+      ...elements.flatMap((element, index): DocumentPart[] => [
+        // An element with nothing in it takes no page of its own.
+        ...(elements[index - 1]?.parts.length === 0 ? [] : [{ kind: 'pageBreak' } as const]),
         { kind: 'flow', flow: banner(element, context, true) },
         ...element.parts,
       ]),

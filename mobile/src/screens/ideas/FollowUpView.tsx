@@ -12,11 +12,13 @@ import { Text } from '../../components/Text';
 import { shiftDay } from '../../domain/dates';
 import { letGo, type FollowUp } from '../../domain/ideas/followUps';
 import { DAYS } from '../../domain/ideas/weights';
+import { asDone } from '../../domain/planning/evaluate';
 import { useGo } from '../../hooks/useGo';
 import { useAppSelector } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { selectFollowUps } from '../../store/ideas/followUps';
+import { useSavePlans } from '../planning/useSavePlans';
 
 const GROUPS: [name: string, kinds: FollowUp['kind'][]][] = [
   ['Observations', ['observation']],
@@ -31,6 +33,7 @@ const BACKLOG = 3;
 export function FollowUpView({ header }: { header: ReactNode }): ReactNode {
   const go = useGo();
   const save = useSave();
+  const savePlans = useSavePlans();
   const today = useToday();
   const [wholeYear, setWholeYear] = useState(false);
   const [chosen, setChosen] = useState('All');
@@ -48,6 +51,9 @@ export function FollowUpView({ header }: { header: ReactNode }): ReactNode {
   // Letting go of a plan that is not marked done would take it off her program.
   const old = shown.items.filter(({ kind, date }) =>
     kind === 'done' ? shown.name === 'Plans' || date < monthAgo : kind !== 'overdue' && date < monthAgo,
+  );
+  const unmarked = shown.items.flatMap(({ kind, filed }) =>
+    kind === 'overdue' && filed.collection === 'plans' ? asDone(filed.record, today) : [],
   );
 
   return (
@@ -83,6 +89,16 @@ export function FollowUpView({ header }: { header: ReactNode }): ReactNode {
                 onPress={() => setWholeYear(!wholeYear)}
               />
             </Inline>
+            {shown.name === 'Plans' && unmarked.length >= BACKLOG && (
+              <Notice
+                icon="checkmark-done"
+                text={`${unmarked.length} are not marked done. First move or let go of any that didn’t happen.`}
+                action={{
+                  label: 'Mark all done',
+                  onPress: () => savePlans(unmarked, `${unmarked.length} marked done`),
+                }}
+              />
+            )}
             {old.length >= BACKLOG && (
               <Notice
                 icon="leaf"

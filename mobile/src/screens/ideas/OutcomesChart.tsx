@@ -99,7 +99,7 @@ export function OutcomesChart({
       {quiet && end >= today && (
         <Notice
           icon="bulb"
-          text={`${quiet.label} has not come up lately.`}
+          text={`The ${quiet.label} outcome has not come up lately.`}
           action={{ label: 'Find ideas', onPress: () => go.to('Ideas', { childId, outcome: quiet.code }) }}
         />
       )}

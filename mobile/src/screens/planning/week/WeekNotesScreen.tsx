@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button, IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -33,19 +33,29 @@ function Focus({ field }: Editor<Week>): ReactNode {
   );
 }
 
-function FamilyInput({ values: { suggestions }, field, set }: Editor<Week>): ReactNode {
+function FamilyInput({ values, field, set }: Editor<Week>): ReactNode {
+  // The first is on screen from the start, and joins the week once she touches it.
+  const [first] = useState(() => ({ id: newId(), text: '' }));
+  const suggestions: Week['suggestions'] = values.suggestions.length > 0 ? values.suggestions : [first];
+  const change = (id: string, changes: Partial<Week['suggestions'][number]>): void =>
+    set(
+      'suggestions',
+      suggestions.map((each) => (each.id === id ? { ...each, ...changes } : each)),
+    );
   return (
     <Card title="Family input">
       <Text tone="muted">
         What families suggest waits under Follow up until you plan for it. It never goes on the wall.
       </Text>
-      {suggestions.map(({ id, childId }, index) => (
+      {suggestions.map(({ id, text, childId }, index) => (
         <Stack key={id} role="group" aria-label={`Suggestion ${index + 1}`}>
           <TextField
             label="What did they suggest?"
             lines={2}
             limit={LIMITS.note}
-            {...field(`suggestions.${index}.text`)}
+            value={text}
+            error={field(`suggestions.${index}.text`).error}
+            onChange={(typed) => change(id, { text: typed })}
             trailing={
               <IconButton
                 label={`Remove suggestion ${index + 1}`}
@@ -64,15 +74,13 @@ function FamilyInput({ values: { suggestions }, field, set }: Editor<Week>): Rea
             label="Whose family?"
             single
             value={childId ? [childId] : []}
-            onChange={([chosen]) =>
-              set(`suggestions.${index}.childId`, chosen === childId ? undefined : chosen)
-            }
+            onChange={([chosen]) => change(id, { childId: chosen === childId ? undefined : chosen })}
           />
         </Stack>
       ))}
       {suggestions.length < MAX_SUGGESTIONS && (
         <Button
-          label="Add a suggestion"
+          label="Add another suggestion"
           icon="add"
           variant="soft"
           onPress={() => set('suggestions', [...suggestions, { id: newId(), text: '' }])}
@@ -98,6 +106,7 @@ function Reflection({ field }: Editor<Week>): ReactNode {
 }
 
 const NOTES = { focus: Focus, suggestions: FamilyInput, reflection: Reflection };
+const NAMES = { focus: 'Focus', suggestions: 'Family input', reflection: 'Reflection' };
 
 export function WeekNotesScreen({ route: { params } }: ScreenProps<'WeekNotes'>): ReactNode {
   const go = useGo();
@@ -109,7 +118,7 @@ export function WeekNotesScreen({ route: { params } }: ScreenProps<'WeekNotes'>)
     // A week's id is known before it is first saved, so notes that sync in meanwhile are merged too.
     saved: useRecord('weeks', params.monday) ?? blank,
     blank: () => blank,
-    onSave: (record) => save([{ collection: 'weeks', record }], { message: 'Week saved' }),
+    onSave: (record) => save([{ collection: 'weeks', record }], { message: `${NAMES[params.note]} saved` }),
     onSaved: go.back,
   });
   const Note = NOTES[params.note];
