@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Login } from '../../dev/emulators/admin';
 
-export const homeHeading = (page: Page) => page.getByRole('heading', { name: 'Children', exact: true });
+const homeHeading = (page: Page) => page.getByRole('heading', { name: 'Children', exact: true });
 
 /** Signs in through the screen and waits for Home. */
 export async function signIn(page: Page, { email, password }: Login) {

@@ -6,7 +6,7 @@ import type { Filed } from './collections';
 import { formatDay, formatPeriod, type Day } from './dates';
 
 /** What lists, search, clean-up and export need to know of any record. */
-export type Summary = {
+type Summary = {
   /** May be long, or empty on a draft. */
   title: string;
   date?: Day;

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useEnsureAccess } from './useEnsureAccess';
 import type { Destination } from '../navigation/routes';
 
-export type Go = {
+type Go = {
   to: (...destination: Destination) => void;
   /** For a screen that creates or edits: the Paywall comes first if the account is read-only. */
   edit: (...destination: Destination) => Promise<void>;

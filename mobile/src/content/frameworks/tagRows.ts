@@ -1,6 +1,6 @@
 import type { Tag } from '../../domain/records/tag';
 
-export type TagRow = [code: string, label: string, description: string];
+type TagRow = [code: string, label: string, description: string];
 
 /** A tag's parent is the outcome or quality area that its code starts with. */
 export function tagsFrom(frameworkId: string, rows: TagRow[]): Tag[] {

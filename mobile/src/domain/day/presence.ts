@@ -17,7 +17,7 @@ export type ChildDay = {
 
 export type PlacedMoment = { record: DailyRecord; moment: Moment };
 
-export type Presence = 'here' | 'asleep' | 'left' | 'away';
+type Presence = 'here' | 'asleep' | 'left' | 'away';
 
 export const BEDTIME = '18:00';
 const SCHOOL_STARTS = '09:15';

@@ -4,7 +4,7 @@ import type { Entry } from '../../domain/stored';
 import type { Bucket } from '../records';
 
 /** Android cannot read back a row of 2 MB, and one save should write little. */
-export const ROW_BYTES = 200_000;
+const ROW_BYTES = 200_000;
 
 const encoder = new TextEncoder();
 const sizes = new WeakMap<Entry, number>();
