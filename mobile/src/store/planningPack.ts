@@ -3,10 +3,11 @@ import sortBy from 'lodash/sortBy';
 
 import { daysBetween, formatDay, mondayOf, shiftDay, type Day } from '../domain/dates';
 import { selectCoverage, selectCycles } from './ideas/learning';
-import { selectChildren, selectPlansFrom } from './people';
+import { selectChildren, selectEvaluationsOf, selectObservationsOf, selectPlansFrom } from './people';
 import { selectPlansOfWeek, selectWeek } from './planning';
 import { selectAll } from './selectors';
 import type { RootState } from './state';
+import type { CycleStep } from '../domain/ideas/cycles';
 import { wasDropped } from '../domain/planning/board';
 import type { Week } from '../domain/records/week';
 import type { Pack } from '../pages/planning/coordinatorPack';
@@ -25,6 +26,29 @@ export function reflectionsBetween(state: RootState, start: Day, end: Day): Pack
   return sortBy([...own, ...weekly], 'date');
 }
 
+function noticedBetween(state: RootState, childId: string, start: Day, end: Day): CycleStep[] {
+  const observed = selectObservationsOf(state, childId)
+    .filter(({ status }) => status === 'final')
+    .map(({ id, date, narrative }): CycleStep => ({
+      kind: 'observation',
+      id,
+      date,
+      label: 'Observed',
+      text: narrative,
+    }));
+  const evaluated = selectEvaluationsOf(state, childId).map(({ id, periodEnd, analysis }): CycleStep => ({
+    kind: 'evaluation',
+    id,
+    date: periodEnd,
+    label: 'Learning evaluated',
+    text: analysis,
+  }));
+  return sortBy(
+    [...observed, ...evaluated].filter(({ date = '', text }) => text && date >= start && date <= end),
+    'date',
+  );
+}
+
 /** Every child in her care is in it, and any who has left but has records in the period. */
 export function packOf(state: RootState, start: Day, end: Day, reflectionIds: readonly string[]): Pack {
   const weeks = weeksBetween(state, start, end);
@@ -36,6 +60,7 @@ export function packOf(state: RootState, start: Day, end: Day, reflectionIds: re
         child,
         cycles: selectCycles(state, child.id, start, end),
         coverage: selectCoverage(state, child.id, start, end),
+        noticed: noticedBetween(state, child.id, start, end),
       }))
       .filter(
         ({ child, cycles, coverage }) =>

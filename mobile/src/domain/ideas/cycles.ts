@@ -52,18 +52,22 @@ function stepsAround(plan: Plan, childId: string, links: Links): CycleStep[] {
   const reasons: Reason[] = evaluationId
     ? [...plan.reasons, { kind: 'evaluation', sourceId: evaluationId }]
     : plan.reasons;
-  const note = plan.participants.find((one) => one.childId === childId)?.note;
+  const note = plan.participants.find((one) => one.childId === childId)?.note ?? '';
+  const during = links
+    .observationsDuring(id)
+    .flatMap((seen) => caused({ kind: 'observation', sourceId: seen.id }));
+  const isRetold = during.some(({ text }) => text.includes(note));
   const review: CycleStep = {
     kind: 'review',
     id,
     date,
     label: 'Evaluated',
-    text: compact([plan.followUp, note]).join('\n'),
+    text: compact([plan.followUp, !isRetold && note]).join('\n'),
   };
   return [
     ...sortBy(reasons.flatMap(caused), 'date'),
     { kind: 'plan', id, date, label: plan.spontaneous ? 'It just happened' : 'Planned', text: plan.title },
-    ...links.observationsDuring(id).flatMap((seen) => caused({ kind: 'observation', sourceId: seen.id })),
+    ...during,
     ...(plan.status === 'evaluated' ? [review] : []),
   ];
 }

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import differenceBy from 'lodash/differenceBy';
 
 import { formatAge, fullName } from '../../domain/children';
 import { formatDay, formatPeriod, type Day } from '../../domain/dates';
@@ -22,7 +23,8 @@ import { COMPACT, programFlow } from './planParts';
 export type Pack = {
   start: Day;
   end: Day;
-  learners: { child: Child; cycles: Cycle[]; coverage: Coverage[] }[];
+  /** `noticed` is every observation and evaluation in the period, oldest first. */
+  learners: { child: Child; cycles: Cycle[]; coverage: Coverage[]; noticed: CycleStep[] }[];
   weeks: { monday: Day; focus: string; plans: Plan[] }[];
   suggestions: { monday: Day; text: string; childId?: string; ledTo: Plan[] }[];
   reflections: Pick<Reflection, 'id' | 'date' | 'title' | 'text'>[];
@@ -68,8 +70,25 @@ function note(text: string | false): DocumentPart {
   return { kind: 'flow', flow: paragraph(text || '', { ...cell, colour: DOCUMENT_COLOURS.muted }) };
 }
 
+const MOST_NOTICED = 4;
+
+/** What she documented that no plan in the period follows. */
+function alsoNoticed(steps: CycleStep[]): DocumentPart {
+  return {
+    kind: 'flow',
+    heading:
+      steps.length > MOST_NOTICED
+        ? `Also noticed: the latest ${MOST_NOTICED} of ${steps.length}`
+        : 'Also noticed',
+    flow: column(
+      steps.slice(-MOST_NOTICED).map((step) => together(stepFlow(step))),
+      6,
+    ),
+  };
+}
+
 function learnerParts(
-  { child, cycles, coverage }: Pack['learners'][number],
+  { child, cycles, coverage, noticed }: Pack['learners'][number],
   { start, end }: Pack,
 ): DocumentPart[] {
   const during = (focuses: Focus[]): string =>
@@ -77,6 +96,11 @@ function learnerParts(
       .filter(({ since, restingSince = end }) => since <= end && restingSince >= start)
       .map((focus) => focus.label)
       .join(', ');
+  const loose = differenceBy(
+    noticed,
+    cycles.flatMap(({ steps }) => steps),
+    'id',
+  );
   return [
     { kind: 'heading', text: fullName(child) },
     {
@@ -110,6 +134,7 @@ function learnerParts(
       cycles.length === 0 &&
         `No plan in this period is linked to ${child.firstName}’s observations, interests or goals.`,
     ),
+    ...(loose.length > 0 ? [alsoNoticed(loose)] : []),
   ];
 }
 

@@ -127,6 +127,20 @@ describe('the coordinator pack', () => {
     expect(faultsOf(pack([]))).toEqual([]);
   });
 
+  it('shows an observation that has not led to a plan, and none twice', () => {
+    const busier = stateOf(CHILDREN, seen, towers, observed('isla', NEXT_MONDAY, 'Isla found a snail.'));
+    const words = textOf(pagesOf(busier, packJob(packOf(busier, NEXT_MONDAY, '2027-03-21', []))));
+    expect(words.match(/Also noticed|found a snail|tall tower/g)).toEqual([
+      'Also noticed',
+      'found a snail',
+      'tall tower',
+    ]);
+  });
+
+  it('gives no page to an element with nothing in it', () => {
+    expect(pack([])).toHaveLength(pack([NEXT_MONDAY]).length - 1);
+  });
+
   it('holds only the reflections that she picks', () => {
     expect(textOf(pack([]))).not.toContain('I rushed lunch.');
     expect(textOf(pack([NEXT_MONDAY]))).toContain('I rushed lunch.');
