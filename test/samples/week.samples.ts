@@ -179,6 +179,7 @@ test('a new educator’s first week', async ({ page }) => {
     await keepScreen(page, 'A shared observation');
     for (const name of ['Plan from this', 'Save']) await tap(page, name);
     await expect(shown(page, 'For Arjun, Isla and Mia')).toBeVisible();
+    await expect(shown(page, /^Noted today/)).toHaveCount(1);
     await keepScreen(page, 'A shared plan');
     await goBack(page);
     await tap(page, 'Make a story');
@@ -251,7 +252,9 @@ test('a new educator’s first week', async ({ page }) => {
     await openTab(page, /^Follow up/);
     await choose(page, /^Families/);
     await tap(page, `Plan it: ${suggestion}`);
-    await firstMatch.click();
+    await choose(page, 'Bread rolls for lunch');
+    await expect(field(page, 'Title')).toHaveValue('Bread rolls for lunch');
+    await expect(shown(page, /must avoid/)).toHaveCount(0);
     await tap(page, 'Save');
     await choose(page, /^Plans/);
     await keepScreen(page, 'Follow up');
@@ -278,7 +281,8 @@ test('a new educator’s first week', async ({ page }) => {
     const zip = await catchDownload(page, () => tap(page, 'Export ZIP'));
     await keep(zip);
     const files = Object.entries(await unzip(zip.bytes));
-    const words = files.flatMap(([path, bytes]) => (path.endsWith('.pdf') ? pdfText(bytes) : [])).join();
+    const pdfs = files.filter(([path]) => path.endsWith('.pdf'));
+    const words = (await Promise.all(pdfs.map(([, bytes]) => pdfText(bytes)))).join();
     for (const each of [
       'It fell twice',
       'Pumpkin soup',

@@ -108,17 +108,19 @@ export function keep({ name, bytes }: { name: string; bytes: Uint8Array }) {
 }
 
 export async function keepScreen(page: Page, name: string) {
+  // A message fades in from JavaScript, and nothing announces the end.
+  await page.waitForTimeout(350);
   await keep({ name: `${name}.png`, bytes: await page.screenshot({ animations: 'disabled' }) });
 }
 
 export async function keepPdf(page: Page) {
   const file = await savePdf(page);
   await keep(file);
-  return { words: pdfText(file.bytes), pages: await pdfPageCount(file.bytes) };
+  return { words: await pdfText(file.bytes), pages: await pdfPageCount(file.bytes) };
 }
 
 export async function send(page: Page, label: string) {
   const { to, file } = await compose(page, label);
   await keep(file);
-  return { to, words: file.name.endsWith('.pdf') ? pdfText(file.bytes) : '' };
+  return { to, words: file.name.endsWith('.pdf') ? await pdfText(file.bytes) : '' };
 }

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import lowerFirst from 'lodash/lowerFirst';
 import minBy from 'lodash/minBy';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import { AGE_BANDS, type Experience } from '../records/experience';
@@ -45,7 +46,7 @@ function explain(weighed: Weighed, pulls: Pull[], setting: Setting, said: Set<st
   const remark = compact([...quiet, ...overlooked]).find((sentence) => !said.has(sentence));
   if (remark) said.add(remark);
   return compact([
-    ...pulls.map(({ lead }) => lead.sentence),
+    ...uniq(pulls.map(({ lead }) => lead.sentence)),
     pulls[0]?.aside && 'This branches out from there.',
     named.length > 1 && `${named.length === 2 ? 'Both' : 'All three'} are here ${setting.dayName}.`,
     remark,

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 
 import type { Filed } from '../../domain/collections';
 import { today, type Day } from '../../domain/dates';
@@ -20,7 +21,7 @@ import { placeIn, selectBoard, selectCalendar, selectPlansOfWeek, selectWeek } f
 import type { RootState } from '../../store/state';
 
 function reasonsOf(state: RootState, { reasons }: Plan): string[] {
-  return compact(reasons.map((reason) => selectReasonText(state, reason)));
+  return uniq(compact(reasons.map((reason) => selectReasonText(state, reason))));
 }
 
 export function planJob(state: RootState, plan: Plan): ShareJob {

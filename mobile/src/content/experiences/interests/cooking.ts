@@ -112,7 +112,7 @@ export const COOKING: Entry[] = [
   {
     id: 'bread-rolls',
     title: 'Bread rolls for lunch',
-    summary: 'We knead our own dough, watch it rise and eat it warm.',
+    summary: 'We knead our own dough, watch it rise, bake it and eat it warm.',
     kind: 'interest',
     topicIds: ['cooking', 'transforming', 'hands'],
     slotId: 'together',

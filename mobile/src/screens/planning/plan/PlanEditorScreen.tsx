@@ -10,7 +10,6 @@ import { DateField } from '../../../components/fields/DateField';
 import { TagField } from '../../../components/fields/TagField';
 import { TextField } from '../../../components/fields/TextField';
 import { Header } from '../../../components/Header';
-import { toggled } from '../../../domain/lists';
 import { childrenOf } from '../../../domain/planning/calendar';
 import { fitted, linkedTo, withExperience } from '../../../domain/planning/startPlan';
 import type { Experience } from '../../../domain/records/experience';
@@ -31,7 +30,7 @@ import { useCalendar } from '../useCalendar';
 import { LibraryMatches } from './LibraryMatches';
 import { LinkSheet } from './LinkSheet';
 import { PlanCautions } from './PlanCautions';
-import { ReasonLine } from './ReasonLine';
+import { ReasonLines } from './ReasonLines';
 import { StepsField } from './StepsField';
 
 export function PlanEditorScreen({ route: { params } }: ScreenProps<'PlanEditor'>): ReactNode {
@@ -91,13 +90,7 @@ export function PlanEditorScreen({ route: { params } }: ScreenProps<'PlanEditor'
     <EditorScreen editor={editor}>
       <Header title={brief ? 'It just happened' : `${saved ? 'Edit' : 'New'} plan`} />
       <Card>
-        {values.reasons.map((reason) => (
-          <ReasonLine
-            key={reason.sourceId}
-            reason={reason}
-            onRemove={() => change(linkedTo(toggled(values.reasons, reason)))}
-          />
-        ))}
+        <ReasonLines reasons={values.reasons} onChange={(reasons) => change(linkedTo(reasons))} />
         <TextField
           label="Title"
           placeholder={brief ? 'Such as puddle jumping after the storm' : undefined}

@@ -28,7 +28,7 @@ import { selectObservationsDuring, selectPlansExtending } from '../../../store/p
 import { Faces } from '../Faces';
 import { useCalendar } from '../useCalendar';
 import { PlanCautions } from './PlanCautions';
-import { ReasonLine } from './ReasonLine';
+import { ReasonLines } from './ReasonLines';
 import { usePlanActions } from './usePlanActions';
 import { WhatNext } from './WhatNext';
 
@@ -57,9 +57,7 @@ function Why({ plan: { reasons, rationale, tagIds } }: { plan: Plan }): ReactNod
   if (reasons.length + rationale.length + tagIds.length === 0) return null;
   return (
     <Card title="Why">
-      {reasons.map((reason) => (
-        <ReasonLine key={reason.sourceId} reason={reason} />
-      ))}
+      <ReasonLines reasons={reasons} />
       <Passage label="Rationale" text={rationale} />
       <TagPills tagIds={tagIds} />
     </Card>
