@@ -9,7 +9,7 @@ export const EVERY_DAY: Omit<Article, 'shelf'>[] = [
     sections: [
       {
         heading: 'Log for everyone at once',
-        text: 'Tap a tile on Home, such as “Check in”. The children who are due or here are ticked, and the time is now. Fill it in once and tap “Save”. If one child differed, tap “Adjust” beside their name first.',
+        text: 'Tap a tile on Home, such as “Check in”. The children who are due or here are ticked, and the time is now. Fill it in once and tap “Save”. If one child differed, tap “Adjust” beside their name first. An activity chosen under “From your plans” marks that plan done.',
       },
       {
         heading: 'Sleeps',
@@ -25,7 +25,7 @@ export const EVERY_DAY: Omit<Article, 'shelf'>[] = [
       },
       {
         heading: 'Sending it home',
-        text: '“Send today home” steps through today’s families, each with their own children’s day. You can stop and come back.',
+        text: '“Send today home” steps through today’s families, each with their own children’s day, and the night before if they stayed. You can stop and come back.',
       },
     ],
   },
@@ -41,7 +41,7 @@ export const EVERY_DAY: Omit<Article, 'shelf'>[] = [
       },
       {
         heading: 'Several children',
-        text: 'Save it for one child, then tap “Also record for…”. Each gets a copy, with outcomes from their own framework.',
+        text: 'Save it for one child, then tap “Also record for…”. Each gets a copy, with outcomes from their own framework. A plan or story made from it is then for them all.',
       },
       {
         heading: 'Evaluations',

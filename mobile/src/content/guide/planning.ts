@@ -41,7 +41,7 @@ export const PLANNING: Omit<Article, 'shelf'>[] = [
     sections: [
       {
         heading: 'Follow up',
-        text: 'Observations you haven’t acted on, next steps, family suggestions and plans awaiting evaluation gather here. Tap “Plan it” or “Evaluate”. Not everything needs more, and “Let it go” clears it.',
+        text: 'Observations you haven’t acted on, next steps, family suggestions and plans awaiting evaluation gather here. Tap “Plan it” or “Evaluate”. Not everything needs more, and “Let it go” clears it. After a busy week, choose “Plans” and tap “Mark all done”.',
       },
       {
         heading: 'Ideas',
