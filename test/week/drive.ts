@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { nextSunday } from 'date-fns';
 
-import { shiftDay, toDay, WEEKDAY_NAMES } from '../../mobile/src/domain/dates';
+import { mondayOf, shiftDay, today, WEEKDAY_NAMES } from '../../mobile/src/domain/dates';
 import { ALLERGEN_NAMES } from '../../mobile/src/domain/records/allergens';
 import type { Child } from '../../mobile/src/domain/records/child';
 import { compose, pdfText, savePdf } from '../sharing/drive';
@@ -10,7 +9,7 @@ import { pdfPageCount, pickPictures, saveSample } from '../support/files';
 import { openPhotoSources } from '../support/records';
 
 /** The server judges her trial by the real date, so the week is the coming one. */
-export const SUNDAY = toDay(nextSunday(new Date()));
+export const SUNDAY = shiftDay(mondayOf(today()), 6);
 const DAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 export const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
