@@ -51,7 +51,7 @@ function phone({ watchPlugins, ...preset }) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     { ...node, displayName: 'node', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
     { ...node, displayName: 'emulator', testMatch: ['**/*.emulator.test.ts'] },

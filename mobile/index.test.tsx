@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 
-import { asSynced } from '../dev/demo/putOnDevice';
 import { demoRecords } from '../dev/demo/records';
 import { findButton, signedInPhone } from '../test/support/renderApp';
 import { mondayOf, shiftDay, today } from './src/domain/dates';
@@ -64,15 +63,13 @@ const PARAMS = {
   Conflict: { collection: 'reflections', id: `${idIn('reflections')}-copy` },
 };
 
-function releaseApp() {
   Object.assign(process.env, {
     EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-fairywren',
     EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
   });
   jest.requireActual('./index');
-  return registerRootComponent.mock.calls[0][0];
-}
+const [[App]] = registerRootComponent.mock.calls;
 
 /** Nothing is measured here, so every view that waits for its size is given a phone's. */
 async function layOut() {
@@ -88,7 +85,6 @@ beforeEach(() => {
 });
 
 test('the release entry opens on Sign in', async () => {
-  const App = releaseApp();
   render(<App />);
   expect(await findButton('Sign in')).toBeVisible();
   expect(complaints.mock.calls).toEqual([]);
@@ -96,14 +92,12 @@ test('the release entry opens on Sign in', async () => {
 
 describe('signed in to the release entry', () => {
   beforeAll(() => {
-    const entries = records.map((filed) => asSynced(filed, date));
-    const { collection, entry } = entries.find((each) => each.entry.id === idIn('reflections'));
-    const copy = { ...entry, id: PARAMS.Conflict.id, conflictOf: entry.id, title: 'On second thoughts' };
-    return signedInPhone([...entries, { collection, entry: copy }], AsyncStorage);
+    const { collection, record } = records.find((each) => each.collection === 'reflections');
+    const copy = { ...record, id: PARAMS.Conflict.id, title: 'On second thoughts' };
+    return signedInPhone([...records, { collection, record: copy, conflictOf: record.id }], AsyncStorage);
   });
 
   async function openHome() {
-    const App = releaseApp();
     render(<App />);
     await screen.findByText('Mia Green');
     return screen.UNSAFE_getByType(Tabs).props.navigation;

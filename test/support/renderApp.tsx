@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { phoneStorage } from './phoneStorage';
 import { silentServer } from './silentServer';
@@ -9,7 +9,10 @@ import type { KeyValueStorage } from '../../mobile/src/services/storage';
 import { entitlementHeard } from '../../mobile/src/store/access';
 import { openStore } from '../../mobile/src/store/openStore';
 import { writePreferences } from '../../mobile/src/store/preferences';
-import { entriesPut, type FiledEntry } from '../../mobile/src/store/records';
+import { asSynced } from '../../dev/demo/putOnDevice';
+import type { Filed } from '../../mobile/src/domain/collections';
+import { today } from '../../mobile/src/domain/dates';
+import { entriesPut } from '../../mobile/src/store/records';
 
 // The whole app runs on real timers and promises, so its updates cannot all fall inside `act`.
 beforeEach(() => {
@@ -20,7 +23,7 @@ const ACCOUNT = { uid: 'tess', email: 'tess@example.test' };
 
 /** A phone on which a subscribed educator is signed in, with these records. */
 export async function signedInPhone<T extends KeyValueStorage>(
-  entries: FiledEntry[],
+  records: (Filed & { conflictOf?: string })[],
   storage: T = phoneStorage() as never,
 ) {
   await writePreferences(storage, { theme: 'system', deviceRuleSeen: true, account: ACCOUNT });
@@ -33,7 +36,10 @@ export async function signedInPhone<T extends KeyValueStorage>(
       originalTransactionId: '',
     }),
   );
-  store.dispatch(entriesPut(entries));
+  for (const { conflictOf, ...filed } of records) {
+ const { collection, entry } = asSynced(filed, today());
+ store.dispatch(entriesPut([{ collection, entry: { ...entry, conflictOf } }]));
+}
   await close();
   return storage;
 }
@@ -45,3 +51,16 @@ export function renderApp(services: Partial<Services>) {
 }
 
 export const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
+
+export async function press(...names: (string | RegExp)[]) {
+  for (const name of names) fireEvent.press(await findButton(name));
+}
+
+export const photoServices = {
+  encodePhoto: async (uri) => ({ width: 1600, height: 1200, uris: { full: uri, thumbnail: uri } }),
+  photoFilesOf: () => ({
+    keep: async () => 1000,
+    discard: jest.fn(),
+    uri: async (id) => `file:///${id}.jpg`,
+  }),
+};

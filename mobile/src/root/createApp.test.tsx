@@ -2,31 +2,16 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 
-import { asSynced } from '../../../dev/demo/putOnDevice';
 import { phoneStorage } from '../../../test/support/phoneStorage';
-import { findButton, renderApp, signedInPhone } from '../../../test/support/renderApp';
+import { findButton, photoServices, press, renderApp, signedInPhone } from '../../../test/support/renderApp';
 import { blankChild } from '../domain/records/child';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-linking');
 
-const MIA = asSynced(
-  { collection: 'children', record: { ...blankChild(), firstName: 'Mia', dob: '2022-06-01' } },
-  '2027-01-01',
-);
+const MIA = { collection: 'children', record: { ...blankChild(), firstName: 'Mia', dob: '2022-06-01' } };
 
-const photoServices = {
-  encodePhoto: async (uri) => ({ width: 1600, height: 1200, uris: { full: uri, thumbnail: uri } }),
-  photoFilesOf: () => ({
-    keep: async () => 1000,
-    discard: jest.fn(),
-    uri: async (id) => `file:///${id}.jpg`,
-  }),
-};
 
-async function press(name) {
-  fireEvent.press(await findButton(name));
-}
 
 async function reachForTheCamera(narrative) {
   await press('Observe Mia');

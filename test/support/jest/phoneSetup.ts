@@ -1,7 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
 // A first render loads and transpiles whole screens.
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -2,23 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 
 import { phoneStorage } from '../../../../../test/support/phoneStorage';
-import { findButton, renderApp, signedInPhone } from '../../../../../test/support/renderApp';
+import { findButton, photoServices, press, renderApp, signedInPhone } from '../../../../../test/support/renderApp';
 
 jest.mock('expo-image-picker');
 
 const SHOT = { canceled: false, assets: [{ uri: 'file:///camera.jpg' }] };
-const photoServices = {
-  encodePhoto: async (uri) => ({ width: 1600, height: 1200, uris: { full: uri, thumbnail: uri } }),
-  photoFilesOf: () => ({
-    keep: async () => 1000,
-    discard: jest.fn(),
-    uri: async (id) => `file:///${id}.jpg`,
-  }),
-};
 
-async function press(...names) {
-  for (const name of names) fireEvent.press(await findButton(name));
-}
 
 async function photographForAStory(services) {
   ImagePicker.launchCameraAsync.mockClear();
