@@ -65,6 +65,14 @@ describe('a hand-written plan', () => {
     ]);
   });
 
+  it('tells icing from ice', () => {
+    const present = [{ ...MIA, allergens: ['dairy'] }];
+    expect(warnings({ resources: 'A block of ice' }, present)).toEqual([]);
+    expect(warnings({ resources: 'Pink icing' }, present)).toEqual([
+      'Mia must avoid dairy, and this mentions “icing”.',
+    ]);
+  });
+
   it('warns of small parts for an older child who mouths things', () => {
     expect(warnings({ resources: 'Beads' }, [{ ...MIA, needs: 'Still puts things in her mouth' }])).toEqual([
       'Small parts can choke. Keep them out of reach of Mia.',

@@ -22,7 +22,7 @@ const OWN_STEMS = wordPairs(`leaves>leaf mice>mouse geese>goose teeth>tooth feet
   animated>animated animatedly>animated watered>watering watering>watering lightly>lightly hugely>hugely
   positive>positive naturally>naturally shopping>shopping gardening>gardening parked>parked parking>parked
   experience>experience experiences>experience experienced>experience counter>counter
-  colouring>colouring coloring>colouring colourful>colourful`);
+  colouring>colouring coloring>colouring colourful>colourful icing>icing`);
 
 const FORMS = new Map<string, Pick<Word, 'plain' | 'stem'>>();
 

@@ -48,7 +48,7 @@ export function place(plan: Plan, calendar: Calendar, cautionsOf: CautionsOf): P
     experience: calendar.experienceOf(plan.experienceId),
     children,
     slot: slotOf(plan.slotId, calendar.slots),
-    away: toCome ? children.filter((child) => !present.includes(child)) : [],
+    away: toCome ? children.filter((child) => child.active && !present.includes(child)) : [],
     cautions: toCome ? cautionsOf(plan, plannedDate ?? calendar.today, exposed) : [],
   };
 }
