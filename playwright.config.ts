@@ -31,6 +31,6 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testMatch: '**/*.spec.ts', timeout: 4 * MINUTE },
     { name: 'samples', testMatch: '**/*.samples.ts', timeout: 10 * MINUTE },
-    { name: 'bench', testMatch: '**/*.bench.ts', timeout: 20 * MINUTE },
+    { name: 'bench', testMatch: '**/*.bench.ts', timeout: 8 * MINUTE },
   ],
 });

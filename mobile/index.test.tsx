@@ -63,12 +63,12 @@ const PARAMS = {
   Conflict: { collection: 'reflections', id: `${idIn('reflections')}-copy` },
 };
 
-  Object.assign(process.env, {
-    EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
-    EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-fairywren',
-    EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
-  });
-  jest.requireActual('./index');
+Object.assign(process.env, {
+  EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-fairywren',
+  EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
+});
+jest.requireActual('./index');
 const [[App]] = registerRootComponent.mock.calls;
 
 /** Nothing is measured here, so every view that waits for its size is given a phone's. */

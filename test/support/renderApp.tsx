@@ -2,16 +2,16 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { phoneStorage } from './phoneStorage';
 import { silentServer } from './silentServer';
+import { asSynced } from '../../dev/demo/putOnDevice';
 import { createApp } from '../../mobile/src';
+import type { Filed } from '../../mobile/src/domain/collections';
+import { today } from '../../mobile/src/domain/dates';
 import { phoneServices } from '../../mobile/src/services/phone/deviceServices';
 import type { Services } from '../../mobile/src/services/services';
 import type { KeyValueStorage } from '../../mobile/src/services/storage';
 import { entitlementHeard } from '../../mobile/src/store/access';
 import { openStore } from '../../mobile/src/store/openStore';
 import { writePreferences } from '../../mobile/src/store/preferences';
-import { asSynced } from '../../dev/demo/putOnDevice';
-import type { Filed } from '../../mobile/src/domain/collections';
-import { today } from '../../mobile/src/domain/dates';
 import { entriesPut } from '../../mobile/src/store/records';
 
 // The whole app runs on real timers and promises, so its updates cannot all fall inside `act`.
@@ -37,9 +37,9 @@ export async function signedInPhone<T extends KeyValueStorage>(
     }),
   );
   for (const { conflictOf, ...filed } of records) {
- const { collection, entry } = asSynced(filed, today());
- store.dispatch(entriesPut([{ collection, entry: { ...entry, conflictOf } }]));
-}
+    const { collection, entry } = asSynced(filed, today());
+    store.dispatch(entriesPut([{ collection, entry: { ...entry, conflictOf } }]));
+  }
   await close();
   return storage;
 }

@@ -90,7 +90,7 @@ export function ListScreen<T extends { id: string }>({
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
         ListHeaderComponent={header ? <View style={[styles.sections, styles.item]}>{header}</View> : null}
         ListEmptyComponent={empty}
-        initialNumToRender={7}
+        initialNumToRender={header ? 4 : 6}
         maxToRenderPerBatch={4}
         windowSize={5}
         keyboardShouldPersistTaps="handled"

@@ -3,7 +3,11 @@ import truncate from 'lodash/truncate';
 
 /** The form in which typed text is compared: no case, Latin accents, curly apostrophes or stray spaces. */
 export function fold(text: string): string {
-  return deburr(text.normalize('NFKD')).toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
+  return deburr(text.normalize('NFKD'))
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim();
 }
 
 /** Makes a test for whether a text holds every word of the query. */

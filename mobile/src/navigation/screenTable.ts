@@ -5,6 +5,8 @@ import type { ComponentType } from 'react';
 export type ScreenTable<AreaRoutes> = {
   [Name in keyof AreaRoutes]: NativeStackNavigationOptions & {
     title: string;
+    /** Whether it writes only to the current month, and so need not wait for the older ones to be read. */
+    opensAtOnce?: (params: AreaRoutes[Name]) => boolean;
     screen: () => ComponentType<{ route: { params: AreaRoutes[Name] } }>;
   };
 };

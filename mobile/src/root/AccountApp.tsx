@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
 
@@ -9,6 +9,7 @@ import { SCREENS } from './screens';
 import { SnackbarProvider } from './SnackbarProvider';
 import { HEADER_OPTIONS, Tabs } from './Tabs';
 import { AccessProvider } from '../screens/account/AccessProvider';
+import { ReadAhead } from '../screens/planning/ReadAhead';
 import { ExportProvider } from '../screens/sharing/ExportProvider';
 import { SyncRunner } from '../screens/sync/SyncRunner';
 import { navigationTheme } from '../theme/libraryThemes';
@@ -18,20 +19,18 @@ enableScreens();
 
 const Stack = createNativeStackNavigator();
 
-function guarded({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenGuard>{children}</ScreenGuard>;
-}
-
 const NAVIGATOR = (
   <Stack.Navigator screenOptions={{ ...HEADER_OPTIONS, headerBackButtonDisplayMode: 'minimal' }}>
     <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: 'Home' }} />
-    {Object.entries(SCREENS).map(([name, { screen, ...options }]) => (
+    {Object.entries(SCREENS).map(([name, { screen, opensAtOnce, ...options }]) => (
       <Stack.Screen
         key={name}
         name={name}
         getComponent={screen as () => ComponentType}
         options={options}
-        layout={guarded}
+        layout={({ route, children }) => (
+          <ScreenGuard atOnce={opensAtOnce?.(route.params as never)}>{children}</ScreenGuard>
+        )}
       />
     ))}
   </Stack.Navigator>
@@ -50,6 +49,7 @@ export function AccountApp(): ReactNode {
               <Portal.Host>{NAVIGATOR}</Portal.Host>
             </ExportProvider>
             <SyncRunner />
+            <ReadAhead />
           </AccessProvider>
         </Portal.Host>
       </SnackbarProvider>

@@ -8,8 +8,8 @@ import { useAppSelector } from '../hooks/useRecords';
 import { useSession } from '../hooks/useSession';
 
 /** Holds a screen back until the older months are read, and keeps its crash from taking the app with it. */
-export function ScreenGuard({ children }: { children: ReactNode }): ReactNode {
-  const history = useAppSelector((state) => state.status.history);
+export function ScreenGuard({ children, atOnce }: { children: ReactNode; atOnce?: boolean }): ReactNode {
+  const history = useAppSelector((state) => (atOnce ? 'loaded' : state.status.history));
   const { loadHistory } = useSession();
   if (history === 'failed') return <ReadProblem onRetry={loadHistory} />;
   if (history === 'loading') {

@@ -5,13 +5,12 @@ import { openSettings } from 'expo-linking';
 import { phoneStorage } from '../../../test/support/phoneStorage';
 import { findButton, photoServices, press, renderApp, signedInPhone } from '../../../test/support/renderApp';
 import { blankChild } from '../domain/records/child';
+import { blankDailyRecord } from '../domain/records/dailyRecord';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-linking');
 
 const MIA = { collection: 'children', record: { ...blankChild(), firstName: 'Mia', dob: '2022-06-01' } };
-
-
 
 async function reachForTheCamera(narrative) {
   await press('Observe Mia');
@@ -58,6 +57,25 @@ test('when the app is killed behind the camera, the words and the photo are ther
   await press('Continue');
   expect(await screen.findByLabelText('What happened')).toHaveDisplayValue('Mia is about to');
   expect(await findButton('Photo 1')).toBeVisible();
+});
+
+test('she can log today and observe while the older months are still being read', async () => {
+  const old = { collection: 'dailyRecords', record: blankDailyRecord(MIA.record.id, '2025-03-04') };
+  const storage = await signedInPhone([MIA, old]);
+  const multiGet = (keys) =>
+    keys.some((key) => key.includes('2025-03')) ? new Promise(jest.fn()) : storage.multiGet(keys);
+  renderApp({ storage: { ...storage, multiGet } });
+
+  await press('Medication');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Mia' }));
+  fireEvent.changeText(screen.getByLabelText('What was given'), 'Two puffs');
+  await press('Save');
+  await screen.findByText(/^Medication note saved/);
+  await press('Observe Mia');
+  fireEvent.changeText(await screen.findByLabelText('What happened'), 'Mia built a tower.');
+  await press('Save');
+  await screen.findByText('Observation saved');
+  expect([...storage.rows.values()].join()).toMatch(/2025-03-04.*Two puffs.*built a tower/);
 });
 
 test('a failed read offers Retry, and a failed write says so', async () => {

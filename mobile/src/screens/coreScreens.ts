@@ -18,7 +18,11 @@ export const CORE_SCREENS: ScreenTable<Omit<CoreRoutes, 'Tabs'>> = {
   ChildEditor: { title: 'Child profile', screen: () => ChildEditorScreen },
   ArchivedChildren: { title: 'Archived children', screen: () => ArchivedChildrenScreen },
   Observation: { title: 'Observation', screen: () => ObservationScreen },
-  ObservationEditor: { title: 'Observation', screen: () => ObservationEditorScreen },
+  ObservationEditor: {
+    title: 'Observation',
+    opensAtOnce: ({ id, planId }) => !id && !planId,
+    screen: () => ObservationEditorScreen,
+  },
   Evaluation: { title: 'Evaluation', screen: () => EvaluationScreen },
   EvaluationEditor: { title: 'Evaluation', screen: () => EvaluationEditorScreen },
   Reflections: { title: 'Reflections', screen: () => ReflectionsScreen },

@@ -37,7 +37,10 @@ function observation(id: string, childId: string, narrative: string, more: Parti
 }
 
 function stateWith(...records: Filed[]) {
-  const store = configureStore({ reducer: rootReducer });
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
+  });
   const all = [
     child('Mia', 'Green', 4, 'Towers'),
     child('Arjun', 'Rao', 3, ' SNAILS'),

@@ -10,7 +10,7 @@ import { statusChanged } from './status';
 
 export type OpenStore = {
   store: AppStore;
-  /** Reads the older months. Until it has, only Home may read or write records. */
+  /** Reads the older months. Until it has, only the recent ones may be written. */
   loadHistory: () => Promise<void>;
   /** Writes now, and says whether everything is on the device. */
   flush: () => Promise<boolean>;

@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { findButton, renderApp, signedInPhone } from '../../../../test/support/renderApp';
+import { press, renderApp, signedInPhone } from '../../../../test/support/renderApp';
 import { silentServer } from '../../../../test/support/silentServer';
 import { readPreferences } from '../../store/preferences';
-
-/** It does not wait for the handler, which behind the Paywall never finishes. */
-const press = async (name) => void fireEvent.press(await findButton(name));
 
 const saying = (value) => (listener) => {
   listener(value);

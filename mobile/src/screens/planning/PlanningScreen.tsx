@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useCalendar } from './useCalendar';
 import { optionsOf } from '../../components/fields/ChoiceField';
@@ -7,30 +7,20 @@ import { Segmented } from '../../components/Segmented';
 import type { Day } from '../../domain/dates';
 import { openingMonday } from '../../domain/planning/calendar';
 import { useAppSelector } from '../../hooks/useRecords';
-import { useSession } from '../../hooks/useSession';
 import type { PlanningTabParams } from '../../navigation/routes/planning';
 import { selectFollowUps } from '../../store/ideas/followUps';
-import { selectSetting } from '../../store/ideas/suggestions';
 import { FollowUpView } from '../ideas/FollowUpView';
 import { IdeasView } from '../ideas/IdeasView';
 import { LearnersView } from '../ideas/LearnersView';
 import { WeekView } from './week/WeekView';
 
 const OTHER_VIEWS = { followUp: FollowUpView, ideas: IdeasView, learners: LearnersView };
-const READ_AFTER_MS = 150;
 
 export function PlanningScreen({ route: { params } }: { route: { params?: PlanningTabParams } }): ReactNode {
   const { today, workingDays } = useCalendar();
   const waiting = useAppSelector((state) => selectFollowUps(state, today).length);
   const [view, setView] = useState<'week' | keyof typeof OTHER_VIEWS>('week');
   const [monday, setMonday] = useState<Day>();
-
-  // Her observations are read while she looks at the week, so that the first suggestions need not wait for that.
-  const { store } = useSession();
-  useEffect(() => {
-    const reading = setTimeout(() => selectSetting(store.getState(), today, today), READ_AFTER_MS);
-    return () => clearTimeout(reading);
-  }, [store, today]);
 
   // A link from elsewhere names a week, and the tab may already be open on another.
   const [followed, setFollowed] = useState<PlanningTabParams>();

@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 
+import { mentionsIn } from '../../content/vocabulary';
 import { daysBetween, shiftDay, type Day } from '../../domain/dates';
 import { ideasAbout } from '../../domain/ideas/about';
 import { attendingOn } from '../../domain/ideas/attendance';
@@ -57,6 +58,18 @@ export function selectSetting(
   const attending = attendingOn(day, roll);
   const present = roll.children.filter((child) => attending.includes(child) || childIds.includes(child.id));
   return settingFor(selectSituation(state, today), day, ...present);
+}
+
+/** The reading that a day's first suggestions need, in steps that can be taken ahead of time. */
+export function readingSteps(state: RootState, today: Day): (() => unknown)[] {
+  return [
+    () => mentionsIn(''),
+    () => selectFollowUps(state, today),
+    () => selectLibrary(state),
+    () => selectLeads(state, today),
+    () => selectSituation(state, today),
+    () => selectSetting(state, today, today),
+  ];
 }
 
 const ranked = weakMapMemoize(rankIdeas);

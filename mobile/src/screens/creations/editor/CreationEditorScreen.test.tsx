@@ -2,12 +2,17 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 
 import { phoneStorage } from '../../../../../test/support/phoneStorage';
-import { findButton, photoServices, press, renderApp, signedInPhone } from '../../../../../test/support/renderApp';
+import {
+  findButton,
+  photoServices,
+  press,
+  renderApp,
+  signedInPhone,
+} from '../../../../../test/support/renderApp';
 
 jest.mock('expo-image-picker');
 
 const SHOT = { canceled: false, assets: [{ uri: 'file:///camera.jpg' }] };
-
 
 async function photographForAStory(services) {
   ImagePicker.launchCameraAsync.mockClear();
