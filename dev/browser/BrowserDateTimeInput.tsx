@@ -28,9 +28,10 @@ export function BrowserDateTimeInput({
         onBlur={() => setTyped(null)}
         onClick={(event) => event.currentTarget.showPicker()}
         onChange={({ target }) => {
-          if (typed !== null) setTyped(target.value);
+          const { value: next } = target;
+          setTyped((last) => (last === null ? null : next));
           // A year is reported digit by digit, as 0002, 0020 and 0202.
-          if (target.value && (mode === 'time' || target.value >= '1900')) onChange(target.value);
+          if (next && (mode === 'time' || next >= '1900')) onChange(next);
         }}
         style={{
           position: 'absolute',
