@@ -29,9 +29,9 @@ type Props = {
 };
 
 /**
- * A bottom sheet on a phone and a dialog on a tablet, open for as long as it is mounted. It is no native
- * modal, because iOS drops a picker or share sheet presented while one closes. Its content is drawn at the
- * root, so it sees the store and services but not a context of its own screen.
+ * A bottom sheet, open for as long as it is mounted. It is no native modal, because iOS drops a picker or
+ * share sheet presented while one closes. Its content is drawn at the root, so it sees the store and
+ * services but not a context of its own screen.
  */
 export function Sheet({ title, onClose, header, footer, children }: Props): ReactNode {
   const styles = useStyles();
@@ -51,10 +51,7 @@ export function Sheet({ title, onClose, header, footer, children }: Props): Reac
 
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, wide && styles.middle, { paddingTop: insets.top + SPACE.xl }]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           role="dialog"
@@ -64,7 +61,8 @@ export function Sheet({ title, onClose, header, footer, children }: Props): Reac
           style={[
             styles.sheet,
             header ? styles.tall : null,
-            wide ? styles.dialog : { paddingBottom: insets.bottom },
+            wide && styles.narrow,
+            { paddingBottom: insets.bottom },
           ]}
         >
           <Inline style={styles.title}>
@@ -92,7 +90,6 @@ export function Sheet({ title, onClose, header, footer, children }: Props): Reac
 
 const useStyles = makeStyles((palette) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
-  middle: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
     flexShrink: 1,
     backgroundColor: palette.card,
@@ -100,13 +97,7 @@ const useStyles = makeStyles((palette) => ({
     borderTopRightRadius: RADIUS.sheet,
   },
   tall: { flexGrow: 1, maxHeight: 900 },
-  dialog: {
-    width: 520,
-    marginBottom: SPACE.xl,
-    borderRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderColor: palette.border,
-  },
+  narrow: { width: 560, alignSelf: 'center' },
   title: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingVertical: SPACE.s },
   header: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
   content: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.l, gap: 14 },

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { IconDisc } from './Icon';
+import { Grid } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { Look } from '../theme/looks';
@@ -9,7 +11,13 @@ import { makeStyles } from '../theme/usePalette';
 
 type Props = { label: string; look: Look; onPress: () => unknown; small?: boolean };
 
-/** A button in a `Grid`. */
+/** With large text it has half the columns, so that no label breaks inside a word. */
+export function TileGrid({ columns, ...grid }: ComponentProps<typeof Grid>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return <Grid {...grid} columns={fontScale > 1 ? Math.ceil(columns / 2) : columns} />;
+}
+
+/** A button in a `TileGrid`. */
 export function Tile({ label, look, onPress, small }: Props): ReactNode {
   const styles = useStyles();
   return (

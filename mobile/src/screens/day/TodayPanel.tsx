@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { LOG_LOOKS } from './looks';
 import { Button } from '../../components/Button';
-import { Grid, Inline, Stack } from '../../components/Stack';
+import { Inline, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { Tile } from '../../components/Tile';
+import { Tile, TileGrid } from '../../components/Tile';
 import { formatDay } from '../../domain/dates';
 import { mealAt, type LogKind } from '../../domain/day/log';
 import { isPresent, presenceOf, type ChildDay } from '../../domain/day/presence';
@@ -32,7 +31,6 @@ export function TodayPanel({ days }: { days: ChildDay[] }): ReactNode {
   const go = useGo();
   const date = useToday();
   const meal = mealAt(useTimeOfDay());
-  const { fontScale } = useWindowDimensions();
   if (days.length === 0) return null;
 
   const log = (kind: LogKind): Promise<void> =>
@@ -55,7 +53,7 @@ export function TodayPanel({ days }: { days: ChildDay[] }): ReactNode {
           <Button label="Woke up" icon="sunny" variant="soft" small onPress={() => log('waking')} />
         )}
       </Inline>
-      <Grid columns={fontScale > 1.1 ? 2 : 4} gap="xs">
+      <TileGrid columns={4} gap="xs">
         {tile('arrival')}
         {tile('meal', MEAL_NAMES[meal])}
         {tile('sleep')}
@@ -69,7 +67,7 @@ export function TodayPanel({ days }: { days: ChildDay[] }): ReactNode {
           look={{ icon: 'paper-plane', hue: 'violet' }}
           onPress={() => go.to('SendToday')}
         />
-      </Grid>
+      </TileGrid>
     </Stack>
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Section } from '../../components/Section';
-import { Grid } from '../../components/Stack';
-import { Tile } from '../../components/Tile';
+import { Tile, TileGrid } from '../../components/Tile';
 import { useGo } from '../../hooks/useGo';
 import type { Destination } from '../../navigation/routes';
 import { LOOKS, type Look } from '../../theme/looks';
@@ -21,14 +19,13 @@ const SHORTCUTS: { label: string; look: Look; to: Destination }[] = [
 
 export function Shortcuts(): ReactNode {
   const go = useGo();
-  const { fontScale } = useWindowDimensions();
   return (
     <Section title="Your work">
-      <Grid columns={fontScale > 1.1 ? 2 : 4} gap="s">
+      <TileGrid columns={4} gap="s">
         {SHORTCUTS.map(({ to, ...tile }) => (
           <Tile key={tile.label} {...tile} small onPress={() => go.to(...to)} />
         ))}
-      </Grid>
+      </TileGrid>
     </Section>
   );
 }

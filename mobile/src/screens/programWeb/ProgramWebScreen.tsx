@@ -73,8 +73,7 @@ function OpenWeb({ web }: { web: Stored<'programWebs'> }): ReactNode {
       <Inline gap="none" style={{ minHeight: TARGET }}>
         <Stack grow>
           <Text variant={chosen ? 'label' : 'detail'} tone={chosen ? 'text' : 'muted'} numberOfLines={2}>
-            {chosen?.label ??
-              'Add a branch to the theme. Tap any branch to grow or plan it, and drag to move it.'}
+            {chosen?.label ?? 'Tap a branch to grow or plan it, and drag to move it.'}
           </Text>
         </Stack>
         {chosen &&

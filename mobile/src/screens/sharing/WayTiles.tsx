@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { CHANNELS } from './useCompose';
 import type { Way } from './WaySheet';
-import { Grid } from '../../components/Stack';
-import { Tile } from '../../components/Tile';
+import { Tile, TileGrid } from '../../components/Tile';
 import { summarise } from '../../domain/summary';
 import { useGo } from '../../hooks/useGo';
 import type { ShareJob } from '../../pages/job';
@@ -20,10 +18,9 @@ const WAYS: (Look & { way: Way; label: string })[] = [
 /** The ways out other than paper and PDF. */
 export function WayTiles({ job, onChoose }: { job: ShareJob; onChoose: (way: Way) => void }): ReactNode {
   const go = useGo();
-  const { fontScale } = useWindowDimensions();
   const [childId, another] = job.records.slice(0, 1).flatMap((filed) => summarise(filed).childIds);
   return (
-    <Grid columns={fontScale > 1 ? 3 : 5} gap="xs">
+    <TileGrid columns={5} gap="xs">
       {WAYS.map(({ way, label, icon, hue }) => (
         <Tile key={way} small label={label} look={{ icon, hue }} onPress={() => onChoose(way)} />
       ))}
@@ -33,6 +30,6 @@ export function WayTiles({ job, onChoose }: { job: ShareJob; onChoose: (way: Way
         look={{ icon: 'folder-open', hue: 'violet' }}
         onPress={() => go.to('Portfolio', { childId: another ? undefined : childId })}
       />
-    </Grid>
+    </TileGrid>
   );
 }

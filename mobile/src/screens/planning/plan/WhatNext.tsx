@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { RepeatSheet } from './RepeatSheet';
 import { Section } from '../../../components/Section';
-import { Grid } from '../../../components/Stack';
-import { Tile } from '../../../components/Tile';
+import { Tile, TileGrid } from '../../../components/Tile';
 import type { Plan } from '../../../domain/records/plan';
 import { useGo } from '../../../hooks/useGo';
 import { LOOKS } from '../../../theme/looks';
@@ -17,7 +16,7 @@ export function WhatNext({ plan }: { plan: Plan }): ReactNode {
   const childIds = joinedIds.length > 0 ? joinedIds : plan.childIds;
   return (
     <Section title="What next?">
-      <Grid columns={4} gap="s">
+      <TileGrid columns={4} gap="s">
         <Tile
           small
           label="Extend it"
@@ -47,7 +46,7 @@ export function WhatNext({ plan }: { plan: Plan }): ReactNode {
           look={LOOKS.creations}
           onPress={() => go.edit('NewCreation', { kind: 'story', from })}
         />
-      </Grid>
+      </TileGrid>
       {repeating && <RepeatSheet plan={plan} onClose={() => setRepeating(false)} />}
     </Section>
   );
