@@ -1,4 +1,5 @@
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { encodeInBrowser } from './encodePhoto';
 import { browserOutputs } from './outputs';
 import { browserPhotoFiles } from './photoFiles';
 import { browserStorage } from './storage';
@@ -9,6 +10,7 @@ import type { DeviceServices } from '../../mobile/src/services/services';
 export const browserServices: DeviceServices = {
   ...phoneServices,
   storage: browserStorage,
+  encodePhoto: encodeInBrowser,
   photoFilesOf: browserPhotoFiles,
   outputs: browserOutputs,
   DateTimeInput: BrowserDateTimeInput,

@@ -28,3 +28,11 @@ export type PhotoFiles = {
 };
 
 export const PHOTO_SIZES: PhotoSize[] = ['full', 'thumbnail'];
+
+export const JPEG_QUALITY = 0.75;
+
+/** In pixels. */
+export function longestSideOf(size: PhotoSize, png: boolean): number {
+  if (size === 'thumbnail') return 400;
+  return png ? 600 : 1600;
+}

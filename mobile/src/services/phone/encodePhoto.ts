@@ -1,11 +1,8 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
-import type { EncodedPhoto } from '../photos';
+import { JPEG_QUALITY, longestSideOf, type EncodedPhoto } from '../photos';
 
-const FULL_PIXELS = 1600;
-const PNG_PIXELS = 600;
-const THUMBNAIL_PIXELS = 400;
-const JPEG = { format: SaveFormat.JPEG, compress: 0.75 };
+const JPEG = { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
 
 /** Writes bare, upright pixels, so the place where the photo was taken (her home) is left behind. */
 export async function encodePhoto(uri: string, png = false): Promise<EncodedPhoto> {
@@ -25,9 +22,9 @@ export async function encodePhoto(uri: string, png = false): Promise<EncodedPhot
 
   try {
     // The size is read after decoding, since a sideways photo's file has width and height swapped.
-    const fullImage = await render(await render(uri), png ? PNG_PIXELS : FULL_PIXELS);
+    const fullImage = await render(await render(uri), longestSideOf('full', png));
     const full = await fullImage.saveAsync(format);
-    const thumbnail = await (await render(fullImage, THUMBNAIL_PIXELS)).saveAsync(format);
+    const thumbnail = await (await render(fullImage, longestSideOf('thumbnail', png))).saveAsync(format);
     return { width: full.width, height: full.height, uris: { full: full.uri, thumbnail: thumbnail.uri } };
   } finally {
     held.forEach((shared) => shared.release());
