@@ -58,7 +58,7 @@ export function ChildScreen({ route: { params } }: ScreenProps<'Child'>): ReactN
       {segment === 'dailyRecords' ? (
         <DailyRecordView child={child} date={params.date} header={header} />
       ) : (
-        <ChildRecords child={child} collection={segment} header={header} />
+        <ChildRecords key={segment} child={child} collection={segment} header={header} />
       )}
       {deleting && <DeleteChildSheet child={child} onClose={() => setDeleting(false)} />}
     </>
