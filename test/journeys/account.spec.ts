@@ -85,7 +85,7 @@ test('a draft open when the grace runs out is kept, and saved once the store tak
   await tap(page, 'Continue');
   await tap(page, 'Save');
   await tap(page, 'Subscribe');
-  await expect(shown(page, 'Observation saved')).toBeVisible();
+  await expect(shown(page, 'Synced')).toBeVisible();
   await page.reload();
   await tap(page, /^Mia Green/);
   await expect(shown(page, `${STORY} Then ten.`)).toBeVisible();
