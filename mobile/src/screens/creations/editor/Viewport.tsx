@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Size } from '../../../pages/page';
@@ -37,8 +37,10 @@ export function Viewport({ room, content, spot, onZoom, children }: Props): Reac
     down.current?.scrollTo({ y: offsetOf(middle.current.y, 'height'), animated: false });
   }
 
-  /** A scroll that stopped short at an edge is not her choice of a new middle. */
-  function scrolled(axis: 'x' | 'y', side: keyof Size, offset: number): void {
+  /** A scroll that stopped short at an edge, or is reported across a resize, is not her choice of a new middle. */
+  function scrolled(axis: 'x' | 'y', side: keyof Size, event: NativeScrollEvent): void {
+    if (Math.abs(event.layoutMeasurement[side] - room[side]) > 2) return;
+    const offset = event.contentOffset[axis];
     if (Math.abs(offset - offsetOf(middle.current[axis], side)) > 1)
       middle.current[axis] = fractionAt(offset, side);
   }
@@ -63,7 +65,7 @@ export function Viewport({ room, content, spot, onZoom, children }: Props): Reac
           ref={down}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) => scrolled('y', 'height', nativeEvent.contentOffset.y)}
+          onScroll={({ nativeEvent }) => scrolled('y', 'height', nativeEvent)}
           onLayout={centre}
           onContentSizeChange={centre}
           contentContainerStyle={styles.grow}
@@ -74,7 +76,7 @@ export function Viewport({ room, content, spot, onZoom, children }: Props): Reac
             horizontal
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={32}
-            onScroll={({ nativeEvent }) => scrolled('x', 'width', nativeEvent.contentOffset.x)}
+            onScroll={({ nativeEvent }) => scrolled('x', 'width', nativeEvent)}
             contentContainerStyle={[styles.grow, styles.mat]}
           >
             <View style={PAPER_SHADOW}>{children}</View>
