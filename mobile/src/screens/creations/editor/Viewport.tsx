@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useLatest } from '../../../hooks/useLatest';
 import type { Size } from '../../../pages/page';
 import { PAPER_SHADOW } from '../Thumbnail';
 import type { Spot } from './spot';
@@ -37,13 +38,14 @@ export function Viewport({ room, content, spot, onZoom, children }: Props): Reac
     down.current?.scrollTo({ y: offsetOf(middle.current.y, 'height'), animated: false });
   }
 
-  /** A scroll that stopped short at an edge, or is reported across a resize, is not her choice of a new middle. */
-  function scrolled(axis: 'x' | 'y', side: keyof Size, event: NativeScrollEvent): void {
-    if (Math.abs(event.layoutMeasurement[side] - room[side]) > 2) return;
-    const offset = event.contentOffset[axis];
+  /** A scroll that stopped short at an edge is not her choice of a new middle. */
+  function scrolled(axis: 'x' | 'y', side: keyof Size, offset: number): void {
     if (Math.abs(offset - offsetOf(middle.current[axis], side)) > 1)
       middle.current[axis] = fractionAt(offset, side);
   }
+
+  // A layout or scroll can be reported after the next resize, and must be read against the new size.
+  const latest = useLatest({ centre, scrolled });
 
   const follow = useEffectEvent(({ x, y }: Spot) => {
     middle.current = { x, y };
@@ -65,9 +67,9 @@ export function Viewport({ room, content, spot, onZoom, children }: Props): Reac
           ref={down}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) => scrolled('y', 'height', nativeEvent)}
-          onLayout={centre}
-          onContentSizeChange={centre}
+          onScroll={({ nativeEvent }) => latest.current.scrolled('y', 'height', nativeEvent.contentOffset.y)}
+          onLayout={() => latest.current.centre()}
+          onContentSizeChange={() => latest.current.centre()}
           contentContainerStyle={styles.grow}
           style={{ transform: [{ scale }] }}
         >
@@ -76,7 +78,7 @@ export function Viewport({ room, content, spot, onZoom, children }: Props): Reac
             horizontal
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={32}
-            onScroll={({ nativeEvent }) => scrolled('x', 'width', nativeEvent)}
+            onScroll={({ nativeEvent }) => latest.current.scrolled('x', 'width', nativeEvent.contentOffset.x)}
             contentContainerStyle={[styles.grow, styles.mat]}
           >
             <View style={PAPER_SHADOW}>{children}</View>
